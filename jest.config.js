@@ -1,0 +1,39 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// No result may depend on the machine's zone, so the tests run in one far from UTC.
+process.env.TZ = 'Pacific/Chatham';
+
+const [dependencyPattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  clearMocks: true,
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/test/{screens,services}/**/*.test?(.${platform}).{ts,tsx}`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
+    // The Redux packages resolve to ES modules under the react-native export condition.
+    transformIgnorePatterns: [
+      dependencyPattern.replace('(?!(', '(?!(immer|react-redux|@reduxjs|'),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  // The first test of a file includes a cold Babel transform of every route.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{domain,database,store,config}/**/*.test.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,10 @@
+import type { DayConflict } from '@/domain/dayConflict';
+
+export const SAVE_ERROR_MESSAGE = 'Could not save, try again';
+
+/** Each message follows the name of the day, such as "Today". */
+export const DAY_CONFLICT_MESSAGES: Record<DayConflict['reason'], string> = {
+  duplicateMark: 'is already marked as a no-poop day',
+  markOnMovementDay: 'already has a movement, so it can’t be a no-poop day',
+  movementOnMarkedDay: 'is marked as a no-poop day',
+};

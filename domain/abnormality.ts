@@ -1,0 +1,58 @@
+import {
+  isMovement,
+  type BristolType,
+  type Entry,
+  type MovementEntry,
+  type StoolColor,
+} from './entry';
+
+export type DayStatus = 'normal' | 'abnormal' | 'noPoop' | 'unlogged';
+
+const ABNORMAL_COLORS: readonly (StoolColor | null)[] = ['black', 'red', 'pale'];
+const MODERATE_PAIN = 2;
+const SEVERE_PAIN = 3;
+
+export function isHardType(bristol: BristolType): boolean {
+  return bristol <= 2;
+}
+
+export function isLooseType(bristol: BristolType): boolean {
+  return bristol >= 6;
+}
+
+export function hasAbnormalColor(entry: Entry): boolean {
+  return ABNORMAL_COLORS.includes(entry.color);
+}
+
+export function isAbnormalMovement(movement: MovementEntry): boolean {
+  return (
+    isHardType(movement.bristol) ||
+    isLooseType(movement.bristol) ||
+    movement.blood ||
+    movement.mucus ||
+    movement.pain >= MODERATE_PAIN ||
+    hasAbnormalColor(movement)
+  );
+}
+
+export function getDayStatus(dayEntries: readonly Entry[]): DayStatus {
+  if (dayEntries.length === 0) {
+    return 'unlogged';
+  }
+  const movements = dayEntries.filter(isMovement);
+  if (movements.length === 0) {
+    return 'noPoop';
+  }
+  return movements.some(isAbnormalMovement) ? 'abnormal' : 'normal';
+}
+
+/** A day is abnormal if it has an abnormal movement or a no-poop entry. */
+export function isAbnormalDay(dayEntries: readonly Entry[]): boolean {
+  const status = getDayStatus(dayEntries);
+  return status === 'abnormal' || status === 'noPoop';
+}
+
+/** Returns whether `entry` records a sign for which the app shows advice on seeking care. */
+export function hasWarningSign(entry: Entry): boolean {
+  return entry.blood || hasAbnormalColor(entry) || entry.pain === SEVERE_PAIN;
+}

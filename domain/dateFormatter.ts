@@ -1,0 +1,71 @@
+import { parseUtc } from './dayjs';
+import { countDaysBetween, type DayKey } from './days';
+import { convertToUtcDate, getLocalDateTime } from './timestamps';
+
+export interface DeviceLocale {
+  languageTag: string;
+  uses24HourClock: boolean;
+  /** 0 is Sunday and 6 is Saturday. */
+  firstWeekdayIndex: number;
+}
+
+const DATE_STYLES = {
+  full: { weekday: 'long', month: 'long', day: 'numeric' },
+  fullWithYear: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
+  short: { month: 'short', day: 'numeric' },
+  shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export interface DateFormatter {
+  /** Formats the wall-clock time of a `Timestamp` or a `LocalDateTime`. */
+  formatTime: (dateTime: string) => string;
+  formatDate: (dayKey: DayKey, style: keyof typeof DATE_STYLES) => string;
+  /** Returns "Today", "Yesterday" or the date, with the year if it is not the current one. */
+  formatRelativeDate: (dayKey: DayKey, style: 'full' | 'short') => string;
+}
+
+export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): DateFormatter {
+  const timeOptions: Intl.DateTimeFormatOptions = locale.uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+
+  // Constructing an Intl.DateTimeFormat is far slower than calling one, so instances are cached.
+  const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+
+  function getFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    const format =
+      formatCache.get(options) ??
+      new Intl.DateTimeFormat(locale.languageTag, {
+        ...options,
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      });
+    formatCache.set(options, format);
+    return format;
+  }
+
+  function formatTime(dateTime: string): string {
+    return getFormat(timeOptions).format(convertToUtcDate(getLocalDateTime(dateTime)));
+  }
+
+  function formatDate(dayKey: DayKey, style: keyof typeof DATE_STYLES): string {
+    return getFormat(DATE_STYLES[style]).format(parseUtc(dayKey).toDate());
+  }
+
+  function formatRelativeDate(dayKey: DayKey, style: 'full' | 'short'): string {
+    const ageInDays = countDaysBetween(dayKey, todayKey);
+    if (ageInDays === 0) {
+      return 'Today';
+    }
+    if (ageInDays === 1) {
+      return 'Yesterday';
+    }
+    const isCurrentYear = parseUtc(dayKey).year() === parseUtc(todayKey).year();
+    return formatDate(dayKey, isCurrentYear ? style : `${style}WithYear`);
+  }
+
+  return { formatTime, formatDate, formatRelativeDate };
+}

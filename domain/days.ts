@@ -1,0 +1,33 @@
+import { parseUtc } from './dayjs';
+
+/** A calendar day as `YYYY-MM-DD`. Text order equals chronological order. */
+export type DayKey = string;
+
+/** Both bounds are inclusive. */
+export interface DayRange {
+  firstDayKey: DayKey;
+  lastDayKey: DayKey;
+}
+
+export const DAY_KEY_FORMAT = 'YYYY-MM-DD';
+export const DAYS_PER_WEEK = 7;
+
+export function shiftDayKey(dayKey: DayKey, dayCount: number): DayKey {
+  return parseUtc(dayKey).add(dayCount, 'day').format(DAY_KEY_FORMAT);
+}
+
+/** Returns the signed number of calendar days from `startDayKey` to `endDayKey`. */
+export function countDaysBetween(startDayKey: DayKey, endDayKey: DayKey): number {
+  return parseUtc(endDayKey).diff(parseUtc(startDayKey), 'day');
+}
+
+/** Returns the range of `dayCount` calendar days that ends on `lastDayKey`. */
+export function createTrailingRange(lastDayKey: DayKey, dayCount: number): DayRange {
+  return { firstDayKey: shiftDayKey(lastDayKey, 1 - dayCount), lastDayKey };
+}
+
+/** Returns every day of the range in ascending order. */
+export function listDayKeys({ firstDayKey, lastDayKey }: DayRange): DayKey[] {
+  const dayCount = countDaysBetween(firstDayKey, lastDayKey) + 1;
+  return Array.from({ length: dayCount }, (_, index) => shiftDayKey(firstDayKey, index));
+}

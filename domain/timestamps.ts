@@ -1,0 +1,77 @@
+import { parseUtc } from './dayjs';
+import { DAY_KEY_FORMAT, type DayKey } from './days';
+
+/** An instant with its UTC offset, as `2027-01-09T07:42:00+09:00`. The offset is never `Z`. */
+export type Timestamp = string;
+
+/** A wall-clock time without an offset, as `2027-01-09T07:42:00`. */
+export type LocalDateTime = string;
+
+export interface TimeZone {
+  /** Returns the zone's offset from UTC at `epochMs`, in minutes. */
+  getUtcOffset: (epochMs: number) => number;
+}
+
+export const MS_PER_MINUTE = 60_000;
+export const SECONDS_PER_MINUTE = 60;
+export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
+
+function formatUtcOffset(offsetMinutes: number): string {
+  const sign = offsetMinutes < 0 ? '-' : '+';
+  return sign + parseUtc(Math.abs(offsetMinutes) * MS_PER_MINUTE).format('HH:mm');
+}
+
+/** Returns a `Date` whose UTC fields equal the wall-clock fields of `localDateTime`. */
+export function convertToUtcDate(localDateTime: LocalDateTime): Date {
+  return new Date(`${localDateTime}Z`);
+}
+
+/** Inverse of `convertToUtcDate`. */
+export function convertFromUtcDate(date: Date): LocalDateTime {
+  return date.toISOString().slice(0, LOCAL_DATE_TIME_FORMAT.length);
+}
+
+export function createTimestamp(epochMs: number, timeZone: TimeZone): Timestamp {
+  const offsetMinutes = timeZone.getUtcOffset(epochMs);
+  const localDateTime = convertFromUtcDate(new Date(epochMs + offsetMinutes * MS_PER_MINUTE));
+  return localDateTime + formatUtcOffset(offsetMinutes);
+}
+
+/** Appends the offset that `timeZone` has at the wall-clock time `localDateTime`. */
+export function resolveLocalDateTime(localDateTime: LocalDateTime, timeZone: TimeZone): Timestamp {
+  // The first lookup can be on the wrong side of a daylight-saving transition; the second is not.
+  const wallClockMs = convertToUtcDate(localDateTime).getTime();
+  const estimatedEpochMs = wallClockMs - timeZone.getUtcOffset(wallClockMs) * MS_PER_MINUTE;
+  return localDateTime + formatUtcOffset(timeZone.getUtcOffset(estimatedEpochMs));
+}
+
+/** Returns `now` if `dayKey` is the current day, and local noon of `dayKey` otherwise. */
+export function resolveDayKey(dayKey: DayKey, now: Timestamp, timeZone: TimeZone): Timestamp {
+  return dayKey === getDayKey(now) ? now : resolveLocalDateTime(`${dayKey}T12:00:00`, timeZone);
+}
+
+/** Changes the wall-clock time of `timestamp` and keeps its UTC offset. */
+export function replaceLocalDateTime(
+  timestamp: Timestamp,
+  localDateTime: LocalDateTime,
+): Timestamp {
+  return localDateTime + timestamp.slice(LOCAL_DATE_TIME_FORMAT.length);
+}
+
+export function getLocalDateTime(timestamp: Timestamp): LocalDateTime {
+  return timestamp.slice(0, LOCAL_DATE_TIME_FORMAT.length);
+}
+
+/** Returns the calendar day of a `Timestamp` or a `LocalDateTime`. */
+export function getDayKey(dateTime: string): DayKey {
+  return dateTime.slice(0, DAY_KEY_FORMAT.length);
+}
+
+export function getEpochMs(timestamp: Timestamp): number {
+  return Date.parse(timestamp);
+}
+
+/** Compares by instant: the result is negative if `left` is earlier than `right`. */
+export function compareTimestamps(left: Timestamp, right: Timestamp): number {
+  return getEpochMs(left) - getEpochMs(right);
+}

@@ -1,0 +1,62 @@
+import type { DayKey, DayRange } from '@/domain/days';
+import type { DietCheckin } from '@/domain/diet';
+import type { Entry } from '@/domain/entry';
+import type { PatternDigest, Settings, TimerSession } from '@/domain/settings';
+
+export interface DayKeyQuery {
+  /** Exclusive upper bound. Null starts at the newest day, which can be later than today. */
+  beforeDayKey: DayKey | null;
+  limit: number;
+}
+
+export interface EntryRepo {
+  findById: (id: string) => Promise<Entry | null>;
+  /** Returns the entries in unspecified order. */
+  listInRange: (range: DayRange) => Promise<Entry[]>;
+  /** Returns the days that have an entry, newest first. */
+  listDayKeys: (query: DayKeyQuery) => Promise<DayKey[]>;
+  /** Inserts or updates by `id`. Rejects a second no-poop entry on one day. */
+  saveAll: (entries: readonly Entry[]) => Promise<void>;
+  deleteByIds: (ids: readonly string[]) => Promise<void>;
+}
+
+export interface CheckinRepo {
+  /** Returns the check-ins in unspecified order. */
+  listInRange: (range: DayRange) => Promise<DietCheckin[]>;
+  /** Returns the days that have a check-in, newest first. */
+  listDayKeys: (query: DayKeyQuery) => Promise<DayKey[]>;
+  /** Inserts or updates by `dayKey`. */
+  saveAll: (checkins: readonly DietCheckin[]) => Promise<void>;
+}
+
+export interface SettingsRepo {
+  readSettings: () => Promise<Settings>;
+  updateSettings: (changes: Partial<Settings>) => Promise<void>;
+  /** Returns the fallback copy of the digest that the secure store holds. */
+  readPatternDigest: () => Promise<PatternDigest | null>;
+  savePatternDigest: (digest: PatternDigest | null) => Promise<void>;
+  readTimerSession: () => Promise<TimerSession | null>;
+  saveTimerSession: (session: TimerSession | null) => Promise<void>;
+}
+
+export interface Repos {
+  entryRepo: EntryRepo;
+  checkinRepo: CheckinRepo;
+  settingsRepo: SettingsRepo;
+}
+
+export type RepoTask<Result> = (repos: Repos) => Promise<Result>;
+
+/** `newerVersion` means that a later app version wrote the file, which is left unmodified. */
+export type OpenResult = 'created' | 'opened' | 'newerVersion';
+
+/** All calls share one queue, so a task that awaits another call on this interface deadlocks. */
+export interface DiaryDatabase {
+  /** Opens and migrates the file. A file that fails to open or migrate is never recreated. */
+  openDatabase: () => Promise<OpenResult>;
+  runQuery: <Result>(task: RepoTask<Result>) => Promise<Result>;
+  /** Commits if `task` resolves and rolls back if it rejects. */
+  runTransaction: <Result>(task: RepoTask<Result>) => Promise<Result>;
+  /** Closes and deletes the file, then creates an empty database. */
+  resetDatabase: () => Promise<void>;
+}

@@ -1,0 +1,231 @@
+import { createSqliteDatabase } from '@/database/sqliteDatabase';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+
+import { createFakeDatabase } from '../fakes/database';
+import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factories';
+import { createNodeSqliteDriver } from '../support/nodeSqliteDriver';
+
+const JANUARY = { firstDayKey: '2027-01-01', lastDayKey: '2027-01-31' };
+
+describe.each([
+  ['SQLite', () => createSqliteDatabase(createNodeSqliteDriver())],
+  ['in-memory fake', createFakeDatabase],
+])('%s', (_name, createDatabase) => {
+  let database;
+
+  beforeEach(async () => {
+    database = createDatabase();
+    await database.openDatabase();
+  });
+
+  const saveEntries = (...entries) =>
+    database.runTransaction(({ entryRepo }) => entryRepo.saveAll(entries));
+  const listEntries = (range = JANUARY) =>
+    database.runQuery(({ entryRepo }) => entryRepo.listInRange(range));
+  const saveCheckins = (...checkins) =>
+    database.runTransaction(({ checkinRepo }) => checkinRepo.saveAll(checkins));
+  const listCheckins = () =>
+    database.runQuery(({ checkinRepo }) => checkinRepo.listInRange(JANUARY));
+  const callSettingsRepo = (task) =>
+    database.runTransaction(({ settingsRepo }) => task(settingsRepo));
+
+  describe('EntryRepo', () => {
+    test('returns every field of a saved entry', async () => {
+      const entry = buildMovement('2027-01-09', {
+        bristol: 6,
+        color: 'pale',
+        pain: 1,
+        strain: 2,
+        urgency: 3,
+        blood: true,
+        mucus: true,
+        notes: 'After lunch',
+        durationSec: 272,
+      });
+
+      await saveEntries(entry);
+
+      expect(await database.runQuery(({ entryRepo }) => entryRepo.findById(entry.id))).toEqual(
+        entry,
+      );
+    });
+
+    test('returns null for an unknown id', async () => {
+      expect(await database.runQuery(({ entryRepo }) => entryRepo.findById('unknown'))).toBeNull();
+    });
+
+    test.each(["'); DROP TABLE entries; --", '{"a": 1}', '007', 'null', '辛い 🌶️\r\n"x"\\'])(
+      'stores the note %j as text',
+      async (notes) => {
+        await saveEntries(buildMovement('2027-01-09', { notes }));
+
+        expect(await listEntries()).toMatchObject([{ notes }]);
+      },
+    );
+
+    test('updates the entry with the same id', async () => {
+      const entry = buildMovement('2027-01-09');
+      await saveEntries(entry);
+
+      await saveEntries({ ...entry, bristol: 7 });
+
+      expect(await listEntries()).toEqual([{ ...entry, bristol: 7 }]);
+    });
+
+    test('saves more entries than one batch holds', async () => {
+      await saveEntries(...Array.from({ length: 2001 }, () => buildMovement('2027-01-09')));
+
+      expect(await listEntries()).toHaveLength(2001);
+    });
+
+    test('includes both bounds of a range', async () => {
+      await saveEntries(...['01', '02', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)));
+
+      const entries = await listEntries({ firstDayKey: '2027-01-02', lastDayKey: '2027-01-03' });
+
+      expect(entries.map((entry) => entry.dayKey).sort()).toEqual(['2027-01-02', '2027-01-03']);
+    });
+
+    test('lists distinct days before the cursor, newest first', async () => {
+      await saveEntries(
+        ...['01', '02', '03', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)),
+      );
+
+      const dayKeys = await database.runQuery(({ entryRepo }) =>
+        entryRepo.listDayKeys({ beforeDayKey: '2027-01-04', limit: 2 }),
+      );
+
+      expect(dayKeys).toEqual(['2027-01-03', '2027-01-02']);
+    });
+
+    test('deletes only the given ids', async () => {
+      const [deletedEntry, retainedEntry] = [
+        buildMovement('2027-01-09'),
+        buildMovement('2027-01-09'),
+      ];
+      await saveEntries(deletedEntry, retainedEntry);
+
+      await database.runTransaction(({ entryRepo }) => entryRepo.deleteByIds([deletedEntry.id]));
+
+      expect(await listEntries()).toEqual([retainedEntry]);
+    });
+
+    test('rejects a second no-poop entry on one day', async () => {
+      await saveEntries(buildNoPoopEntry('2027-01-09'));
+
+      await expect(saveEntries(buildNoPoopEntry('2027-01-09'))).rejects.toThrow('UNIQUE');
+    });
+  });
+
+  describe('CheckinRepo', () => {
+    test('replaces the tags of the same day', async () => {
+      await saveCheckins(buildCheckin('2027-01-09', ['spicy']));
+
+      await saveCheckins(buildCheckin('2027-01-09', ['fried', 'dairy']));
+
+      expect(await listCheckins()).toEqual([buildCheckin('2027-01-09', ['fried', 'dairy'])]);
+    });
+
+    test('stores a check-in without tags', async () => {
+      await saveCheckins(buildCheckin('2027-01-09', []));
+
+      expect(await listCheckins()).toMatchObject([{ tags: [] }]);
+    });
+
+    test('starts at the newest day when the cursor is null', async () => {
+      await saveCheckins(buildCheckin('2027-01-08'), buildCheckin('2027-01-09'));
+
+      const dayKeys = await database.runQuery(({ checkinRepo }) =>
+        checkinRepo.listDayKeys({ beforeDayKey: null, limit: 1 }),
+      );
+
+      expect(dayKeys).toEqual(['2027-01-09']);
+    });
+  });
+
+  describe('SettingsRepo', () => {
+    const digest = { patternHash: 'hash', patternSalt: 'salt' };
+    const session = {
+      startedAt: '2027-01-09T08:00:00-08:00',
+      running: true,
+      stoppedAt: null,
+      notificationId: 'timer',
+    };
+
+    test('starts with the default settings', async () => {
+      expect(await callSettingsRepo((repo) => repo.readSettings())).toEqual(DEFAULT_SETTINGS);
+    });
+
+    test('changes only the given settings', async () => {
+      await callSettingsRepo((repo) => repo.updateSettings({ remindersOn: false }));
+      await callSettingsRepo((repo) => repo.updateSettings({ accentName: 'teal' }));
+
+      expect(await callSettingsRepo((repo) => repo.readSettings())).toEqual({
+        ...DEFAULT_SETTINGS,
+        remindersOn: false,
+        accentName: 'teal',
+      });
+    });
+
+    test('keeps the pattern digest when a setting changes', async () => {
+      await callSettingsRepo((repo) => repo.savePatternDigest(digest));
+
+      await callSettingsRepo((repo) => repo.updateSettings({ themeMode: 'dark' }));
+
+      expect(await callSettingsRepo((repo) => repo.readPatternDigest())).toEqual(digest);
+    });
+
+    test('clears the pattern digest', async () => {
+      await callSettingsRepo((repo) => repo.savePatternDigest(digest));
+
+      await callSettingsRepo((repo) => repo.savePatternDigest(null));
+
+      expect(await callSettingsRepo((repo) => repo.readPatternDigest())).toBeNull();
+    });
+
+    test('returns the saved timer session', async () => {
+      await callSettingsRepo((repo) => repo.saveTimerSession(session));
+
+      expect(await callSettingsRepo((repo) => repo.readTimerSession())).toEqual(session);
+    });
+
+    test('clears the timer session', async () => {
+      await callSettingsRepo((repo) => repo.saveTimerSession(session));
+
+      await callSettingsRepo((repo) => repo.saveTimerSession(null));
+
+      expect(await callSettingsRepo((repo) => repo.readTimerSession())).toBeNull();
+    });
+  });
+
+  describe('DiaryDatabase', () => {
+    function runFailingTransaction() {
+      return database.runTransaction(async ({ entryRepo }) => {
+        await entryRepo.saveAll([buildMovement('2027-01-08')]);
+        throw new Error('task failed');
+      });
+    }
+
+    test('rolls back a transaction whose task rejects', async () => {
+      await expect(runFailingTransaction()).rejects.toThrow('task failed');
+
+      expect(await listEntries()).toEqual([]);
+    });
+
+    test('commits a transaction that overlaps a failing one', async () => {
+      const entry = buildMovement('2027-01-09');
+
+      await Promise.allSettled([runFailingTransaction(), saveEntries(entry)]);
+
+      expect(await listEntries()).toEqual([entry]);
+    });
+
+    test('is empty after a reset', async () => {
+      await saveEntries(buildMovement('2027-01-09'));
+
+      await database.resetDatabase();
+
+      expect(await listEntries()).toEqual([]);
+    });
+  });
+});

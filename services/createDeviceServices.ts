@@ -1,0 +1,27 @@
+import { Platform } from 'react-native';
+
+import { createSqliteDatabase } from '@/database/sqliteDatabase';
+
+import { deviceAccessibility } from './accessibility';
+import { deviceAppearance } from './appearance';
+import { createClock } from './clock';
+import { deviceCrypto } from './crypto';
+import { AndroidDateTimeField } from './dateTimeField/AndroidDateTimeField';
+import { IosDateTimeField } from './dateTimeField/IosDateTimeField';
+import { deviceHaptics } from './haptics';
+import { deviceLocale } from './locale';
+import { deviceSqliteDriver } from './sqliteDriver';
+import type { Services } from './types';
+
+export function createDeviceServices(): Services {
+  return {
+    database: createSqliteDatabase(deviceSqliteDriver),
+    clock: createClock(),
+    locale: deviceLocale,
+    crypto: deviceCrypto,
+    haptics: deviceHaptics,
+    accessibility: deviceAccessibility,
+    appearance: deviceAppearance,
+    DateTimeField: Platform.OS === 'ios' ? IosDateTimeField : AndroidDateTimeField,
+  };
+}

@@ -1,0 +1,27 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with a divider between adjacent children. */
+export function ListCard({ label, children }: { label?: string; children: ReactNode }) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card label={label} style={[styles.card, label === undefined && styles.unlabelledCard]}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: SPACING.lg, paddingBottom: 0 },
+  unlabelledCard: { paddingTop: 0 },
+});

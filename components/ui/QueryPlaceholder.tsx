@@ -1,0 +1,41 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { SPACING } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Button } from './Button';
+import { MessageCard } from './MessageCard';
+
+/** Most reads finish sooner, so the spinner does not flash. */
+const SPINNER_DELAY_MS = 300;
+
+interface QueryPlaceholderProps {
+  query: { isError: boolean; refetch: () => unknown };
+}
+
+/** Stands in for the content of `query` while it loads or after it fails. */
+export function QueryPlaceholder({ query }: QueryPlaceholderProps) {
+  const { colors } = useAppTheme();
+  if (query.isError) {
+    return (
+      <MessageCard
+        icon="alert-circle-outline"
+        tone="destructive"
+        title="Could not load this"
+        message="Your diary is unchanged."
+      >
+        <Button variant="secondary" label="Retry" onPress={query.refetch} />
+      </MessageCard>
+    );
+  }
+  return (
+    <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.spinner}>
+      <ActivityIndicator aria-label="Loading" color={colors.accent} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: SPACING.xxl },
+});

@@ -1,0 +1,56 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { AppText } from './AppText';
+import { Selectable } from './Selectable';
+
+interface SwatchProps {
+  label: string;
+  fill: string;
+  checkmark: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Swatch({ label, fill, checkmark, isSelected, onPress }: SwatchProps) {
+  const { colors } = useAppTheme();
+  return (
+    <Selectable
+      role="radio"
+      aria-label={label}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.swatch}
+    >
+      <View style={[styles.ring, { borderColor: isSelected ? colors.accent : 'transparent' }]}>
+        <View style={[styles.fill, { backgroundColor: fill, borderColor: colors.outline }]}>
+          {isSelected && <Ionicons name="checkmark" size={20} color={checkmark} aria-hidden />}
+        </View>
+      </View>
+      <AppText variant="iconLabel" color={isSelected ? 'foreground' : 'foregroundMuted'}>
+        {label}
+      </AppText>
+    </Selectable>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { alignItems: 'center', gap: SPACING.xs },
+  ring: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: RADII.pill,
+  },
+  fill: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADII.pill,
+  },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { OptionTile } from './OptionTile';
+
+const CHECKMARK_SIZE = 18;
+
+interface ToggleChipProps {
+  icon: IconName;
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ToggleChip({ icon, label, isSelected, onPress }: ToggleChipProps) {
+  const color = isSelected ? 'accent' : 'foreground';
+  return (
+    <OptionTile
+      role="checkbox"
+      aria-label={label}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.chip}
+    >
+      <Icon name={icon} color={color} />
+      <AppText variant="control" color={color} style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.checkmarkSlot}>
+        {isSelected && <Icon name="checkmark-circle" size={CHECKMARK_SIZE} color="accent" />}
+      </View>
+    </OptionTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 50,
+    paddingHorizontal: SPACING.sm,
+  },
+  label: { flexGrow: 1, marginStart: SPACING.sm },
+  checkmarkSlot: { width: CHECKMARK_SIZE },
+});

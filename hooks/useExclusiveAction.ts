@@ -1,0 +1,24 @@
+import { useRef } from 'react';
+
+/**
+ * Returns an event handler that runs `action` and ignores calls until it settles, so that a double
+ * tap writes once. An `action` that can reject needs `onError`.
+ */
+export function useExclusiveAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<void>,
+  onError?: (error: unknown) => void,
+): (...args: Args) => void {
+  const isRunningRef = useRef(false);
+
+  return (...args) => {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    void action(...args)
+      .catch(onError)
+      .finally(() => {
+        isRunningRef.current = false;
+      });
+  };
+}

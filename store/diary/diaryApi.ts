@@ -1,0 +1,88 @@
+import type { DayConflict } from '@/domain/dayConflict';
+import { createTrailingRange, DAYS_PER_WEEK, type DayKey, type DayRange } from '@/domain/days';
+import type { DiaryDay } from '@/domain/diaryDay';
+import type { DietCheckin } from '@/domain/diet';
+import type { Entry } from '@/domain/entry';
+
+import { api, createQueryFn, createVoidQueryFn } from '../api';
+import { isDiaryEmpty, readDays } from './dayReads';
+import {
+  revertEntryChange,
+  saveEntry,
+  type EntryChange,
+  type SaveEntryRequest,
+  type SaveEntryResult,
+} from './entryWrites';
+
+interface WeekOverview {
+  days: DiaryDay[];
+  isDiaryEmpty: boolean;
+}
+
+export const diaryApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getDays: build.query<DiaryDay[], DayRange>({
+      queryFn: createQueryFn((range, { database }) =>
+        database.runQuery((repos) => readDays(repos, range)),
+      ),
+      providesTags: ['Diary'],
+    }),
+
+    getWeekOverview: build.query<WeekOverview, DayKey>({
+      queryFn: createQueryFn((todayKey, { database }) =>
+        database.runQuery(async (repos) => {
+          const days = await readDays(repos, createTrailingRange(todayKey, DAYS_PER_WEEK));
+          return { days, isDiaryEmpty: days.length === 0 && (await isDiaryEmpty(repos)) };
+        }),
+      ),
+      providesTags: ['Diary'],
+    }),
+
+    getEntry: build.query<Entry | null, string>({
+      queryFn: createQueryFn((id, { database }) =>
+        database.runQuery(({ entryRepo }) => entryRepo.findById(id)),
+      ),
+      // The edit form reads its entry once, so that it stays visible while it closes after a delete.
+      keepUnusedDataFor: 0,
+    }),
+
+    saveEntry: build.mutation<SaveEntryResult, SaveEntryRequest>({
+      queryFn: createQueryFn((request, { database }) =>
+        database.runTransaction(({ entryRepo }) => saveEntry(entryRepo, request)),
+      ),
+      invalidatesTags: ['Diary'],
+    }),
+
+    deleteEntry: build.mutation<null, string>({
+      queryFn: createVoidQueryFn((id, { database }) =>
+        database.runTransaction(({ entryRepo }) => entryRepo.deleteByIds([id])),
+      ),
+      invalidatesTags: ['Diary'],
+    }),
+
+    revertEntryChange: build.mutation<DayConflict | null, EntryChange>({
+      queryFn: createQueryFn((change, { database }) =>
+        database.runTransaction(({ entryRepo }) => revertEntryChange(entryRepo, change)),
+      ),
+      invalidatesTags: ['Diary'],
+    }),
+
+    saveCheckin: build.mutation<null, Omit<DietCheckin, 'updatedAt'>>({
+      queryFn: createVoidQueryFn((checkin, { database, clock }) =>
+        database.runTransaction(({ checkinRepo }) =>
+          checkinRepo.saveAll([{ ...checkin, updatedAt: clock.getTimestamp() }]),
+        ),
+      ),
+      invalidatesTags: ['Diary'],
+    }),
+  }),
+});
+
+export const {
+  useGetDaysQuery,
+  useGetWeekOverviewQuery,
+  useGetEntryQuery,
+  useDeleteEntryMutation,
+  useRevertEntryChangeMutation,
+  useSaveCheckinMutation,
+} = diaryApi;

@@ -1,0 +1,23 @@
+import { QuickLogButtons } from '@/components/home/QuickLogButtons';
+import { RecentActivity } from '@/components/home/RecentActivity';
+import { ShortcutCard } from '@/components/home/ShortcutCard';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { TabScrollView } from '@/components/navigation/TabScrollView';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTodayKey } from '@/hooks/useTodayKey';
+
+export default function HomeRoute() {
+  const todayKey = useTodayKey();
+  const { formatDate } = useDateFormatter();
+  return (
+    <TabScreen>
+      <TabScrollView>
+        <TabHeader title="Today" caption={formatDate(todayKey, 'full')} />
+        <QuickLogButtons />
+        <ShortcutCard icon="create-outline" label="Detailed log" href="/entry/new" />
+        <RecentActivity />
+      </TabScrollView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,15 @@
+import { RootStack } from '@/components/navigation/RootStack';
+import { AppProviders } from '@/components/startup/AppProviders';
+import { StartupGate } from '@/components/startup/StartupGate';
+
+export { RenderErrorScreen as ErrorBoundary } from '@/components/startup/RenderErrorScreen';
+
+export default function AppLayout() {
+  return (
+    <AppProviders>
+      <StartupGate>
+        <RootStack />
+      </StartupGate>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/layout';
+import type { DiaryDay } from '@/domain/diaryDay';
+import { FOOD_TAG_LABELS } from '@/domain/diet';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { openDietSheet } from '@/store/diary/dietSheetSlice';
+
+import { FOOD_ICONS } from './foodIcons';
+
+const EMPTY_CHECKIN_LABEL = 'None of the listed foods';
+
+/** Shows a day's tags and opens its diet sheet. */
+export function FoodsRow({ day: { dayKey, checkin } }: { day: DiaryDay }) {
+  const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
+  const date = useDateFormatter().formatRelativeDate(dayKey, 'full');
+
+  function openSheet() {
+    dispatch(openDietSheet(dayKey));
+  }
+
+  if (!checkin) {
+    return (
+      <Button
+        variant="text"
+        icon="add-circle-outline"
+        label="Add foods"
+        aria-label={`Add foods, ${date}`}
+        onPress={openSheet}
+        style={styles.addButton}
+      />
+    );
+  }
+
+  const tagList = checkin.tags.map((tagId) => FOOD_TAG_LABELS[tagId]).join(', ');
+  return (
+    <Touchable
+      aria-label={`Edit foods, ${date}: ${tagList || EMPTY_CHECKIN_LABEL}`}
+      onPress={openSheet}
+      style={[styles.container, !isLargeText && styles.row]}
+    >
+      <View style={styles.chips}>
+        {checkin.tags.map((tagId) => (
+          <Chip key={tagId} icon={FOOD_ICONS[tagId]} label={FOOD_TAG_LABELS[tagId]} />
+        ))}
+        {checkin.tags.length === 0 && <Chip icon="checkmark" label={EMPTY_CHECKIN_LABEL} />}
+      </View>
+      <AppText variant="bodyStrong" color="accent" style={styles.editLabel}>
+        Edit
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { justifyContent: 'flex-start', minHeight: 52 },
+  container: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  editLabel: { flexShrink: 0 },
+});

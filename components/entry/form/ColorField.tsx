@@ -1,0 +1,30 @@
+import { Section } from '@/components/ui/Section';
+import { Swatch } from '@/components/ui/Swatch';
+import { SwatchGroup } from '@/components/ui/SwatchGroup';
+import { STOOL_SWATCHES } from '@/constants/colors';
+import { STOOL_COLORS, type StoolColor } from '@/domain/entry';
+import { STOOL_COLOR_LABELS } from '@/domain/entryLabels';
+
+interface ColorFieldProps {
+  value: StoolColor | null;
+  onChange: (color: StoolColor | null) => void;
+}
+
+/** The color is optional: pressing the selected swatch clears it. */
+export function ColorField({ value, onChange }: ColorFieldProps) {
+  return (
+    <Section label="Color">
+      <SwatchGroup label="Color">
+        {STOOL_COLORS.map((color) => (
+          <Swatch
+            key={color}
+            {...STOOL_SWATCHES[color]}
+            label={STOOL_COLOR_LABELS[color]}
+            isSelected={color === value}
+            onPress={() => onChange(color === value ? null : color)}
+          />
+        ))}
+      </SwatchGroup>
+    </Section>
+  );
+}

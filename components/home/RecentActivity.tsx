@@ -1,0 +1,30 @@
+import { DayCard } from '@/components/entry/DayCard';
+import { WarningSignNotice } from '@/components/entry/WarningSignNotice';
+import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+import { hasWarningSign } from '@/domain/abnormality';
+import { getDay } from '@/domain/diaryDay';
+import { useIsActiveTab } from '@/hooks/useIsActiveTab';
+import { useTodayKey } from '@/hooks/useTodayKey';
+import { useGetWeekOverviewQuery } from '@/store/diary/diaryApi';
+
+import { WeekCard } from './WeekCard';
+import { WelcomeCard } from './WelcomeCard';
+
+export function RecentActivity() {
+  const todayKey = useTodayKey();
+  const query = useGetWeekOverviewQuery(todayKey, { skip: !useIsActiveTab() });
+  if (!query.data || query.isError) {
+    return <QueryPlaceholder query={query} />;
+  }
+
+  const { days, isDiaryEmpty } = query.data;
+  const today = getDay(days, todayKey);
+  return (
+    <>
+      <WeekCard days={days} />
+      {isDiaryEmpty && <WelcomeCard />}
+      <DayCard day={today} label="Today’s entries" />
+      {today.entries.some(hasWarningSign) && <WarningSignNotice />}
+    </>
+  );
+}

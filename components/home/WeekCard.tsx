@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { DAY_STATUS_LABELS, DayStatusTile } from '@/components/entry/DayStatusTile';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/constants/layout';
+import { getDayStatus } from '@/domain/abnormality';
+import { createTrailingRange, DAYS_PER_WEEK, listDayKeys } from '@/domain/days';
+import { getDay, type DiaryDay } from '@/domain/diaryDay';
+import { formatWeekSummary } from '@/domain/weekSummary';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTodayKey } from '@/hooks/useTodayKey';
+
+function WeekStripDay({ day, isToday }: { day: DiaryDay; isToday: boolean }) {
+  const { formatDate, formatRelativeDate } = useDateFormatter();
+  const isLargeText = useIsLargeText();
+  const status = getDayStatus(day.entries);
+  const weekday = isToday ? 'Today' : formatDate(day.dayKey, 'weekday');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatRelativeDate(day.dayKey, 'full')}: ${DAY_STATUS_LABELS[status]}`}
+      style={styles.day}
+    >
+      <DayStatusTile status={status} isHighlighted={isToday} />
+      <AppText
+        variant={isToday ? 'captionStrong' : 'caption'}
+        color={isToday ? 'foreground' : 'foregroundMuted'}
+      >
+        {isLargeText ? formatDate(day.dayKey, 'weekdayInitial') : weekday}
+      </AppText>
+    </View>
+  );
+}
+
+export function WeekCard({ days }: { days: DiaryDay[] }) {
+  const todayKey = useTodayKey();
+  return (
+    <Card label="Last 7 days">
+      <View style={styles.strip}>
+        {listDayKeys(createTrailingRange(todayKey, DAYS_PER_WEEK)).map((dayKey) => (
+          <WeekStripDay key={dayKey} day={getDay(days, dayKey)} isToday={dayKey === todayKey} />
+        ))}
+      </View>
+      <AppText variant="bodyStrong">{formatWeekSummary(days)}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+});

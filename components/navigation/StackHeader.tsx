@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { PAGE_GUTTER, SPACING } from '@/constants/layout';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
+export function StackHeader({ title }: { title: string }) {
+  const closeScreen = useCloseScreen();
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-back" label="Back" onPress={closeScreen} />
+      <AppText role="heading" variant={isLargeText ? 'bodyStrong' : 'heading'}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingStart: SPACING.xs,
+    paddingEnd: PAGE_GUTTER,
+    paddingVertical: SPACING.sm,
+  },
+});

@@ -1,0 +1,13 @@
+import type { IconName } from '@/components/ui/Icon';
+
+export interface TabDefinition {
+  routeName: string;
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+export const TABS: TabDefinition[] = [
+  { routeName: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
+  { routeName: 'history', label: 'History', icon: 'calendar-outline', activeIcon: 'calendar' },
+];

@@ -1,0 +1,41 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useAppSelector } from '@/hooks/useAppStore';
+import { AppThemeContext, createAppTheme } from '@/hooks/useAppTheme';
+import { useServices } from '@/hooks/useServices';
+import { selectSettings } from '@/store/settingsApi';
+
+export function AppThemeProvider({ children }: { children: ReactNode }) {
+  const { appearance } = useServices();
+  const { themeMode, accentName, highContrastOn } = useAppSelector(selectSettings);
+  const isHighContrast = useAppSelector((state) => state.device.isHighContrast) || highContrastOn;
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = themeMode === 'system' ? systemScheme : themeMode;
+
+  const theme = useMemo(
+    () => createAppTheme({ colorScheme, accentName, isHighContrast }),
+    [colorScheme, accentName, isHighContrast],
+  );
+  const { pageBackground } = theme.colors;
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: pageBackground } };
+  }, [colorScheme, pageBackground]);
+
+  useEffect(() => {
+    appearance.applyTheme(themeMode, pageBackground);
+  }, [appearance, themeMode, pageBackground]);
+
+  return (
+    <AppThemeContext value={theme}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </ThemeProvider>
+    </AppThemeContext>
+  );
+}

@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildMovement, buildNoPoopEntry } from '../support/factories';
+import { NOW, renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import { pickDateTime, pressButton, pressControl } from '../support/userActions';
+
+const movement = buildMovement(TODAY);
+const mark = buildNoPoopEntry(YESTERDAY);
+
+test('an edit changes the field and updatedAt only', async () => {
+  const { database } = await renderApp(`/entry/${movement.id}`, { entries: [movement] });
+
+  await pressControl('radio', 'Type 7 · Liquid');
+  await pressButton('Save');
+
+  expect(database.tables.entries).toEqual([{ ...movement, bristol: 7, updatedAt: NOW }]);
+});
+
+test('an edit returns to History without the diet sheet', async () => {
+  await renderApp('/history', { entries: [movement] });
+  await pressButton(/^Type 4/);
+
+  await pressButton('Save');
+
+  expect(screen).toHavePathname('/history');
+  expect(screen.queryByText('What did you eat today?')).toBeNull();
+});
+
+test('reopening an edited entry shows the saved values', async () => {
+  await renderApp(`/entry/${movement.id}`, { entries: [movement] });
+  await pressControl('radio', 'Type 7 · Liquid');
+  await pressButton('Save');
+
+  await pressButton(/^Type 7/);
+
+  expect(screen.getByRole('radio', { name: 'Type 7 · Liquid' })).toBeChecked();
+});
+
+test('moving a movement onto a no-poop day replaces the mark after confirmation', async () => {
+  const { database } = await renderApp(`/entry/${movement.id}`, { entries: [movement, mark] });
+  pickDateTime('Time', '2027-01-08T21:00:00');
+
+  await pressButton('Save');
+  await pressButton('Remove and save');
+
+  expect(database.tables.entries).toMatchObject([{ id: movement.id, dayKey: YESTERDAY }]);
+});
+
+test('acceptance 9: a confirmed delete removes the entry from History and the counts', async () => {
+  await renderApp('/', { entries: [movement, buildMovement(YESTERDAY, { bristol: 7 })] });
+  await pressControl('tab', 'History');
+  await pressButton(/^Type 7/);
+
+  await pressButton('Delete entry');
+  await pressButton('Delete');
+
+  expect(screen.queryByRole('button', { name: /^Type 7/ })).toBeNull();
+  await pressControl('tab', 'Home');
+  expect(screen.getByText('1 movement, 0 abnormal in the last 7 days')).toBeVisible();
+});
+
+test('a cancelled delete keeps the entry', async () => {
+  const { database } = await renderApp(`/entry/${movement.id}`, { entries: [movement] });
+
+  await pressButton('Delete entry');
+  await pressButton('Cancel');
+
+  expect(database.tables.entries).toEqual([movement]);
+});
+
+test('a failed delete shows the error', async () => {
+  const { database } = await renderApp(`/entry/${movement.id}`, { entries: [movement] });
+  await pressButton('Delete entry');
+  database.failNextWrite();
+
+  await pressButton('Delete');
+
+  expect(screen.getByText('Could not save, try again')).toBeVisible();
+});
+
+test('a link to a missing entry says so', async () => {
+  await renderApp('/entry/unknown');
+
+  expect(screen.getByText('This entry is no longer in your diary.')).toBeVisible();
+});
+
+describe('a no-poop entry', () => {
+  test('has only a date and notes', async () => {
+    await renderApp(`/entry/${mark.id}`, { entries: [mark] });
+
+    expect(screen.getByLabelText('Date')).toBeVisible();
+    expect(screen.getByLabelText('Notes')).toBeVisible();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
+  test('moves to local noon of a past day', async () => {
+    const { database } = await renderApp(`/entry/${mark.id}`, { entries: [mark] });
+    pickDateTime('Date', '2027-01-05T00:00:00');
+
+    await pressButton('Save');
+
+    expect(database.tables.entries).toMatchObject([
+      { dayKey: '2027-01-05', occurredAt: '2027-01-05T12:00:00-08:00' },
+    ]);
+  });
+
+  test.each([
+    ['2027-01-10', /^That day is in the future/],
+    ['2027-01-09', /^Today already has a movement/],
+    ['2027-01-07', /^Thursday, January 7 is already marked/],
+  ])('cannot move to %s', async (dayKey, expectedMessage) => {
+    const entries = [movement, mark, buildNoPoopEntry('2027-01-07')];
+    const { database } = await renderApp(`/entry/${mark.id}`, { entries });
+    pickDateTime('Date', `${dayKey}T12:00:00`);
+
+    await pressButton('Save');
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+    expect(database.tables.entries).toEqual(entries);
+  });
+});

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../fakes/services';
+import { buildMovement, buildNoPoopEntry } from '../support/factories';
+import { renderApp, TODAY } from '../support/renderApp';
+import { advanceTime, pressButton } from '../support/userActions';
+
+test('Undo of a log removes the entry and closes its diet sheet', async () => {
+  const { database } = await renderApp();
+  await pressButton('Normal');
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([]);
+  expect(screen.queryByText('What did you eat today?')).toBeNull();
+});
+
+test('Undo of a log restores the no-poop mark that it replaced', async () => {
+  const mark = buildNoPoopEntry(TODAY, { notes: 'Bloated' });
+  const { database } = await renderApp('/', { entries: [mark] });
+  await pressButton('Normal');
+  await pressButton('Remove and save');
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([mark]);
+});
+
+test('Undo of a delete restores the entry', async () => {
+  const entry = buildMovement(TODAY, { notes: 'After lunch' });
+  const { database } = await renderApp(`/entry/${entry.id}`, { entries: [entry] });
+  await pressButton('Delete entry');
+  await pressButton('Delete');
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([entry]);
+});
+
+test('a failed Undo can be retried', async () => {
+  const { database } = await renderApp();
+  await pressButton('Normal');
+  database.failNextWrite();
+  await pressButton('Undo');
+  expect(screen.getByText('Could not save, try again')).toBeVisible();
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([]);
+});
+
+test('Undo expires after 8 seconds', async () => {
+  await renderApp();
+  await pressButton('Normal');
+
+  await advanceTime(8000);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('Undo does not expire while a screen reader is enabled', async () => {
+  const services = createFakeServices();
+  services.accessibility.readPreferences.mockResolvedValue({
+    isHighContrast: false,
+    isScreenReaderEnabled: true,
+  });
+  await renderApp('/', { services });
+  await pressButton('Normal');
+
+  await advanceTime(30_000);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
+
+test('opening a form removes the Undo that would cover Save', async () => {
+  await renderApp();
+  await pressButton('Normal');
+  await pressButton('Skip');
+
+  await pressButton('Detailed log');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});

@@ -1,0 +1,43 @@
+import './deviceEvents';
+
+import { screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { ServicesContext } from '@/hooks/useServices';
+
+import { flushUpdates } from './userActions';
+import { createFakeServices } from '../fakes/services';
+
+export const TODAY = '2027-01-09';
+export const YESTERDAY = '2027-01-08';
+export const NOW = '2027-01-09T13:15:00-08:00';
+
+async function mountRoutes(services, initialUrl: string) {
+  renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await flushUpdates();
+}
+
+/** Launches the real routes on fake services, in Los Angeles, and returns the services. */
+export async function renderApp(
+  initialUrl = '/',
+  { entries = [], checkins = [], settings = {}, now = NOW, services = createFakeServices() } = {},
+) {
+  jest.useFakeTimers({ now: new Date(now) });
+  Object.assign(services.database.tables, {
+    entries,
+    checkins,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+  });
+  await mountRoutes(services, initialUrl);
+  return services;
+}
+
+/** Simulates process death: only what `services` stores survives. */
+export async function restartApp(services, initialUrl = '/') {
+  screen.unmount();
+  await mountRoutes(services, initialUrl);
+}

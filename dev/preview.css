@@ -1,0 +1,52 @@
+.preview,
+.preview-phone {
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  overflow: clip;
+}
+
+.preview-controls {
+  display: none;
+}
+
+/* A heading takes focus for screen readers only. */
+[role='heading']:focus {
+  outline: none;
+}
+
+@media (min-width: 760px) {
+  .preview {
+    align-items: center;
+    justify-content: center;
+    gap: 40px;
+    background: #dfe3e8;
+  }
+
+  .preview-phone {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100% - 40px);
+    border: 8px solid #111;
+    border-radius: 32px;
+  }
+
+  .preview-controls {
+    display: block;
+    width: 220px;
+    color: #1a1a2e;
+    font:
+      14px/20px Inter_400Regular,
+      sans-serif;
+  }
+
+  .preview-controls button {
+    padding: 12px 16px;
+    border: 0;
+    border-radius: 12px;
+    background: #337535;
+    color: #fff;
+    font: inherit;
+    cursor: pointer;
+  }
+}

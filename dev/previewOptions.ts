@@ -1,0 +1,25 @@
+import type { SampleDiaryOptions } from './sampleDiary';
+
+export interface PreviewOptions {
+  sampleDiary: SampleDiaryOptions;
+  fontScale: number;
+  shouldFailWrites: boolean;
+}
+
+export function parsePreviewOptions(queryString: string): PreviewOptions {
+  const params = new URLSearchParams(queryString);
+
+  function readNumber(name: string, defaultValue: number): number {
+    return Number(params.get(name) ?? defaultValue);
+  }
+
+  return {
+    sampleDiary: {
+      dayCount: readNumber('sampleDayCount', 0),
+      entriesPerDay: readNumber('sampleEntriesPerDay', 1.4),
+      seed: readNumber('sampleSeed', 1),
+    },
+    fontScale: readNumber('fontScale', 1),
+    shouldFailWrites: params.get('failWrites') === '1',
+  };
+}

@@ -1,0 +1,103 @@
+import { createTrailingRange, listDayKeys } from '@/domain/days';
+import { FOOD_TAG_IDS, type DietCheckin } from '@/domain/diet';
+import {
+  createNoPoopEntry,
+  createNormalMovement,
+  type Entry,
+  type MovementEntry,
+} from '@/domain/entry';
+import {
+  createTimestamp,
+  getDayKey,
+  getEpochMs,
+  resolveLocalDateTime,
+  type Timestamp,
+  type TimeZone,
+} from '@/domain/timestamps';
+
+import { createRandom } from './random';
+
+export interface SampleDiaryOptions {
+  dayCount: number;
+  /** The mean number of movements on a day that has any. */
+  entriesPerDay: number;
+  seed: number;
+}
+
+/** Fried food raises the abnormal rate, so that Insights has a signal to show. */
+const PROBABILITIES = {
+  unlogged: 0.05,
+  noPoop: 0.06,
+  checkin: 0.88,
+  tag: 0.24,
+  abnormalWithFried: 0.75,
+  abnormalWithoutFried: 0.12,
+};
+
+const NORMAL_VARIANTS: Partial<MovementEntry>[] = [
+  {},
+  {},
+  { color: 'brown' },
+  { bristol: 3, strain: 1, durationSec: 360 },
+  { bristol: 5, urgency: 1 },
+  { notes: 'After a morning walk' },
+];
+
+const ABNORMAL_VARIANTS: Partial<MovementEntry>[] = [
+  { bristol: 6, urgency: 3 },
+  { bristol: 6, pain: 2, notes: 'Cramps after a late dinner' },
+  { bristol: 6, mucus: true },
+  { bristol: 7, urgency: 2, color: 'yellow' },
+  { bristol: 2, strain: 2, durationSec: 720 },
+  { bristol: 2, strain: 1, notes: 'Travel day, not much water' },
+  { bristol: 1, strain: 3, blood: true },
+];
+
+const WAKING_DURATION_MS = 14 * 60 * 60 * 1000;
+
+export function createSampleDiary(
+  { dayCount, entriesPerDay, seed }: SampleDiaryOptions,
+  now: Timestamp,
+  timeZone: TimeZone,
+): { entries: Entry[]; checkins: DietCheckin[] } {
+  const getRandom = createRandom(seed);
+  const entries: Entry[] = [];
+  const checkins: DietCheckin[] = [];
+
+  function createEntryParams(wakeTime: Timestamp) {
+    const epochMs = Math.min(
+      getEpochMs(wakeTime) + getRandom() * WAKING_DURATION_MS,
+      getEpochMs(now),
+    );
+    const occurredAt = createTimestamp(epochMs, timeZone);
+    const id = `00000000-0000-4000-8000-${String(entries.length).padStart(12, '0')}`;
+    return { id, occurredAt, now: occurredAt };
+  }
+
+  function addMovements(wakeTime: Timestamp, abnormalProbability: number) {
+    const variants = getRandom() < abnormalProbability ? ABNORMAL_VARIANTS : NORMAL_VARIANTS;
+    const movementCount = Math.floor(entriesPerDay + getRandom());
+    for (let index = 0; index < movementCount; index += 1) {
+      const variant = variants[Math.floor(getRandom() * variants.length)];
+      entries.push({ ...createNormalMovement(createEntryParams(wakeTime)), ...variant });
+    }
+  }
+
+  for (const dayKey of listDayKeys(createTrailingRange(getDayKey(now), dayCount))) {
+    if (getRandom() < PROBABILITIES.unlogged) {
+      continue;
+    }
+    const wakeTime = resolveLocalDateTime(`${dayKey}T06:30:00`, timeZone);
+    const tags = FOOD_TAG_IDS.filter(() => getRandom() < PROBABILITIES.tag);
+    if (getRandom() < PROBABILITIES.checkin) {
+      checkins.push({ dayKey, tags, updatedAt: wakeTime });
+    }
+    if (getRandom() < PROBABILITIES.noPoop) {
+      entries.push(createNoPoopEntry(createEntryParams(wakeTime)));
+    } else {
+      const { abnormalWithFried, abnormalWithoutFried } = PROBABILITIES;
+      addMovements(wakeTime, tags.includes('fried') ? abnormalWithFried : abnormalWithoutFried);
+    }
+  }
+  return { entries, checkins };
+}

@@ -1,0 +1,54 @@
+import { createSqliteDatabase } from '@/database/sqliteDatabase';
+import type { DiaryDatabase, Repos } from '@/database/types';
+import { createClock } from '@/services/clock';
+import { isDiaryEmpty } from '@/store/diary/dayReads';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { PreviewOptions } from '../previewOptions';
+import { createSampleDiary, type SampleDiaryOptions } from '../sampleDiary';
+
+const DATABASE_NAME = 'fennel.db';
+
+async function seedEmptyDiary(repos: Repos, options: SampleDiaryOptions): Promise<void> {
+  if (await isDiaryEmpty(repos)) {
+    const clock = createClock();
+    const { entries, checkins } = createSampleDiary(
+      options,
+      clock.getTimestamp(),
+      clock.getTimeZone(),
+    );
+    await repos.entryRepo.saveAll(entries);
+    await repos.checkinRepo.saveAll(checkins);
+  }
+}
+
+/** The app's own database on the browser build of expo-sqlite, with seeding and fault injection. */
+export function createPreviewDatabase({
+  sampleDiary,
+  shouldFailWrites,
+}: PreviewOptions): DiaryDatabase {
+  const database = createSqliteDatabase({
+    openConnection: () => openDatabaseAsync(DATABASE_NAME),
+    deleteFiles: () => deleteDatabaseAsync(DATABASE_NAME),
+  });
+  // Seeding happens once per page load, so that an erase leaves the diary empty.
+  let isSeedPending = sampleDiary.dayCount > 0;
+
+  return {
+    ...database,
+
+    async openDatabase() {
+      const openResult = await database.openDatabase();
+      if (isSeedPending) {
+        isSeedPending = false;
+        await database.runTransaction((repos) => seedEmptyDiary(repos, sampleDiary));
+      }
+      return openResult;
+    },
+
+    runTransaction: (task) =>
+      shouldFailWrites
+        ? Promise.reject(new Error('write rejected because failWrites=1'))
+        : database.runTransaction(task),
+  };
+}

@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+export function getControl(
+  page: Page,
+  role: Parameters<Page['getByRole']>[0],
+  name: string | RegExp,
+) {
+  return page.getByRole(role, { name, exact: true });
+}
+
+export function clickButton(page: Page, name: string | RegExp) {
+  return getControl(page, 'button', name).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return getControl(page, 'tab', name).click();
+}

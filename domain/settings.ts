@@ -48,5 +48,6 @@ export interface TimerSession {
   running: boolean;
   /** Null exactly while `running` is true. */
   stoppedAt: Timestamp | null;
+  /** Assigned at the start, before a reminder is scheduled. Null once the timer is stopped. */
   notificationId: string | null;
 }

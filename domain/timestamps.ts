@@ -12,6 +12,7 @@ export interface TimeZone {
   getUtcOffset: (epochMs: number) => number;
 }
 
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const SECONDS_PER_MINUTE = 60;
 export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';

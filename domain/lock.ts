@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+
+import type { PatternDigest } from './settings';
+import { MS_PER_SECOND } from './timestamps';
+
+const ATTEMPTS_PER_LOCKOUT = 5;
+export const LOCKOUT_DURATION_SEC = 30;
+const RELOCK_TIMEOUT_MS = 60_000;
+
+export const lockRecordSchema = v.object({
+  patternHash: v.string(),
+  patternSalt: v.string(),
+  failedAttempts: v.number(),
+  /** The end of the lockout in epoch milliseconds. */
+  lockedUntil: v.nullable(v.number()),
+});
+
+export type LockRecord = v.InferOutput<typeof lockRecordSchema>;
+
+export function createLockRecord({ patternHash, patternSalt }: PatternDigest): LockRecord {
+  return { patternHash, patternSalt, failedAttempts: 0, lockedUntil: null };
+}
+
+export function startLockout(record: LockRecord, nowMs: number): LockRecord {
+  return { ...record, lockedUntil: nowMs + LOCKOUT_DURATION_SEC * MS_PER_SECOND };
+}
+
+export function addFailedAttempt(record: LockRecord, nowMs: number): LockRecord {
+  const updatedRecord = { ...record, failedAttempts: record.failedAttempts + 1, lockedUntil: null };
+  return updatedRecord.failedAttempts % ATTEMPTS_PER_LOCKOUT === 0
+    ? startLockout(updatedRecord, nowMs)
+    : updatedRecord;
+}
+
+/** The result exceeds `LOCKOUT_DURATION_SEC` only if the clock was set back. */
+export function getRemainingLockoutSec(lockedUntil: number | null, nowMs: number): number {
+  return lockedUntil === null ? 0 : Math.max(0, Math.ceil((lockedUntil - nowMs) / MS_PER_SECOND));
+}
+
+/** A clock that went backwards hides the time away, so it also locks the app. */
+export function shouldRelock(backgroundedAtMs: number, nowMs: number): boolean {
+  const elapsedMs = nowMs - backgroundedAtMs;
+  return elapsedMs < 0 || elapsedMs >= RELOCK_TIMEOUT_MS;
+}

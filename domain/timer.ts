@@ -1,0 +1,41 @@
+import { MAX_DURATION_SEC } from './duration';
+import type { TimerSession, TimerThresholdMin } from './settings';
+import { getEpochMs, MS_PER_SECOND, SECONDS_PER_MINUTE } from './timestamps';
+
+export type TimerPhase = 'idle' | 'running' | 'overdue' | 'stopped' | 'autoStopped';
+
+/** Derived from `startedAt`, so it is correct after the process was suspended or killed. */
+export function getElapsedSec(session: TimerSession | null, nowMs: number): number {
+  if (!session) {
+    return 0;
+  }
+  const endMs = session.stoppedAt === null ? nowMs : getEpochMs(session.stoppedAt);
+  const elapsedSec = Math.floor((endMs - getEpochMs(session.startedAt)) / MS_PER_SECOND);
+  return Math.min(Math.max(elapsedSec, 0), MAX_DURATION_SEC);
+}
+
+/** `overdue` is a running timer that has reached the reminder threshold. */
+export function getTimerPhase(
+  session: TimerSession | null,
+  thresholdMin: TimerThresholdMin,
+  nowMs: number,
+): TimerPhase {
+  if (!session) {
+    return 'idle';
+  }
+  const elapsedSec = getElapsedSec(session, nowMs);
+  if (elapsedSec === MAX_DURATION_SEC) {
+    return 'autoStopped';
+  }
+  if (!session.running) {
+    return 'stopped';
+  }
+  return elapsedSec < thresholdMin * SECONDS_PER_MINUTE ? 'running' : 'overdue';
+}
+
+/** Returns `mm:ss`. */
+export function formatElapsedTime(elapsedSec: number): string {
+  return [Math.floor(elapsedSec / SECONDS_PER_MINUTE), elapsedSec % SECONDS_PER_MINUTE]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
+}

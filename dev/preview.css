@@ -10,6 +10,18 @@
   display: none;
 }
 
+.preview-banner {
+  position: fixed;
+  top: 12px;
+  right: 12px;
+  padding: 14px 18px;
+  border: 0;
+  border-radius: 16px;
+  background: #111;
+  color: #fff;
+  cursor: pointer;
+}
+
 /* A heading takes focus for screen readers only. */
 [role='heading']:focus {
   outline: none;

@@ -1,8 +1,11 @@
+import type { NotificationPermission } from '@/services/types';
+
 import type { SampleDiaryOptions } from './sampleDiary';
 
 export interface PreviewOptions {
   sampleDiary: SampleDiaryOptions;
   fontScale: number;
+  notificationPermission: NotificationPermission;
   shouldFailWrites: boolean;
 }
 
@@ -20,6 +23,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
       seed: readNumber('sampleSeed', 1),
     },
     fontScale: readNumber('fontScale', 1),
+    notificationPermission: params.get('notifications') === 'denied' ? 'denied' : 'granted',
     shouldFailWrites: params.get('failWrites') === '1',
   };
 }

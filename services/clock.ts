@@ -32,5 +32,9 @@ export function createTimeZone(timeZoneName?: string): TimeZone {
 }
 
 export function createClock(getTimeZone: () => TimeZone = createTimeZone): ClockService {
-  return { getTimeZone, getTimestamp: () => createTimestamp(Date.now(), getTimeZone()) };
+  return {
+    getTimeZone,
+    getEpochMs: () => Date.now(),
+    getTimestamp: () => createTimestamp(Date.now(), getTimeZone()),
+  };
 }

@@ -8,9 +8,14 @@ import { createClock } from './clock';
 import { deviceCrypto } from './crypto';
 import { AndroidDateTimeField } from './dateTimeField/AndroidDateTimeField';
 import { IosDateTimeField } from './dateTimeField/IosDateTimeField';
+import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { deviceLocale } from './locale';
+import { createDeviceNotifications } from './notifications';
+import { deviceScreenPrivacy } from './screenPrivacy';
+import { deviceSecureStore } from './secureStore';
 import { deviceSqliteDriver } from './sqliteDriver';
+import { createSystemSettings } from './systemSettings';
 import type { Services } from './types';
 
 export function createDeviceServices(): Services {
@@ -19,6 +24,11 @@ export function createDeviceServices(): Services {
     clock: createClock(),
     locale: deviceLocale,
     crypto: deviceCrypto,
+    secureStore: deviceSecureStore,
+    screenPrivacy: deviceScreenPrivacy,
+    notifications: createDeviceNotifications(),
+    systemSettings: createSystemSettings(),
+    files: deviceFiles,
     haptics: deviceHaptics,
     accessibility: deviceAccessibility,
     appearance: deviceAppearance,

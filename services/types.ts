@@ -4,12 +4,15 @@ import type { HostInstance } from 'react-native';
 import type { ColorScheme } from '@/constants/colors';
 import type { DiaryDatabase } from '@/database/types';
 import type { DeviceLocale } from '@/domain/dateFormatter';
+import type { LockRecord } from '@/domain/lock';
+import type { Reminder } from '@/domain/reminders';
 import type { ThemeMode } from '@/domain/settings';
 import type { LocalDateTime, Timestamp, TimeZone } from '@/domain/timestamps';
 
 export type Unsubscribe = () => void;
 
 export interface ClockService {
+  getEpochMs: () => number;
   getTimestamp: () => Timestamp;
   /** Returns a snapshot of the device's current time zone. */
   getTimeZone: () => TimeZone;
@@ -21,6 +24,64 @@ export interface LocaleService {
 
 export interface CryptoService {
   createUuid: () => string;
+  /** Returns 16 random bytes as hexadecimal text. */
+  createSalt: () => Promise<string>;
+  /** Returns the digest as hexadecimal text. */
+  computeSha256: (text: string) => Promise<string>;
+}
+
+/** The lock's single value in the Keychain or Keystore. */
+export interface SecureStoreService {
+  readLockRecord: () => Promise<LockRecord | null>;
+  /** Null deletes the value. */
+  saveLockRecord: (record: LockRecord | null) => Promise<void>;
+}
+
+export interface ScreenPrivacyService {
+  /** Hides the app's content in the app switcher while enabled. */
+  setProtection: (isEnabled: boolean) => void;
+}
+
+/** `requestable` means that permission is not granted, but the system would show its prompt. */
+export type NotificationPermission = 'granted' | 'requestable' | 'denied';
+
+export interface NotificationService {
+  readPermission: () => Promise<NotificationPermission>;
+  /** Shows the system prompt if the permission is `requestable`. */
+  requestPermission: () => Promise<NotificationPermission>;
+  scheduleReminder: (reminder: Reminder) => Promise<void>;
+  /** Removes the reminder, whether it is pending or delivered. */
+  cancelReminder: (id: string) => Promise<void>;
+  cancelAllReminders: () => Promise<void>;
+  /** Also reports a tap that launched the app. */
+  subscribeToTaps: (onTap: (reminderId: string) => void) => Unsubscribe;
+}
+
+export interface SystemSettingsService {
+  openAppSettings: () => void;
+  /** Null where the system has no such setting: on iOS and before Android 12. */
+  openExactAlarmSettings: (() => void) | null;
+}
+
+/** The share sheet does not report whether the user sent the file or cancelled. */
+export type ShareResult = 'opened' | 'unavailable';
+
+export type PickResult =
+  | { status: 'picked'; fileName: string; bytes: Uint8Array }
+  | { status: 'tooLarge'; fileName: string }
+  | { status: 'cancelled' };
+
+export interface FileService {
+  shareText: (file: {
+    fileName: string;
+    type: 'csv' | 'json';
+    text: string;
+  }) => Promise<ShareResult>;
+  sharePdf: (file: { fileName: string; html: string }) => Promise<ShareResult>;
+  /** A file of more than `maxByteCount` bytes is not read. */
+  pickFile: (maxByteCount: number) => Promise<PickResult>;
+  /** Deletes shared files and the temporary copies of the picker and the printer. */
+  deleteCachedFiles: () => void;
 }
 
 export interface HapticsService {
@@ -62,6 +123,11 @@ export interface Services {
   clock: ClockService;
   locale: LocaleService;
   crypto: CryptoService;
+  secureStore: SecureStoreService;
+  screenPrivacy: ScreenPrivacyService;
+  notifications: NotificationService;
+  systemSettings: SystemSettingsService;
+  files: FileService;
   haptics: HapticsService;
   accessibility: AccessibilityService;
   appearance: AppearanceService;

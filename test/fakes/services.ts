@@ -1,10 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { createClock, createTimeZone } from '@/services/clock';
 import type { Services } from '@/services/types';
 
 import { createFakeDatabase } from './database';
 import { FakeDateTimeField } from './FakeDateTimeField';
+import { createFakeNotifications } from './notifications';
+import { createFakeSecureStore } from './secureStore';
 
 /** Reads the time from Jest's fake timers, in a zone that a test can change. */
 function createFakeClock() {
@@ -28,7 +30,21 @@ export function createFakeServices() {
         firstWeekdayIndex: 0,
       })),
     },
-    crypto: { createUuid: () => randomUUID() },
+    crypto: {
+      createUuid: () => randomUUID(),
+      createSalt: async () => randomBytes(16).toString('hex'),
+      computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
+    },
+    secureStore: createFakeSecureStore(),
+    screenPrivacy: { setProtection: jest.fn() },
+    notifications: createFakeNotifications(),
+    systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },
+    files: {
+      shareText: jest.fn(async () => 'opened'),
+      sharePdf: jest.fn(async () => 'opened'),
+      pickFile: jest.fn(async () => ({ status: 'cancelled' })),
+      deleteCachedFiles: jest.fn(),
+    },
     haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
     accessibility: {
       announceMessage: jest.fn(),

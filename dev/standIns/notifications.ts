@@ -1,0 +1,49 @@
+import type { Reminder } from '@/domain/reminders';
+import { MS_PER_SECOND } from '@/domain/timestamps';
+import type { NotificationPermission, NotificationService } from '@/services/types';
+import dayjs from 'dayjs';
+
+import { showBanner } from './banner';
+
+function getDelayMs(trigger: Reminder['trigger']): number {
+  if (trigger.type === 'delay') {
+    return trigger.delaySec * MS_PER_SECOND;
+  }
+  const timeToday = dayjs().hour(trigger.hour).minute(trigger.minute).startOf('minute');
+  return (timeToday.isAfter() ? timeToday : timeToday.add(1, 'day')).diff();
+}
+
+/** Shows each reminder once, as a banner, if the page is still open when it is due. */
+export function createBrowserNotifications(
+  permission: NotificationPermission,
+): NotificationService {
+  const cancelCallbacksById = new Map<string, () => void>();
+  const tapListeners = new Set<(reminderId: string) => void>();
+
+  function deliverReminder({ id, message }: Reminder) {
+    const banner = showBanner(`Fennel: ${message}`, () =>
+      tapListeners.forEach((onTap) => onTap(id)),
+    );
+    cancelCallbacksById.set(id, () => banner.remove());
+  }
+
+  return {
+    readPermission: () => Promise.resolve(permission),
+    requestPermission: () => Promise.resolve(permission),
+
+    scheduleReminder(reminder) {
+      const timeoutId = setTimeout(() => deliverReminder(reminder), getDelayMs(reminder.trigger));
+      cancelCallbacksById.set(reminder.id, () => clearTimeout(timeoutId));
+      return Promise.resolve();
+    },
+
+    cancelReminder: (id) => Promise.resolve(cancelCallbacksById.get(id)?.()),
+    cancelAllReminders: () =>
+      Promise.resolve(cancelCallbacksById.forEach((cancelReminder) => cancelReminder())),
+
+    subscribeToTaps(onTap) {
+      tapListeners.add(onTap);
+      return () => tapListeners.delete(onTap);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+
+import type { FileService, ShareResult } from './types';
+
+const EXPORT_DIRECTORY = 'Exports';
+
+/** expo-document-picker and expo-print write to the last two. */
+const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'DocumentPicker', 'Print'];
+
+const SHARE_OPTIONS = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+};
+
+/** In points. Only iOS uses them; Android takes the margins from the `@page` rule of the HTML. */
+const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+function createExportFile(fileName: string): File {
+  const file = new File(Paths.cache, EXPORT_DIRECTORY, fileName);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+/** The file stays in the cache, because an Android receiver can read it after the sheet closes. */
+async function shareFile(file: File, type: keyof typeof SHARE_OPTIONS): Promise<ShareResult> {
+  if (!(await isAvailableAsync())) {
+    return 'unavailable';
+  }
+  await shareAsync(file.uri, SHARE_OPTIONS[type]);
+  return 'opened';
+}
+
+export const deviceFiles: FileService = {
+  async shareText({ fileName, type, text }) {
+    const file = createExportFile(fileName);
+    file.write(text);
+    return shareFile(file, type);
+  },
+
+  async sharePdf({ fileName, html }) {
+    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+    const file = createExportFile(fileName);
+    await new File(uri).move(file, { overwrite: true });
+    return shareFile(file, 'pdf');
+  },
+
+  async pickFile(maxByteCount) {
+    // Android providers report inconsistent MIME types for CSV, so a filter would disable files.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) {
+      return { status: 'cancelled' };
+    }
+    const cachedCopy = new File(asset.uri);
+    try {
+      return cachedCopy.size > maxByteCount
+        ? { status: 'tooLarge', fileName: asset.name }
+        : { status: 'picked', fileName: asset.name, bytes: await cachedCopy.bytes() };
+    } finally {
+      cachedCopy.delete();
+    }
+  },
+
+  deleteCachedFiles() {
+    CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache, name))
+      .filter((directory) => directory.exists)
+      .forEach((directory) => directory.delete());
+  },
+};

@@ -1,0 +1,93 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { Reminder } from '@/domain/reminders';
+
+import type { NotificationPermission, NotificationService, Unsubscribe } from './types';
+
+const CHANNEL_ID = 'reminders';
+
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Reminders',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+async function readPermission(): Promise<NotificationPermission> {
+  // Android 13 reports the status "denied" before its first prompt, so the status is not used.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) {
+    return 'granted';
+  }
+  return canAskAgain ? 'requestable' : 'denied';
+}
+
+async function requestPermission(): Promise<NotificationPermission> {
+  if ((await readPermission()) === 'requestable') {
+    // Android shows no prompt until a channel exists.
+    await createAndroidChannel();
+    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  }
+  return readPermission();
+}
+
+function createTriggerInput(trigger: Reminder['trigger']): Notifications.NotificationTriggerInput {
+  const { TIME_INTERVAL, DAILY } = Notifications.SchedulableTriggerInputTypes;
+  return trigger.type === 'delay'
+    ? { type: TIME_INTERVAL, seconds: trigger.delaySec, channelId: CHANNEL_ID }
+    : { type: DAILY, hour: trigger.hour, minute: trigger.minute, channelId: CHANNEL_ID };
+}
+
+function subscribeToTaps(onTap: (reminderId: string) => void): Unsubscribe {
+  function consumeResponse(response: Notifications.NotificationResponse | null) {
+    if (response) {
+      Notifications.clearLastNotificationResponse();
+      onTap(response.notification.request.identifier);
+    }
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(consumeResponse);
+  consumeResponse(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
+}
+
+export function createDeviceNotifications(): NotificationService {
+  // Without a handler nothing shows in the foreground, and without sound Android hides the banner.
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    readPermission,
+    requestPermission,
+    subscribeToTaps,
+
+    async scheduleReminder({ id, message, trigger }) {
+      await createAndroidChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title: 'Fennel', body: message, sound: true },
+        trigger: createTriggerInput(trigger),
+      });
+    },
+
+    async cancelReminder(id) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
+    },
+
+    async cancelAllReminders() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+
+import { deviceFiles } from '@/services/files';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  isAvailableAsync: jest.fn(async () => true),
+  shareAsync: jest.fn(),
+}));
+
+const CSV_FILE = { fileName: 'diary.csv', type: 'csv', text: 'id,kind' };
+
+function createCachedFile(directoryName: string, text: string) {
+  const file = new File(Paths.cache, directoryName, 'temporary');
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+  return file;
+}
+
+function mockPickedFile(text: string) {
+  const file = createCachedFile('DocumentPicker', text);
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'diary.csv', uri: file.uri }] });
+  return file;
+}
+
+function getSharedFile() {
+  return new File(shareAsync.mock.lastCall[0]);
+}
+
+test('shares text under its file name and type', async () => {
+  await deviceFiles.shareText(CSV_FILE);
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/diary\.csv$/), {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  });
+});
+
+test('a second export on one day replaces the first', async () => {
+  await deviceFiles.shareText(CSV_FILE);
+
+  await deviceFiles.shareText({ ...CSV_FILE, text: 'id' });
+
+  expect(await getSharedFile().text()).toBe('id');
+});
+
+test('keeps the file when sharing is unavailable', async () => {
+  isAvailableAsync.mockResolvedValueOnce(false);
+
+  const result = await deviceFiles.shareText({ ...CSV_FILE, fileName: 'unshared.csv' });
+
+  expect(result).toBe('unavailable');
+  expect(new File(Paths.cache, 'Exports', 'unshared.csv').exists).toBe(true);
+});
+
+test('shares the printed PDF under the given name', async () => {
+  printToFileAsync.mockResolvedValue({ uri: createCachedFile('Print', '%PDF').uri });
+
+  await deviceFiles.sharePdf({ fileName: 'report.pdf', html: '<p>Report</p>' });
+
+  expect(getSharedFile().name).toBe('report.pdf');
+  expect(await getSharedFile().text()).toBe('%PDF');
+});
+
+test('reads a picked file at the size limit', async () => {
+  mockPickedFile('abc');
+
+  const { bytes } = await deviceFiles.pickFile(3);
+
+  expect([...bytes]).toEqual([97, 98, 99]);
+});
+
+test('refuses a picked file over the size limit', async () => {
+  mockPickedFile('abcd');
+
+  expect(await deviceFiles.pickFile(3)).toEqual({ status: 'tooLarge', fileName: 'diary.csv' });
+});
+
+test('deletes the copy that the picker made', async () => {
+  const cachedCopy = mockPickedFile('abc');
+
+  await deviceFiles.pickFile(3);
+
+  expect(cachedCopy.exists).toBe(false);
+});
+
+test('reports a cancelled picker', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await deviceFiles.pickFile(3)).toEqual({ status: 'cancelled' });
+});
+
+test.each(['Exports', 'DocumentPicker', 'Print'])('deletes cached files in %s', (directoryName) => {
+  const file = createCachedFile(directoryName, 'private');
+
+  deviceFiles.deleteCachedFiles();
+
+  expect(file.exists).toBe(false);
+});

@@ -1,0 +1,40 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import { deviceSecureStore } from '@/services/secureStore';
+
+jest.mock('expo-secure-store', () => ({
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'whenUnlockedThisDeviceOnly',
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+
+const RECORD = { patternHash: 'hash', patternSalt: 'salt', failedAttempts: 5, lockedUntil: 1000 };
+const RECORD_JSON =
+  '{"patternHash":"hash","patternSalt":"salt","failedAttempts":5,"lockedUntil":1000}';
+
+test('stores the record as one value that does not migrate to another device', async () => {
+  await deviceSecureStore.saveLockRecord(RECORD);
+
+  expect(setItemAsync).toHaveBeenCalledWith('lockRecord', RECORD_JSON, {
+    keychainAccessible: 'whenUnlockedThisDeviceOnly',
+  });
+});
+
+test('reads the stored record', async () => {
+  getItemAsync.mockResolvedValue(RECORD_JSON);
+
+  expect(await deviceSecureStore.readLockRecord()).toEqual(RECORD);
+});
+
+test('rejects a malformed value instead of reporting no lock', async () => {
+  getItemAsync.mockResolvedValue('{}');
+
+  await expect(deviceSecureStore.readLockRecord()).rejects.toThrow('patternHash');
+});
+
+test('null deletes the value', async () => {
+  await deviceSecureStore.saveLockRecord(null);
+
+  expect(deleteItemAsync).toHaveBeenCalledWith('lockRecord');
+});

@@ -1,6 +1,7 @@
 import {
   combineSlices,
   configureStore,
+  type Reducer,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -11,17 +12,33 @@ import { api } from './api';
 import { deviceSlice, readDeviceState } from './deviceSlice';
 import { dietSheetSlice } from './diary/dietSheetSlice';
 import { entryDraftSlice } from './diary/entryDraftSlice';
+import { lockSlice } from './lock/lockSlice';
+import { notificationSlice } from './reminders/notificationSlice';
+import { resetUserState } from './resetUserState';
 import { startupSlice } from './startupSlice';
+import { timerSlice } from './timer/timerSlice';
 import { toastSlice } from './toastSlice';
 
-const rootReducer = combineSlices(
+const combinedReducer = combineSlices(
   api,
   deviceSlice,
   dietSheetSlice,
   entryDraftSlice,
+  lockSlice,
+  notificationSlice,
   startupSlice,
+  timerSlice,
   toastSlice,
 );
+
+const rootReducer: Reducer<RootState, UnknownAction, Partial<RootState>> = (state, action) => {
+  if (state && resetUserState.match(action)) {
+    // Every slice that is not named here returns to its initial state.
+    const { device, lock, startup } = state;
+    return combinedReducer({ api: state.api, device, lock, startup }, action);
+  }
+  return combinedReducer(state, action);
+};
 
 export function createAppStore(services: Services) {
   // The development checks would traverse thousands of cached rows after every action.
@@ -39,6 +56,6 @@ export function createAppStore(services: Services) {
   });
 }
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof combinedReducer>;
 export type AppStore = ReturnType<typeof createAppStore>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

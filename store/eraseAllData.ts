@@ -1,9 +1,26 @@
+import { api } from './api';
 import type { AppThunk } from './createAppStore';
-import { startApp } from './startApp';
+import { setLockedUntil, setLockStatus } from './lock/lockSlice';
+import { resetUserState } from './resetUserState';
+import { loadSettings } from './settingsApi';
+import { completeErase } from './startupSlice';
+import { openToast } from './toastSlice';
 
+/** The pattern is deleted last, so an erase that fails halfway leaves the remainder locked. */
 export function eraseAllData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
+  return async (dispatch, _getState, { database, files, notifications, secureStore }) => {
     await database.resetDatabase();
-    await dispatch(startApp());
+    dispatch(resetUserState());
+    dispatch(api.util.resetApiState());
+    await dispatch(loadSettings());
+    files.deleteCachedFiles();
+    await notifications.cancelAllReminders();
+
+    await secureStore.saveLockRecord(null);
+    dispatch(setLockedUntil(null));
+    dispatch(setLockStatus('disabled'));
+
+    dispatch(completeErase());
+    dispatch(openToast({ kind: 'success', message: 'All data erased' }));
   };
 }

@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 import { api, createQueryFn, createVoidQueryFn } from './api';
-import type { RootState } from './createAppStore';
+import type { AppThunk, RootState } from './createAppStore';
 
-export const settingsApi = api.injectEndpoints({
+const settingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSettings: build.query<Settings, void>({
       queryFn: createQueryFn((_argument, { database }) =>
@@ -23,9 +23,16 @@ export const settingsApi = api.injectEndpoints({
 
 export const { useUpdateSettingsMutation } = settingsApi;
 
+/** Reads the settings and leaves the subscription open, which keeps `selectSettings` current. */
+export function loadSettings(): AppThunk<Promise<Settings>> {
+  return (dispatch) =>
+    dispatch(
+      settingsApi.endpoints.getSettings.initiate(undefined, { forceRefetch: true }),
+    ).unwrap();
+}
+
 const selectSettingsQuery = settingsApi.endpoints.getSettings.select();
 
-/** `startApp` holds the subscription that keeps this query loaded. */
 export function selectSettings(state: RootState): Settings {
   return selectSettingsQuery(state).data ?? DEFAULT_SETTINGS;
 }

@@ -1,19 +1,26 @@
 import type { AppThunk } from './createAppStore';
-import { settingsApi } from './settingsApi';
+import { loadLockState } from './lock/lockThunks';
+import { loadSettings } from './settingsApi';
 import { setStartupStatus } from './startupSlice';
+import { loadTimerSession } from './timer/timerThunks';
 
 /** Opens the database and loads the state that the first screen needs. */
 export function startApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
+  return async (dispatch, _getState, { database, files, secureStore }) => {
     try {
+      files.deleteCachedFiles();
       const openResult = await database.openDatabase();
       if (openResult === 'newerVersion') {
         dispatch(setStartupStatus('newerVersion'));
         return;
       }
-      await dispatch(
-        settingsApi.endpoints.getSettings.initiate(undefined, { forceRefetch: true }),
-      ).unwrap();
+      if (openResult === 'created') {
+        // iOS keeps Keychain items after an uninstall.
+        await secureStore.saveLockRecord(null);
+      }
+      await dispatch(loadSettings());
+      await dispatch(loadTimerSession());
+      await dispatch(loadLockState());
       dispatch(setStartupStatus('ready'));
     } catch {
       dispatch(setStartupStatus('failed'));

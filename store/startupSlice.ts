@@ -1,15 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type StartupStatus = 'loading' | 'ready' | 'failed' | 'newerVersion';
+interface StartupState {
+  status: 'loading' | 'ready' | 'failed' | 'newerVersion';
+  /** The key of the tabs, so that an erase also discards their component state. */
+  eraseCount: number;
+}
 
-const initialState: { status: StartupStatus } = { status: 'loading' };
+const initialState: StartupState = { status: 'loading', eraseCount: 0 };
 
 export const startupSlice = createSlice({
   name: 'startup',
   initialState,
   reducers: {
-    setStartupStatus: (_state, { payload }: PayloadAction<StartupStatus>) => ({ status: payload }),
+    setStartupStatus(state, { payload }: PayloadAction<StartupState['status']>) {
+      state.status = payload;
+    },
+    completeErase(state) {
+      state.status = 'ready';
+      state.eraseCount += 1;
+    },
   },
 });
 
-export const { setStartupStatus } = startupSlice.actions;
+export const { setStartupStatus, completeErase } = startupSlice.actions;

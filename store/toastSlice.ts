@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { EntryChange } from './diary/entryWrites';
+import { lockApp } from './lock/lockSlice';
 
 export interface ToastContent {
   kind: 'success' | 'info' | 'error';
@@ -18,6 +19,7 @@ export const toastSlice = createSlice({
     openToast: (_state, { payload }: PayloadAction<ToastContent>) => ({ content: payload }),
     closeToast: () => initialState,
   },
+  extraReducers: (builder) => builder.addCase(lockApp, () => initialState),
 });
 
 export const { openToast, closeToast } = toastSlice.actions;

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { DietSheetContainer } from '@/components/diet/DietSheetContainer';
 import { useReopenEntryForm } from '@/components/entry/form/useReopenEntryForm';
 import { ToastContainer } from '@/components/navigation/ToastContainer';
+import { useOpenRequestedTimer } from '@/components/timer/useOpenRequestedTimer';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 
 // This boundary is inside the store's provider, so an open form's draft survives a render error.
@@ -16,12 +17,15 @@ const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } a
 
 export default function UnlockedLayout() {
   useReopenEntryForm();
+  useOpenRequestedTimer();
   return (
     <OverlayHost toast={<ToastContainer />}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="entry/new" options={FORM_OPTIONS} />
         <Stack.Screen name="entry/[id]" options={FORM_OPTIONS} />
+        {/* The swipe-back gesture would compete with drawing a pattern. */}
+        <Stack.Screen name="settings/pattern-lock" options={{ gestureEnabled: false }} />
       </Stack>
       <DietSheetContainer />
     </OverlayHost>

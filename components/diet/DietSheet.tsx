@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -8,29 +6,30 @@ import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
 import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { DayKey } from '@/domain/days';
-import { FOOD_TAG_IDS, FOOD_TAG_LABELS, toggleTag, type FoodTagId } from '@/domain/diet';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { FOOD_TAG_IDS, FOOD_TAG_LABELS, type FoodTagId } from '@/domain/diet';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useSaveCheckinMutation } from '@/store/diary/diaryApi';
+import { toggleDraftTag } from '@/store/diary/dietSheetSlice';
 import { openToast } from '@/store/toastSlice';
 
 import { FOOD_ICONS } from './foodIcons';
 
 interface DietSheetProps {
   dayKey: DayKey;
-  initialTags: FoodTagId[];
+  savedTags: FoodTagId[];
   onClose: () => void;
 }
 
-export function DietSheet({ dayKey, initialTags, onClose }: DietSheetProps) {
+export function DietSheet({ dayKey, savedTags, onClose }: DietSheetProps) {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { formatDate, formatRelativeDate } = useDateFormatter();
   const isToday = useTodayKey() === dayKey;
-  const [selectedTags, setSelectedTags] = useState(initialTags);
+  const selectedTags = useAppSelector((state) => state.dietSheet.draftTags) ?? savedTags;
   const [saveCheckin, { isError }] = useSaveCheckinMutation();
 
   const saveTags = useExclusiveAction(async (tags: FoodTagId[]) => {
@@ -57,7 +56,7 @@ export function DietSheet({ dayKey, initialTags, onClose }: DietSheetProps) {
             icon={FOOD_ICONS[tagId]}
             label={FOOD_TAG_LABELS[tagId]}
             isSelected={selectedTags.includes(tagId)}
-            onPress={() => setSelectedTags((tags) => toggleTag(tags, tagId))}
+            onPress={() => dispatch(toggleDraftTag({ tagId, savedTags }))}
           />
         ))}
       </TwoColumnGrid>

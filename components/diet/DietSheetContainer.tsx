@@ -22,10 +22,8 @@ export function DietSheetContainer() {
   }
 
   if (dayKey !== null && query.currentData) {
-    const initialTags = getDay(query.currentData, dayKey).checkin?.tags ?? [];
-    return (
-      <DietSheet key={dayKey} dayKey={dayKey} initialTags={initialTags} onClose={closeSheet} />
-    );
+    const savedTags = getDay(query.currentData, dayKey).checkin?.tags ?? [];
+    return <DietSheet key={dayKey} dayKey={dayKey} savedTags={savedTags} onClose={closeSheet} />;
   }
   if (query.isError) {
     return (

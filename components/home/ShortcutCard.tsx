@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -10,15 +10,27 @@ import { SPACING } from '@/constants/layout';
 interface ShortcutCardProps {
   icon: IconName;
   label: string;
+  status?: string;
   href: Href;
 }
 
-export function ShortcutCard({ icon, label, href }: ShortcutCardProps) {
+export function ShortcutCard({ icon, label, status, href }: ShortcutCardProps) {
   return (
-    <Touchable aria-label={label} onPress={() => router.navigate(href)} style={styles.button}>
+    <Touchable
+      aria-label={status ? `${label}, ${status}` : label}
+      onPress={() => router.navigate(href)}
+      style={styles.button}
+    >
       <Card style={styles.card}>
         <Icon name={icon} size={22} color="accent" />
-        <AppText variant="bodyStrong">{label}</AppText>
+        <View style={styles.textColumn}>
+          <AppText variant="bodyStrong">{label}</AppText>
+          {status !== undefined && (
+            <AppText variant="captionStrong" color="accent" hasTabularNumerals>
+              {status}
+            </AppText>
+          )}
+        </View>
       </Card>
     </Touchable>
   );
@@ -26,6 +38,7 @@ export function ShortcutCard({ icon, label, href }: ShortcutCardProps) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
+  textColumn: { flex: 1 },
   card: {
     flexGrow: 1,
     flexDirection: 'row',

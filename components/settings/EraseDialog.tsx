@@ -5,8 +5,13 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { eraseAllData } from '@/store/eraseAllData';
 
-/** Asks for confirmation twice, then erases all data. */
-export function EraseDialog({ onClose }: { onClose: () => void }) {
+interface EraseDialogProps {
+  onCancel: () => void;
+  onErased?: () => void;
+}
+
+/** Asks for confirmation twice, then erases all data, which unmounts the dialog's screen. */
+export function EraseDialog({ onCancel, onErased }: EraseDialogProps) {
   const dispatch = useAppDispatch();
   const [isFinalStep, setIsFinalStep] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -15,7 +20,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
     async () => {
       setErrorMessage(null);
       await dispatch(eraseAllData());
-      onClose();
+      onErased?.();
     },
     () => setErrorMessage('Could not erase everything, try again'),
   );
@@ -24,11 +29,11 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
     return (
       <ConfirmDialog
         title="Erase all data?"
-        message="This removes every entry, food and setting from this phone."
+        message="This removes every entry, food, reminder and setting from this phone, and the pattern lock."
         confirmLabel="Continue"
         isDestructive
         onConfirm={() => setIsFinalStep(true)}
-        onCancel={onClose}
+        onCancel={onCancel}
       />
     );
   }
@@ -38,9 +43,11 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
       message="This can’t be undone. Only a backup that you saved elsewhere can bring your diary back."
       confirmLabel="Erase everything"
       isDestructive
+      // The second tap of a double tap on Continue must not land on this confirm button.
+      isCancelFirst
       errorMessage={errorMessage}
       onConfirm={eraseData}
-      onCancel={onClose}
+      onCancel={onCancel}
     />
   );
 }

@@ -26,7 +26,7 @@ export function DatabaseErrorScreen() {
           onPress={() => setIsEraseDialogOpen(true)}
         />
       </MessageScreen>
-      {isEraseDialogOpen && <EraseDialog onClose={() => setIsEraseDialogOpen(false)} />}
+      {isEraseDialogOpen && <EraseDialog onCancel={() => setIsEraseDialogOpen(false)} />}
     </OverlayHost>
   );
 }

@@ -16,6 +16,8 @@ export interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Puts Cancel above the confirm button. */
+  isCancelFirst?: boolean;
   errorMessage?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
@@ -28,6 +30,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive,
+  isCancelFirst,
   errorMessage,
   onConfirm,
   onCancel,
@@ -43,7 +46,7 @@ export function ConfirmDialog({
             <OverlayTitle>{title}</OverlayTitle>
             <AppText color="foregroundMuted">{message}</AppText>
             {errorMessage ? <ErrorNotice message={errorMessage} /> : null}
-            <View style={styles.actions}>
+            <View style={[styles.actions, isCancelFirst && styles.reversedActions]}>
               <Button
                 variant={isDestructive ? 'destructive' : 'primary'}
                 label={confirmLabel}
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
     boxShadow: CARD_SHADOW,
   },
   content: { gap: SPACING.sm, padding: SPACING.xl },
+  reversedActions: { flexDirection: 'column-reverse' },
   actions: { gap: SPACING.sm, marginTop: SPACING.md },
 });

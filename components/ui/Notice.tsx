@@ -29,7 +29,7 @@ export function Notice({ icon, tone, title, message, children }: NoticeProps) {
           {title}
         </AppText>
         {message !== undefined && <AppText variant="detail">{message}</AppText>}
-        {children}
+        {children !== undefined && <View style={styles.action}>{children}</View>}
       </View>
     </View>
   );
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADII.control,
   },
+  action: { marginTop: SPACING.xs },
   textColumn: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
 });

@@ -1,6 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { AppState, BackHandler, type AppStateStatus } from 'react-native';
 
+import { flushUpdates } from './userActions';
+
 /** Replaces `addEventListener` of `emitter` and returns the live set of its listeners. */
 function captureListeners(emitter, capturedEventName: string) {
   const listeners = new Set();
@@ -30,6 +32,11 @@ export async function suspendApp(durationMs: number) {
   await setAppState('background');
   jest.setSystemTime(Date.now() + durationMs);
   await setAppState('active');
+}
+
+export async function tapNotification({ notifications }, reminderId: string) {
+  await act(async () => notifications.emitTap(reminderId));
+  await flushUpdates();
 }
 
 export async function pressHardwareBack() {

@@ -1,10 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
+import { useAppSelector } from '@/hooks/useAppStore';
 
 export default function TabsLayout() {
+  const eraseCount = useAppSelector((state) => state.startup.eraseCount);
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
+    <Tabs
+      key={eraseCount}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
       <Tabs.Screen name="index" />
     </Tabs>
   );

@@ -1,9 +1,12 @@
 import { QuickLogButtons } from '@/components/home/QuickLogButtons';
 import { RecentActivity } from '@/components/home/RecentActivity';
 import { ShortcutCard } from '@/components/home/ShortcutCard';
+import { TimerShortcut } from '@/components/home/TimerShortcut';
+import { LockNowButton } from '@/components/lock/LockNowButton';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { TabScrollView } from '@/components/navigation/TabScrollView';
+import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
@@ -13,9 +16,14 @@ export default function HomeRoute() {
   return (
     <TabScreen>
       <TabScrollView>
-        <TabHeader title="Today" caption={formatDate(todayKey, 'full')} />
+        <TabHeader title="Today" caption={formatDate(todayKey, 'full')}>
+          <LockNowButton />
+        </TabHeader>
         <QuickLogButtons />
-        <ShortcutCard icon="create-outline" label="Detailed log" href="/entry/new" />
+        <TwoColumnGrid>
+          <ShortcutCard icon="create-outline" label="Detailed log" href="/entry/new" />
+          <TimerShortcut />
+        </TwoColumnGrid>
         <RecentActivity />
       </TabScrollView>
     </TabScreen>

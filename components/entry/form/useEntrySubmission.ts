@@ -6,7 +6,9 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/hooks/useServices';
+import { useWriteAction } from '@/hooks/useWriteAction';
 import { openDietSheet } from '@/store/diary/dietSheetSlice';
+import { clearTimer } from '@/store/timer/timerThunks';
 import { openToast } from '@/store/toastSlice';
 
 import { useEntrySaver } from '../useEntrySaver';
@@ -22,6 +24,7 @@ export function useEntrySubmission(draft: EntryDraft) {
   const { clock } = useServices();
   const { formatTime } = useDateFormatter();
   const closeScreen = useCloseScreen();
+  const clearSavedTimer = useWriteAction(() => dispatch(clearTimer()));
   const [failure, setFailure] = useState<{ message: string; occurredAt: Timestamp } | null>(null);
   const { kind, occurredAt } = draft.entry;
 
@@ -36,6 +39,9 @@ export function useEntrySubmission(draft: EntryDraft) {
         openToast({ kind: 'success', message: `Logged at ${formatTime(entry.occurredAt)}` }),
       );
       dispatch(openDietSheet(entry.dayKey));
+      if (draft.source === 'timer') {
+        clearSavedTimer();
+      }
     },
     onFailure: ({ message }) => setFailure({ message, occurredAt }),
   });

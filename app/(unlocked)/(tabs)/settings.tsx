@@ -1,0 +1,21 @@
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { TabScrollView } from '@/components/navigation/TabScrollView';
+import { AppSection } from '@/components/settings/AppSection';
+import { DataSection } from '@/components/settings/DataSection';
+import { PrivacySection } from '@/components/settings/PrivacySection';
+import { RemindersSection } from '@/components/settings/RemindersSection';
+
+export default function SettingsRoute() {
+  return (
+    <TabScreen>
+      <TabScrollView>
+        <TabHeader title="Settings" />
+        <PrivacySection />
+        <RemindersSection />
+        <DataSection />
+        <AppSection />
+      </TabScrollView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { IconButton } from '@/components/ui/IconButton';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { lockApp, selectHasPattern } from '@/store/lock/lockSlice';
+
+export function LockNowButton() {
+  const dispatch = useAppDispatch();
+  const hasPattern = useAppSelector(selectHasPattern);
+  if (!hasPattern) {
+    return null;
+  }
+  return (
+    <IconButton
+      isRaised
+      icon="lock-closed-outline"
+      label="Lock now"
+      onPress={() => dispatch(lockApp())}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+
+import { EraseDialog } from './EraseDialog';
+
+export function DataSection() {
+  const [isEraseDialogOpen, setIsEraseDialogOpen] = useState(false);
+  return (
+    <Section label="Your data">
+      <ListCard>
+        <ListRow
+          icon="trash-outline"
+          title="Erase all data"
+          isDestructive
+          onPress={() => setIsEraseDialogOpen(true)}
+        />
+      </ListCard>
+      {isEraseDialogOpen && (
+        <EraseDialog
+          onErased={() => router.navigate('/')}
+          onCancel={() => setIsEraseDialogOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

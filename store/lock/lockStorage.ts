@@ -1,0 +1,40 @@
+import { createLockRecord, type LockRecord } from '@/domain/lock';
+import { serializePattern, type Pattern } from '@/domain/pattern';
+import type { PatternDigest } from '@/domain/settings';
+import type { Services } from '@/services/types';
+
+export function hashPattern({ crypto }: Services, pattern: Pattern, salt: string): Promise<string> {
+  return crypto.computeSha256(`${salt}:${serializePattern(pattern)}`);
+}
+
+/** Android returns null after it loses a Keystore key, so null falls back to the database's copy. */
+export async function readLockRecord({
+  secureStore,
+  database,
+}: Services): Promise<LockRecord | null> {
+  const record = await secureStore.readLockRecord();
+  if (record) {
+    return record;
+  }
+  const digest = await database.runQuery(({ settingsRepo }) => settingsRepo.readPatternDigest());
+  return digest && createLockRecord(digest);
+}
+
+/** Writes the database's copy and then the secure store. If the latter fails, restores the copy. */
+export async function savePatternDigest(
+  { secureStore, database }: Services,
+  digest: PatternDigest | null,
+): Promise<void> {
+  const previousDigest = await database.runQuery(({ settingsRepo }) =>
+    settingsRepo.readPatternDigest(),
+  );
+  await database.runTransaction(({ settingsRepo }) => settingsRepo.savePatternDigest(digest));
+  try {
+    await secureStore.saveLockRecord(digest && createLockRecord(digest));
+  } catch (error) {
+    await database.runTransaction(({ settingsRepo }) =>
+      settingsRepo.savePatternDigest(previousDigest),
+    );
+    throw error;
+  }
+}

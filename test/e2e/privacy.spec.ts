@@ -1,0 +1,59 @@
+import { expect, test } from '@playwright/test';
+
+import { clickButton, getControl, openTab } from './pageActions';
+import { drawPattern, setPattern, TEST_PATTERN } from './patternActions';
+
+test('a drawn pattern unlocks the app after a reload', async ({ page }) => {
+  await page.goto('/');
+  await setPattern(page);
+
+  await page.reload();
+  await drawPattern(page, TEST_PATTERN);
+
+  await expect(getControl(page, 'heading', 'Today')).toBeVisible();
+});
+
+test('a drag across middle dots equals the same dots tapped', async ({ page }) => {
+  await page.goto('/');
+  await setPattern(page, [0, 2, 8]);
+  await page.reload();
+
+  await clickButton(page, 'Tap the dots instead');
+  for (const [row, column] of [
+    [1, 1],
+    [1, 2],
+    [1, 3],
+    [2, 3],
+    [3, 3],
+  ]) {
+    await clickButton(page, `Row ${row}, column ${column}`);
+  }
+  await clickButton(page, 'Submit');
+
+  await expect(getControl(page, 'heading', 'Today')).toBeVisible();
+});
+
+test('an erase from the lock screen is permanent', async ({ page }) => {
+  await page.goto('/?sampleDayCount=30');
+  await setPattern(page);
+  await openTab(page, 'Home');
+  await clickButton(page, 'Lock now');
+
+  await clickButton(page, 'Forgot pattern?');
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Erase everything');
+  await page.getByText('All data erased').waitFor();
+  await page.goto('/');
+
+  await expect(page.getByText('Welcome to Fennel')).toBeVisible();
+});
+
+test('a double tap on Continue does not confirm the erase', async ({ page }) => {
+  await page.goto('/settings?sampleDayCount=30');
+  await clickButton(page, 'Erase all data');
+
+  await getControl(page, 'button', 'Continue').dblclick({ delay: 60 });
+  await page.goto('/');
+
+  await expect(page.getByText(/^\d+ movements/)).toBeVisible();
+});

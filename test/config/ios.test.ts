@@ -1,0 +1,63 @@
+import { setUpNativeProject } from './nativeProject';
+
+const project = setUpNativeProject('ios');
+
+async function readPlistKeys(filePath) {
+  const { plist } = await project.readXml(filePath);
+  return plist.dict[0].key ?? [];
+}
+
+test('has no entitlement, so neither push nor iCloud', async () => {
+  expect(await readPlistKeys('Fennel/Fennel.entitlements')).toEqual([]);
+});
+
+describe('Info.plist', () => {
+  let keys;
+
+  beforeAll(async () => {
+    keys = await readPlistKeys('Fennel/Info.plist');
+  });
+
+  test('names a launch screen', () => {
+    expect(keys).toContain('UILaunchStoryboardName');
+  });
+
+  test('has no usage description', () => {
+    expect(keys.filter((key) => key.includes('UsageDescription'))).toEqual([]);
+  });
+
+  test('has no background mode', () => {
+    expect(keys).not.toContain('UIBackgroundModes');
+  });
+
+  test('does not expose the Documents directory to Files or Finder', () => {
+    expect(keys).not.toContain('UIFileSharingEnabled');
+    expect(keys).not.toContain('LSSupportsOpeningDocumentsInPlace');
+    expect(keys).not.toContain('UISupportsDocumentBrowser');
+  });
+});
+
+describe('backup-exclusion module', () => {
+  let linkedModule;
+
+  beforeAll(() => {
+    const { modules } = project.runAutolinking('resolve', '--platform', 'apple');
+    linkedModule = modules.find(({ packageName }) => packageName === 'backup-exclusion');
+  });
+
+  test('is autolinked as an AppDelegate subscriber, also in release builds', () => {
+    expect(linkedModule).toMatchObject({
+      pods: [{ podName: 'BackupExclusion' }],
+      appDelegateSubscribers: ['BackupExclusionAppDelegateSubscriber'],
+      debugOnly: false,
+    });
+  });
+
+  test('defines the subscriber class that it registers', () => {
+    const [className] = linkedModule.appDelegateSubscribers;
+
+    const source = project.readText(`${linkedModule.pods[0].podspecDir}/${className}.swift`);
+
+    expect(source).toContain(`public class ${className}: ExpoAppDelegateSubscriber`);
+  });
+});

@@ -18,11 +18,11 @@ describe.each([
     await database.openDatabase();
   });
 
-  const saveEntries = (...entries) =>
+  const writeEntries = (...entries) =>
     database.runTransaction(({ entryRepo }) => entryRepo.saveAll(entries));
   const listEntries = (range = JANUARY) =>
     database.runQuery(({ entryRepo }) => entryRepo.listInRange(range));
-  const saveCheckins = (...checkins) =>
+  const writeCheckins = (...checkins) =>
     database.runTransaction(({ checkinRepo }) => checkinRepo.saveAll(checkins));
   const listCheckins = () =>
     database.runQuery(({ checkinRepo }) => checkinRepo.listInRange(JANUARY));
@@ -43,7 +43,7 @@ describe.each([
         durationSec: 272,
       });
 
-      await saveEntries(entry);
+      await writeEntries(entry);
 
       expect(await database.runQuery(({ entryRepo }) => entryRepo.findById(entry.id))).toEqual(
         entry,
@@ -57,7 +57,7 @@ describe.each([
     test.each(["'); DROP TABLE entries; --", '{"a": 1}', '007', 'null', '辛い 🌶️\r\n"x"\\'])(
       'stores the note %j as text',
       async (notes) => {
-        await saveEntries(buildMovement('2027-01-09', { notes }));
+        await writeEntries(buildMovement('2027-01-09', { notes }));
 
         expect(await listEntries()).toMatchObject([{ notes }]);
       },
@@ -65,21 +65,21 @@ describe.each([
 
     test('updates the entry with the same id', async () => {
       const entry = buildMovement('2027-01-09');
-      await saveEntries(entry);
+      await writeEntries(entry);
 
-      await saveEntries({ ...entry, bristol: 7 });
+      await writeEntries({ ...entry, bristol: 7 });
 
       expect(await listEntries()).toEqual([{ ...entry, bristol: 7 }]);
     });
 
     test('saves more entries than one batch holds', async () => {
-      await saveEntries(...Array.from({ length: 2001 }, () => buildMovement('2027-01-09')));
+      await writeEntries(...Array.from({ length: 2001 }, () => buildMovement('2027-01-09')));
 
       expect(await listEntries()).toHaveLength(2001);
     });
 
     test('includes both bounds of a range', async () => {
-      await saveEntries(...['01', '02', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)));
+      await writeEntries(...['01', '02', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)));
 
       const entries = await listEntries({ firstDayKey: '2027-01-02', lastDayKey: '2027-01-03' });
 
@@ -87,7 +87,7 @@ describe.each([
     });
 
     test('lists distinct days before the cursor, newest first', async () => {
-      await saveEntries(
+      await writeEntries(
         ...['01', '02', '03', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)),
       );
 
@@ -103,7 +103,7 @@ describe.each([
         buildMovement('2027-01-09'),
         buildMovement('2027-01-09'),
       ];
-      await saveEntries(deletedEntry, retainedEntry);
+      await writeEntries(deletedEntry, retainedEntry);
 
       await database.runTransaction(({ entryRepo }) => entryRepo.deleteByIds([deletedEntry.id]));
 
@@ -111,29 +111,29 @@ describe.each([
     });
 
     test('rejects a second no-poop entry on one day', async () => {
-      await saveEntries(buildNoPoopEntry('2027-01-09'));
+      await writeEntries(buildNoPoopEntry('2027-01-09'));
 
-      await expect(saveEntries(buildNoPoopEntry('2027-01-09'))).rejects.toThrow('UNIQUE');
+      await expect(writeEntries(buildNoPoopEntry('2027-01-09'))).rejects.toThrow('UNIQUE');
     });
   });
 
   describe('CheckinRepo', () => {
     test('replaces the tags of the same day', async () => {
-      await saveCheckins(buildCheckin('2027-01-09', ['spicy']));
+      await writeCheckins(buildCheckin('2027-01-09', ['spicy']));
 
-      await saveCheckins(buildCheckin('2027-01-09', ['fried', 'dairy']));
+      await writeCheckins(buildCheckin('2027-01-09', ['fried', 'dairy']));
 
       expect(await listCheckins()).toEqual([buildCheckin('2027-01-09', ['fried', 'dairy'])]);
     });
 
     test('stores a check-in without tags', async () => {
-      await saveCheckins(buildCheckin('2027-01-09', []));
+      await writeCheckins(buildCheckin('2027-01-09', []));
 
       expect(await listCheckins()).toMatchObject([{ tags: [] }]);
     });
 
     test('starts at the newest day when the cursor is null', async () => {
-      await saveCheckins(buildCheckin('2027-01-08'), buildCheckin('2027-01-09'));
+      await writeCheckins(buildCheckin('2027-01-08'), buildCheckin('2027-01-09'));
 
       const dayKeys = await database.runQuery(({ checkinRepo }) =>
         checkinRepo.listDayKeys({ beforeDayKey: null, limit: 1 }),
@@ -215,13 +215,13 @@ describe.each([
     test('commits a transaction that overlaps a failing one', async () => {
       const entry = buildMovement('2027-01-09');
 
-      await Promise.allSettled([runFailingTransaction(), saveEntries(entry)]);
+      await Promise.allSettled([runFailingTransaction(), writeEntries(entry)]);
 
       expect(await listEntries()).toEqual([entry]);
     });
 
     test('is empty after a reset', async () => {
-      await saveEntries(buildMovement('2027-01-09'));
+      await writeEntries(buildMovement('2027-01-09'));
 
       await database.resetDatabase();
 

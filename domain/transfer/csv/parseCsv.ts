@@ -1,0 +1,36 @@
+import { InvalidFileError } from '../invalidFile';
+import { memoizeFunction } from '../memoize';
+import type { ParseOptions, ParseResult } from '../types';
+import { readDatedRow, rejectFutureRow } from './datedRow';
+import { detectDateOrder } from './dateOrder';
+import { parseDateText } from './dateText';
+import { hasCheckin, readCheckins } from './readCheckins';
+import { hasEntry, readEntries } from './readEntries';
+import { readTable } from './readTable';
+
+export function parseCsv(text: string, options: ParseOptions): ParseResult {
+  const { rows, ignoredColumns } = readTable(text);
+  const parseDate = memoizeFunction(parseDateText);
+  const orderResult = detectDateOrder(rows, parseDate, options.dateOrder);
+  if (orderResult.status === 'ambiguous') {
+    return { status: 'needsDateOrder', example: orderResult.example };
+  }
+
+  const context = { ...options, dateOrder: orderResult.dateOrder, parseDate };
+  const datedRows = rows.map((row) => readDatedRow(row, context));
+  const filledRows = datedRows.filter((row) => hasEntry(row) || hasCheckin(row));
+  filledRows.forEach((row) => rejectFutureRow(row, options.now));
+
+  const entries = readEntries(datedRows, context);
+  const { checkins, ignoredTags } = readCheckins(datedRows);
+  if (entries.length === 0 && checkins.length === 0) {
+    throw new InvalidFileError('This file has no entries below its column names.');
+  }
+  return {
+    status: 'parsed',
+    diary: { format: 'csv', entries, checkins, preferences: null },
+    ignoredColumns,
+    ignoredTags,
+    ignoredRowCount: rows.length - filledRows.length,
+  };
+}

@@ -1,0 +1,80 @@
+import type { DayKey } from '@/domain/days';
+import {
+  FOOD_TAG_IDS,
+  FOOD_TAG_LABELS,
+  normalizeTags,
+  type DietCheckin,
+  type FoodTagId,
+} from '@/domain/diet';
+
+import { createValueError } from '../invalidFile';
+import { memoizeFunction } from '../memoize';
+import type { Imported } from '../types';
+import { normalizeName } from './columns';
+import type { DatedRow } from './datedRow';
+import { parseBoolean } from './entryCells';
+
+/** Null stands for "None of these", which makes a check-in without a tag. */
+const TAGS_BY_NAME = new Map<string, FoodTagId | null>([
+  ...FOOD_TAG_IDS.map((tagId) => [normalizeName(tagId), tagId] as const),
+  ...FOOD_TAG_IDS.map((tagId) => [normalizeName(FOOD_TAG_LABELS[tagId]), tagId] as const),
+  ['highfiber', 'high-fibre'],
+  ['gluten', 'gluten-wheat'],
+  ['wheat', 'gluten-wheat'],
+  ['takeaway', 'takeout'],
+  ['none', null],
+  ['noneofthese', null],
+]);
+
+function parseTagsCell(text: string) {
+  const names = text
+    .split(/[;,|\n]/)
+    .map((name) => name.trim())
+    .filter(Boolean);
+  const unknownNames = names.filter((name) => !TAGS_BY_NAME.has(normalizeName(name)));
+  return {
+    tags: names.flatMap((name) => TAGS_BY_NAME.get(normalizeName(name)) ?? []),
+    hasKnownName: unknownNames.length < names.length,
+    unknownNames,
+  };
+}
+
+function isDietLogged({ cells, location }: DatedRow): boolean {
+  const value = parseBoolean(cells.dietLogged);
+  if (typeof value === 'string') {
+    throw createValueError(location, 'dietLogged', value, 'It must be true or false.');
+  }
+  return value;
+}
+
+export function hasCheckin(row: DatedRow, parseTags = parseTagsCell): boolean {
+  return isDietLogged(row) || parseTags(row.cells.tags ?? '').hasKnownName;
+}
+
+/** Returns one check-in per day that has foods, with the tags of all rows of that day. */
+export function readCheckins(rows: readonly DatedRow[]): {
+  checkins: Imported<DietCheckin>[];
+  ignoredTags: string[];
+} {
+  const parseTags = memoizeFunction(parseTagsCell);
+  const checkinsByDay = new Map<DayKey, DietCheckin>();
+  const ignoredTagsByName = new Map<string, string>();
+
+  for (const row of rows) {
+    const { dayKey, timestamp } = row;
+    const { tags, unknownNames } = parseTags(row.cells.tags ?? '');
+    unknownNames.forEach((name) => ignoredTagsByName.set(normalizeName(name), name));
+    if (hasCheckin(row, parseTags)) {
+      const checkin = checkinsByDay.get(dayKey) ?? { dayKey, tags: [], updatedAt: timestamp };
+      checkin.tags.push(...tags);
+      checkinsByDay.set(dayKey, checkin);
+    }
+  }
+
+  // The updatedAt column dates the entry, not the day's foods, so these overwrite nothing.
+  const checkins = [...checkinsByDay.values()].map((checkin) => ({
+    record: { ...checkin, tags: normalizeTags(checkin.tags) },
+    canOverwrite: false,
+  }));
+  return { checkins, ignoredTags: [...ignoredTagsByName.values()] };
+}

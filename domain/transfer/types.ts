@@ -1,0 +1,57 @@
+import type { DayKey } from '@/domain/days';
+import type { DietCheckin } from '@/domain/diet';
+import type { Entry } from '@/domain/entry';
+import type { Timestamp, TimeZone } from '@/domain/timestamps';
+
+import type { Preferences } from './backup/backupFormat';
+
+export interface Diary {
+  entries: Entry[];
+  checkins: DietCheckin[];
+}
+
+export interface TextFile {
+  name: string;
+  content: string;
+}
+
+export interface Imported<Item> {
+  record: Item;
+  /** False if the file has no `updatedAt` for the record, whose own value is then an estimate. */
+  canOverwrite: boolean;
+}
+
+/** The validated content of a backup or a CSV file. */
+export interface ImportedDiary {
+  format: 'backup' | 'csv';
+  entries: Imported<Entry>[];
+  checkins: Imported<DietCheckin>[];
+  preferences: Preferences | null;
+}
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+/** A date cell with the day that it denotes in each order. */
+export type AmbiguousDate = { text: string } & Record<DateOrder, DayKey>;
+
+export interface ParseOptions {
+  now: Timestamp;
+  /** The zone of times that have no offset or end in `Z`. */
+  timeZone: TimeZone;
+  /** The user's answer to a `needsDateOrder` result. */
+  dateOrder?: DateOrder;
+}
+
+export interface ParsedFile {
+  status: 'parsed';
+  diary: ImportedDiary;
+  ignoredColumns: string[];
+  ignoredTags: string[];
+  /** The number of CSV rows that hold a date and nothing to import. */
+  ignoredRowCount: number;
+}
+
+export type ParseResult =
+  | ParsedFile
+  | { status: 'needsDateOrder'; example: AmbiguousDate }
+  | { status: 'invalid'; message: string };

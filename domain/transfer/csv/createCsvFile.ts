@@ -14,10 +14,10 @@ const LINE_ENDING = '\r\n';
 
 function formatRow(entry: Entry, checkin: DietCheckin | undefined): string {
   const values = {
-    ...entry,
     abnormal: isAbnormalDay([entry]),
     dietLogged: checkin !== undefined,
     tags: checkin?.tags.join(';'),
+    ...entry,
   };
   return unparse([EXPORT_COLUMNS.map((column) => values[column])], {
     escapeFormulae: FORMULA_PATTERN,

@@ -40,7 +40,7 @@ function createIdGenerator(rows: readonly DatedRow[]) {
 
 export function readEntries(rows: readonly DatedRow[], context: DateContext): Imported<Entry>[] {
   const validateEntry = createEntryValidator(context.timeZone);
-  const generateId = createIdGenerator(rows);
+  const deriveId = createIdGenerator(rows);
 
   function readTimestamp(date: string | undefined, location: string) {
     return date === undefined ? null : readDateTime({ date }, location, context).timestamp;
@@ -51,14 +51,14 @@ export function readEntries(rows: readonly DatedRow[], context: DateContext): Im
     const details = parseDetailCells(cells);
     const notes = cells.notes ?? '';
     const input = {
-      ...details,
-      id: id ?? generateId(row, details.bristol),
+      id: id ?? deriveId(row, details.bristol),
       occurredAt: row.timestamp,
       dayKey: row.dayKey,
       // Spaces around an exported note were typed in the app. Around any other, they are padding.
       notes: unescapeFormula(id === undefined ? notes.trim() : notes),
       createdAt: readTimestamp(cells.createdAt, location),
       updatedAt: readTimestamp(cells.updatedAt, location),
+      ...details,
     };
     return validateEntry(input, location);
   });

@@ -1,0 +1,29 @@
+import { isHardType, isLooseType } from '../abnormality';
+import type { FoodTagId } from '../diet';
+import { isMovement } from '../entry';
+import type { Observation } from './observations';
+
+export const ABNORMAL_CATEGORIES = ['hardOrNone', 'loose', 'otherSymptoms'] as const;
+
+export type AbnormalCategory = (typeof ABNORMAL_CATEGORIES)[number];
+
+/** Day counts. A day with hard and loose stool is in both; `otherSymptoms` days have neither. */
+export type AbnormalBreakdown = Record<AbnormalCategory, number>;
+
+/** Categorizes the abnormal outcome days of the check-ins that include `tagId`. */
+export function computeAbnormalBreakdown(
+  observations: readonly Observation[],
+  tagId: FoodTagId,
+): AbnormalBreakdown {
+  const outcomes = observations
+    .filter(({ checkin, isAbnormal }) => isAbnormal && checkin.tags.includes(tagId))
+    .map(({ entries }) => ({
+      isHardOrNone: entries.some((entry) => !isMovement(entry) || isHardType(entry.bristol)),
+      isLoose: entries.some((entry) => isMovement(entry) && isLooseType(entry.bristol)),
+    }));
+  return {
+    hardOrNone: outcomes.filter((outcome) => outcome.isHardOrNone).length,
+    loose: outcomes.filter((outcome) => outcome.isLoose).length,
+    otherSymptoms: outcomes.filter((outcome) => !outcome.isHardOrNone && !outcome.isLoose).length,
+  };
+}

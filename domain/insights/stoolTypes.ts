@@ -1,0 +1,58 @@
+import { isHardType, isLooseType } from '../abnormality';
+import type { DayKey } from '../days';
+import type { DiaryDay } from '../diaryDay';
+import { BRISTOL_TYPES, type BristolType } from '../entry';
+import { getEpochDay } from './epochDay';
+import { listMovements } from './frequency';
+import { computePercent } from './rates';
+
+export interface StoolTypeCount {
+  bristol: BristolType;
+  movementCount: number;
+}
+
+export interface StoolTypePoint extends StoolTypeCount {
+  /** The number of calendar days after the first day of the range. */
+  dayIndex: number;
+}
+
+export function isNormalType(bristol: BristolType): boolean {
+  return !isHardType(bristol) && !isLooseType(bristol);
+}
+
+/** Returns a count for each of the 7 types, in ascending type order. */
+export function countStoolTypes(days: readonly DiaryDay[]): StoolTypeCount[] {
+  const movements = listMovements(days);
+  return BRISTOL_TYPES.map((bristol) => ({
+    bristol,
+    movementCount: movements.filter((movement) => movement.bristol === bristol).length,
+  }));
+}
+
+/** Returns the percentage of movements with types 3 to 5, or null if there is no movement. */
+export function computeNormalTypePercent(days: readonly DiaryDay[]): number | null {
+  const types = listMovements(days).map((movement) => movement.bristol);
+  return computePercent(types.filter(isNormalType).length, types.length);
+}
+
+/** Returns one point for each type that occurs on a day, so a day has at most 7 points. */
+export function listStoolTypePoints(
+  days: readonly DiaryDay[],
+  firstDayKey: DayKey,
+): StoolTypePoint[] {
+  const firstEpochDay = getEpochDay(firstDayKey);
+  return days.flatMap((day) => {
+    const dayIndex = getEpochDay(day.dayKey) - firstEpochDay;
+    return countStoolTypes([day])
+      .filter((count) => count.movementCount > 0)
+      .map((count) => ({ ...count, dayIndex }));
+  });
+}
+
+export function countDaysWithType(
+  points: readonly StoolTypePoint[],
+  isMatchingType: (bristol: BristolType) => boolean,
+): number {
+  const matchingPoints = points.filter((point) => isMatchingType(point.bristol));
+  return new Set(matchingPoints.map((point) => point.dayIndex)).size;
+}

@@ -1,0 +1,78 @@
+import type { Repos } from '@/database/types';
+import { createTrailingRange, shiftDayKey, type DayKey } from '@/domain/days';
+import { computeCompleteness, findNudge, NUDGE_DAY_COUNT } from '@/domain/insights/completeness';
+import { findFoodSignals, SIGNAL_DAY_COUNT } from '@/domain/insights/foodSignal';
+import { buildFoodTable } from '@/domain/insights/foodTable';
+import {
+  computeWeeklyFrequency,
+  listMovements,
+  summarizeNoPoopDays,
+} from '@/domain/insights/frequency';
+import { countLoggedDays } from '@/domain/insights/rates';
+import {
+  computeNormalTypePercent,
+  countStoolTypes,
+  listStoolTypePoints,
+} from '@/domain/insights/stoolTypes';
+import { countSymptoms } from '@/domain/insights/symptoms';
+
+import { readDays } from '../diary/dayReads';
+
+/** The `dayCount` calendar days that end on `todayKey`. */
+export interface InsightPeriod {
+  todayKey: DayKey;
+  dayCount: number;
+}
+
+export type FoodInsights = Awaited<ReturnType<typeof readFoodInsights>>;
+export type Trends = Awaited<ReturnType<typeof readTrends>>;
+
+export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: InsightPeriod) {
+  const days = await readDays(repos, createTrailingRange(todayKey, dayCount));
+  return {
+    dayCount,
+    hasCheckin: days.some((day) => day.checkin !== null),
+    loggedDays: countLoggedDays(days),
+    completeness: computeCompleteness(days),
+    tables: { sameDay: buildFoodTable(days, 'sameDay'), nextDay: buildFoodTable(days, 'nextDay') },
+  };
+}
+
+export async function readFoodSignals(repos: Repos, todayKey: DayKey) {
+  const days = await readDays(repos, createTrailingRange(todayKey, SIGNAL_DAY_COUNT));
+  return findFoodSignals(days, todayKey);
+}
+
+export async function readTrends(repos: Repos, { todayKey, dayCount }: InsightPeriod) {
+  const range = createTrailingRange(todayKey, dayCount);
+  const [days, previousDays] = await Promise.all([
+    readDays(repos, range),
+    readDays(repos, createTrailingRange(shiftDayKey(todayKey, -dayCount), dayCount)),
+  ]);
+  return {
+    dayCount,
+    firstDayKey: range.firstDayKey,
+    loggedDays: countLoggedDays(days),
+    previousLoggedDays: countLoggedDays(previousDays),
+    weeklyFrequency: computeWeeklyFrequency(days),
+    previousWeeklyFrequency: computeWeeklyFrequency(previousDays),
+    movementCount: listMovements(days).length,
+    normalTypePercent: computeNormalTypePercent(days),
+    stoolTypePoints: listStoolTypePoints(days, range.firstDayKey),
+    stoolTypeCounts: countStoolTypes(days),
+    noPoopSummary: summarizeNoPoopDays(days),
+    symptomCounts: countSymptoms(days),
+  };
+}
+
+/** Reads day keys only, because Home repeats this read after every log. */
+export async function readNudge({ entryRepo, checkinRepo }: Repos, todayKey: DayKey) {
+  const query = { beforeDayKey: shiftDayKey(todayKey, 1), limit: NUDGE_DAY_COUNT };
+  const [entryDayKeys, checkinDayKeys] = await Promise.all([
+    entryRepo.listDayKeys(query),
+    checkinRepo.listDayKeys(query),
+  ]);
+  const { firstDayKey } = createTrailingRange(todayKey, NUDGE_DAY_COUNT);
+  const loggedDayKeys = entryDayKeys.filter((dayKey) => dayKey >= firstDayKey);
+  return findNudge(loggedDayKeys, checkinDayKeys);
+}

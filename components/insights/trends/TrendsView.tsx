@@ -1,0 +1,46 @@
+import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+import { useIsActiveTab } from '@/hooks/useIsActiveTab';
+import { useTodayKey } from '@/hooks/useTodayKey';
+import type { Trends } from '@/store/insights/insightReads';
+import { useGetTrendsQuery } from '@/store/insights/insightsApi';
+
+import { NoEntriesCard } from '../NoEntriesCard';
+import { RangeSelector, type RangeProps } from '../RangeSelector';
+import { StoolTypeByDayCard } from './StoolTypeByDayCard';
+import { StoolTypeCountsCard } from './StoolTypeCountsCard';
+import { SymptomsCard } from './SymptomsCard';
+import { NoPoopMetrics, PeriodMetrics } from './TrendMetrics';
+
+function TrendCards({ trends }: { trends: Trends }) {
+  if (trends.loggedDays.dayCount === 0) {
+    return <NoEntriesCard dayCount={trends.dayCount} />;
+  }
+  return (
+    <>
+      <PeriodMetrics trends={trends} />
+      {trends.movementCount > 0 && (
+        <>
+          <StoolTypeByDayCard trends={trends} />
+          <StoolTypeCountsCard counts={trends.stoolTypeCounts} />
+          <SymptomsCard counts={trends.symptomCounts} movementCount={trends.movementCount} />
+        </>
+      )}
+      <NoPoopMetrics trends={trends} />
+    </>
+  );
+}
+
+export function TrendsView({ dayCount, onDayCountChange }: RangeProps) {
+  const todayKey = useTodayKey();
+  const query = useGetTrendsQuery({ todayKey, dayCount }, { skip: !useIsActiveTab() });
+  return (
+    <>
+      <RangeSelector dayCount={dayCount} onDayCountChange={onDayCountChange} />
+      {query.data && !query.isError ? (
+        <TrendCards trends={query.data} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </>
+  );
+}

@@ -7,6 +7,7 @@ import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetWeekOverviewQuery } from '@/store/diary/diaryApi';
 
+import { CompletenessNudge } from './CompletenessNudge';
 import { WeekCard } from './WeekCard';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -25,6 +26,7 @@ export function RecentActivity() {
       {isDiaryEmpty && <WelcomeCard />}
       <DayCard day={today} label="Today’s entries" />
       {today.entries.some(hasWarningSign) && <WarningSignNotice />}
+      <CompletenessNudge />
     </>
   );
 }

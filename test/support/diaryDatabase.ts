@@ -6,7 +6,7 @@ import { parseValidFile } from './diaryFiles';
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
 
 /** Property tests open hundreds of databases, and would spend most of their time in fsync. */
-function createUnsyncedDriver() {
+export function createUnsyncedDriver() {
   const driver = createNodeSqliteDriver();
   async function openConnection() {
     const connection = await driver.openConnection();

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/layout';
+import { DISCLAIMER } from '@/domain/insights/disclaimer';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTabBarInsets } from '@/hooks/useTabBarInsets';
@@ -24,7 +25,7 @@ export function DisclaimerFooter() {
         color="foregroundMuted"
         align="center"
       >
-        Trends only. Not causation, not medical advice.
+        {DISCLAIMER}
       </AppText>
     </View>
   );

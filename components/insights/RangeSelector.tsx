@@ -9,11 +9,19 @@ export interface RangeProps {
   onDayCountChange: (dayCount: number) => void;
 }
 
-export function RangeSelector({ dayCount, onDayCountChange }: RangeProps) {
+interface RangeSelectorProps extends RangeProps {
+  dayCounts?: readonly number[];
+}
+
+export function RangeSelector({
+  dayCounts = RANGE_DAY_COUNTS,
+  dayCount,
+  onDayCountChange,
+}: RangeSelectorProps) {
   return (
     <SegmentedControl
       label="Range"
-      values={RANGE_DAY_COUNTS}
+      values={dayCounts}
       selectedValue={dayCount}
       getLabel={(value) => `${value} days`}
       onChange={onDayCountChange}

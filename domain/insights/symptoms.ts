@@ -1,4 +1,5 @@
 import type { DiaryDay } from '../diaryDay';
+import type { MovementEntry } from '../entry';
 import { listMovements } from './frequency';
 
 export const SYMPTOMS = ['blood', 'mucus', 'pain', 'urgency'] as const;
@@ -12,13 +13,23 @@ export const SYMPTOM_LABELS: Record<Symptom, string> = {
   urgency: 'Urgency',
 };
 
-/** Counts the movements that record each symptom, at any severity. */
+/** Returns whether `movement` records `symptom`, at any severity. */
+export function hasSymptom(movement: MovementEntry, symptom: Symptom): boolean {
+  return Boolean(movement[symptom]);
+}
+
+/** Counts the movements that record each symptom. */
 export function countSymptoms(days: readonly DiaryDay[]): Record<Symptom, number> {
   const movements = listMovements(days);
+
+  function countMovements(symptom: Symptom): number {
+    return movements.filter((movement) => hasSymptom(movement, symptom)).length;
+  }
+
   return {
-    blood: movements.filter((movement) => movement.blood).length,
-    mucus: movements.filter((movement) => movement.mucus).length,
-    pain: movements.filter((movement) => movement.pain > 0).length,
-    urgency: movements.filter((movement) => movement.urgency > 0).length,
+    blood: countMovements('blood'),
+    mucus: countMovements('mucus'),
+    pain: countMovements('pain'),
+    urgency: countMovements('urgency'),
   };
 }

@@ -1,0 +1,1 @@
+export const DISCLAIMER = 'Trends only. Not causation, not medical advice.';

@@ -1,0 +1,30 @@
+import { listDayKeys } from '../days';
+import { getDay, type DiaryDay } from '../diaryDay';
+import { renderDiaryPages } from './diaryPages';
+import { html } from './html';
+import { STYLESHEET } from './stylesheet';
+import { renderSummaryPage } from './summaryPage';
+import type { Report, ReportOptions } from './types';
+
+export const REPORT_DAY_COUNTS = [14, 30, 90];
+
+/** Returns the PDF's name and its source, an HTML document without external resources. */
+export function createReportFile(days: readonly DiaryDay[], options: ReportOptions) {
+  const report: Report = {
+    ...options,
+    days: listDayKeys(options.range).map((dayKey) => getDay(days, dayKey)),
+  };
+  const { markup } = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Fennel report</title>
+        ${STYLESHEET}
+      </head>
+      <body>
+        ${renderSummaryPage(report)} ${renderDiaryPages(report)}
+      </body>
+    </html>`;
+  return { fileName: `fennel-report-${options.range.lastDayKey}.pdf`, html: markup };
+}

@@ -1,0 +1,143 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { suspendApp } from '../support/deviceEvents';
+import { buildMovement } from '../support/factories';
+import { renderUnlockedApp } from '../support/patternLock';
+import { renderApp, TODAY } from '../support/renderApp';
+import { flushUpdates, pressButton, pressControl } from '../support/userActions';
+
+const SHARE_LABEL = 'Create and share PDF';
+const RECENT_ENTRY = buildMovement(TODAY, { notes: 'After lunch' });
+const OLD_ENTRY = buildMovement('2026-11-01', { notes: 'On holiday' });
+
+function renderReport(entries = [RECENT_ENTRY, OLD_ENTRY]) {
+  return renderApp('/settings/report', { entries });
+}
+
+test('summarizes the last 30 days by default', async () => {
+  await renderReport();
+
+  expect(screen.getByText('Dec 11, 2026 – Jan 9, 2027')).toBeVisible();
+  expect(screen.getByText('1 logged day, 1 movement, 1 note')).toBeVisible();
+});
+
+test('the summary follows the range and the notes switch', async () => {
+  await renderReport();
+
+  await pressControl('radio', '90 days');
+  await pressControl('switch', 'Include notes');
+
+  expect(screen.getByText('2 logged days, 2 movements, no notes')).toBeVisible();
+});
+
+test('shares a PDF that is named with the current date', async () => {
+  const { files } = await renderReport();
+
+  await pressButton(SHARE_LABEL);
+
+  expect(files.sharePdf).toHaveBeenCalledWith({
+    fileName: 'fennel-report-2027-01-09.pdf',
+    html: expect.stringContaining('After lunch'),
+  });
+});
+
+test('shares the selected range', async () => {
+  const { files } = await renderReport();
+  await pressControl('radio', '90 days');
+
+  await pressButton(SHARE_LABEL);
+
+  expect(files.sharePdf.mock.lastCall[0].html).toContain('On holiday');
+});
+
+test('shares no notes when the switch is off', async () => {
+  const { files } = await renderReport();
+  await pressControl('switch', 'Include notes');
+
+  await pressButton(SHARE_LABEL);
+
+  expect(files.sharePdf.mock.lastCall[0].html).not.toContain('After lunch');
+});
+
+test('a range without entries has no share button', async () => {
+  await renderReport([OLD_ENTRY]);
+
+  await pressControl('radio', '14 days');
+
+  expect(screen.getByText('Nothing logged in the last 14 days')).toBeVisible();
+  expect(screen.queryByRole('button', { name: SHARE_LABEL })).toBeNull();
+});
+
+test('"Go to Home" closes the screen and selects the Home tab', async () => {
+  await renderApp('/settings');
+  act(() => router.push('/settings/report'));
+  await flushUpdates();
+
+  await pressButton('Go to Home');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(router.canDismiss()).toBe(false);
+});
+
+test('disables the button while sharePdf is pending', async () => {
+  const { files } = await renderReport();
+  files.sharePdf.mockReturnValue(new Promise(() => {}));
+
+  await pressButton(SHARE_LABEL);
+
+  expect(screen.getByRole('button', { name: 'Creating report…' })).toBeDisabled();
+});
+
+test('announces no success after the share sheet closes', async () => {
+  const { accessibility } = await renderReport();
+
+  await pressButton(SHARE_LABEL);
+
+  expect(screen.getByRole('button', { name: SHARE_LABEL })).toBeEnabled();
+  expect(accessibility.announceMessage).not.toHaveBeenCalled();
+});
+
+test('shows an error when sharing is unavailable', async () => {
+  const { files } = await renderReport();
+  files.sharePdf.mockResolvedValue('unavailable');
+
+  await pressButton(SHARE_LABEL);
+
+  expect(screen.getByText('Sharing isn’t available on this phone')).toBeVisible();
+});
+
+test('shows an error when sharePdf rejects', async () => {
+  const { files } = await renderReport();
+  files.sharePdf.mockRejectedValue(new Error('printToFileAsync failed'));
+
+  await pressButton(SHARE_LABEL);
+
+  expect(screen.getByText('Could not create the file, try again')).toBeVisible();
+});
+
+test('a retry clears the error', async () => {
+  const { files } = await renderReport();
+  files.sharePdf.mockRejectedValueOnce(new Error('printToFileAsync failed'));
+  await pressButton(SHARE_LABEL);
+
+  await pressButton(SHARE_LABEL);
+
+  expect(files.sharePdf).toHaveBeenCalledTimes(2);
+  expect(screen.queryByText('Could not create the file, try again')).toBeNull();
+});
+
+test('shares nothing if the app locks during the read', async () => {
+  const { database, files } = await renderUnlockedApp({ entries: [RECENT_ENTRY] });
+  act(() => router.push('/settings/report'));
+  await flushUpdates();
+  let resolveRead;
+  database.runQuery.mockReturnValueOnce(new Promise((resolve) => (resolveRead = resolve)));
+  await pressButton(SHARE_LABEL);
+
+  await suspendApp(61_000);
+  resolveRead([]);
+  await flushUpdates();
+
+  expect(files.sharePdf).not.toHaveBeenCalled();
+});

@@ -11,9 +11,12 @@ import type { Report } from './types';
 /** In characters. It limits a row to two lines; the timeline marks every date. */
 const MAX_DATE_LIST_LENGTH = 112;
 const DATE_SEPARATOR = ', ';
+const NO_BREAK_SPACE = '\u00a0';
 
 function formatLatestDates(days: readonly DiaryDay[], { formatDate }: DateFormatter): string {
-  const dates = days.map((day) => formatDate(day.dayKey, 'short')).reverse();
+  const dates = days
+    .map((day) => formatDate(day.dayKey, 'short').replaceAll(' ', NO_BREAK_SPACE))
+    .reverse();
   const maxItemLength = Math.max(...dates.map((date) => date.length)) + DATE_SEPARATOR.length;
   const maxDateCount = Math.floor(MAX_DATE_LIST_LENGTH / maxItemLength);
   const list = dates.slice(0, maxDateCount).join(DATE_SEPARATOR);

@@ -18,12 +18,14 @@ import { resetUserState } from './resetUserState';
 import { startupSlice } from './startupSlice';
 import { timerSlice } from './timer/timerSlice';
 import { toastSlice } from './toastSlice';
+import { importSlice } from './transfer/importSlice';
 
 const combinedReducer = combineSlices(
   api,
   deviceSlice,
   dietSheetSlice,
   entryDraftSlice,
+  importSlice,
   lockSlice,
   notificationSlice,
   startupSlice,
@@ -41,8 +43,8 @@ const rootReducer: Reducer<RootState, UnknownAction, Partial<RootState>> = (stat
 };
 
 export function createAppStore(services: Services) {
-  // The development checks would traverse thousands of cached rows after every action.
-  const ignoredPaths = [api.reducerPath];
+  // The development checks would traverse thousands of cached or imported rows after every action.
+  const ignoredPaths = [api.reducerPath, importSlice.reducerPath];
   return configureStore({
     reducer: rootReducer,
     preloadedState: { device: { ...deviceSlice.getInitialState(), ...readDeviceState(services) } },

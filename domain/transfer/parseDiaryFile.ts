@@ -9,6 +9,10 @@ export const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
 export const FILE_TOO_LARGE_MESSAGE =
   'This file is over 50 MB, which is more than Fennel can open. Check that you picked a Fennel backup or a CSV.';
 
+export function exceedsFileSizeLimit(content: string): boolean {
+  return new TextEncoder().encode(content).length > MAX_FILE_SIZE_BYTES;
+}
+
 function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);

@@ -27,6 +27,8 @@ export interface ImportedDiary {
   entries: Imported<Entry>[];
   checkins: Imported<DietCheckin>[];
   preferences: Preferences | null;
+  /** Null for a CSV file, and for a backup without a valid `createdAt`. */
+  backupCreatedAt: Timestamp | null;
 }
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -42,13 +44,16 @@ export interface ParseOptions {
   dateOrder?: DateOrder;
 }
 
-export interface ParsedFile {
-  status: 'parsed';
-  diary: ImportedDiary;
+export interface IgnoredContent {
   ignoredColumns: string[];
   ignoredTags: string[];
   /** The number of CSV rows that hold a date and nothing to import. */
   ignoredRowCount: number;
+}
+
+export interface ParsedFile extends IgnoredContent {
+  status: 'parsed';
+  diary: ImportedDiary;
 }
 
 export type ParseResult =

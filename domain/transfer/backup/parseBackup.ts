@@ -14,6 +14,7 @@ const newerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(BACK
 const backupSchema = v.message(
   v.object({
     version: v.literal(BACKUP_VERSION),
+    createdAt: v.optional(v.unknown()),
     entries: v.array(v.unknown()),
     checkins: v.array(v.unknown()),
     settings: v.nullish(v.unknown(), null),
@@ -58,9 +59,10 @@ export function parseBackup(text: string, timeZone: TimeZone): ParsedFile {
     );
   }
 
-  const { entries, checkins, settings } = validateRecord(backupSchema, json, 'Backup');
+  const { createdAt, entries, checkins, settings } = validateRecord(backupSchema, json, 'Backup');
   const validateEntry = createEntryValidator(timeZone);
   const checkinSchema = createCheckinSchema(timeZone);
+  const creationTime = v.safeParse(createDateSchemas(timeZone).timestampSchema, createdAt);
   const diary: ImportedDiary = {
     format: 'backup',
     entries: entries.map((entry, index) => validateEntry(entry, `Entry ${index + 1}`)),
@@ -69,6 +71,7 @@ export function parseBackup(text: string, timeZone: TimeZone): ParsedFile {
       canOverwrite: true,
     })),
     preferences: settings === null ? null : validateRecord(preferencesSchema, settings, 'Settings'),
+    backupCreatedAt: creationTime.success ? creationTime.output : null,
   };
   return { status: 'parsed', diary, ignoredColumns: [], ignoredTags: [], ignoredRowCount: 0 };
 }

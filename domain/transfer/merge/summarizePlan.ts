@@ -34,3 +34,12 @@ export function summarizePlan(plan: MergePlan): MergeSummary {
     restoresPreferences: plan.preferences !== null,
   };
 }
+
+export function hasChanges({ entries, checkins, restoresPreferences }: MergeSummary): boolean {
+  return (
+    restoresPreferences ||
+    [entries, checkins].some(
+      (counts) => counts.addedCount + counts.updatedCount + counts.removedCount > 0,
+    )
+  );
+}

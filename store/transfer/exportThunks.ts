@@ -1,0 +1,57 @@
+import { exceedsFileSizeLimit } from '@/domain/transfer/parseDiaryFile';
+import type { TextFile } from '@/domain/transfer/types';
+import type { ShareResult } from '@/services/types';
+
+import { api } from '../api';
+import type { AppThunk } from '../createAppStore';
+import { exportBackup, exportCsv } from './diaryExport';
+import { isDiaryEmpty } from '../diary/dayReads';
+import { selectIsLocked } from '../lock/lockSlice';
+
+export type ExportResult = ShareResult | 'emptyDiary' | 'tooLarge' | 'locked';
+export type ExportThunk = AppThunk<Promise<ExportResult>>;
+
+function shareFile({ name, content }: TextFile, type: 'csv' | 'json'): ExportThunk {
+  return async (_dispatch, getState, { files }) => {
+    // The app can lock while the file is built, and the share sheet draws above the lock screen.
+    if (selectIsLocked(getState())) {
+      return 'locked';
+    }
+    return files.shareText({ fileName: name, type, text: content });
+  };
+}
+
+export function shareCsv({ allowsEmptyFile = false } = {}): ExportThunk {
+  return async (dispatch, _getState, { clock, database }) => {
+    const dayKeys = await database.runQuery(({ entryRepo }) =>
+      entryRepo.listDayKeys({ beforeDayKey: null, limit: 1 }),
+    );
+    if (dayKeys.length === 0 && !allowsEmptyFile) {
+      return 'emptyDiary';
+    }
+    const file = await database.runQuery((repos) => exportCsv(repos, clock.getTimestamp()));
+    return dispatch(shareFile(file, 'csv'));
+  };
+}
+
+/** Sets `lastBackupAt` only for a restorable file that reached the share sheet. */
+export function shareBackup(): ExportThunk {
+  return async (dispatch, _getState, { clock, database }) => {
+    if (await database.runQuery(isDiaryEmpty)) {
+      return 'emptyDiary';
+    }
+    const now = clock.getTimestamp();
+    const file = await database.runQuery((repos) => exportBackup(repos, now));
+    if (exceedsFileSizeLimit(file.content)) {
+      return 'tooLarge';
+    }
+    const result = await dispatch(shareFile(file, 'json'));
+    if (result === 'opened') {
+      await database.runTransaction(({ settingsRepo }) =>
+        settingsRepo.updateSettings({ lastBackupAt: now }),
+      );
+      dispatch(api.util.invalidateTags(['Settings']));
+    }
+    return result;
+  };
+}

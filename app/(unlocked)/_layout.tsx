@@ -4,6 +4,7 @@ import { DietSheetContainer } from '@/components/diet/DietSheetContainer';
 import { useReopenEntryForm } from '@/components/entry/form/useReopenEntryForm';
 import { ToastContainer } from '@/components/navigation/ToastContainer';
 import { useOpenRequestedTimer } from '@/components/timer/useOpenRequestedTimer';
+import { useOpenPendingImport } from '@/components/transfer/useOpenPendingImport';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 
 // This boundary is inside the store's provider, so an open form's draft survives a render error.
@@ -17,6 +18,7 @@ const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } a
 
 export default function UnlockedLayout() {
   useReopenEntryForm();
+  useOpenPendingImport();
   useOpenRequestedTimer();
   return (
     <OverlayHost toast={<ToastContainer />}>

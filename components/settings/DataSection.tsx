@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { ExportCsvRow } from '@/components/transfer/ExportCsvRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -12,6 +13,17 @@ export function DataSection() {
   return (
     <Section label="Your data">
       <ListCard>
+        <ListRow
+          icon="document-text-outline"
+          title="Report for your doctor"
+          onPress={() => router.navigate('/settings/report')}
+        />
+        <ExportCsvRow />
+        <ListRow
+          icon="archive-outline"
+          title="Back up and restore"
+          onPress={() => router.navigate('/settings/backup')}
+        />
         <ListRow
           icon="trash-outline"
           title="Erase all data"

@@ -1,3 +1,4 @@
+import { BackupPromptCard } from '@/components/home/BackupPromptCard';
 import { QuickLogButtons } from '@/components/home/QuickLogButtons';
 import { RecentActivity } from '@/components/home/RecentActivity';
 import { ShortcutCard } from '@/components/home/ShortcutCard';
@@ -25,6 +26,7 @@ export default function HomeRoute() {
           <TimerShortcut />
         </TwoColumnGrid>
         <RecentActivity />
+        <BackupPromptCard />
       </TabScrollView>
     </TabScreen>
   );

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { formatCount } from '@/domain/text';
+import type { DiscardedNote } from '@/domain/transfer/merge/planMerge';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+
+const INITIAL_NOTE_COUNT = 3;
+const NOTES_PER_PAGE = 20;
+const SOURCE_LABELS = { diary: 'In your diary', file: 'In the file' };
+
+export function DiscardedNotesCard({ discardedNotes }: { discardedNotes: DiscardedNote[] }) {
+  const { formatDate } = useDateFormatter();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_NOTE_COUNT);
+  if (discardedNotes.length === 0) {
+    return null;
+  }
+  return (
+    <Card label="Notes">
+      <Notice
+        icon="warning-outline"
+        tone="abnormal"
+        title={`${formatCount(discardedNotes.length, 'note')} won’t be kept`}
+        message="Where your diary and the file differ, only one version stays."
+      />
+      {discardedNotes.slice(0, visibleCount).map(({ source, dayKey, notes }, index) => (
+        <View key={index}>
+          <AppText variant="caption" color="foregroundMuted">
+            {formatDate(dayKey, 'shortWithYear')} · {SOURCE_LABELS[source]}
+          </AppText>
+          <AppText selectable>{notes}</AppText>
+        </View>
+      ))}
+      {visibleCount < discardedNotes.length && (
+        <Button
+          variant="text"
+          label="Show more notes"
+          onPress={() => setVisibleCount(visibleCount + NOTES_PER_PAGE)}
+        />
+      )}
+    </Card>
+  );
+}

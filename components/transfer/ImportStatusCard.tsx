@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { MessageCard, type MessageCardProps } from '@/components/ui/MessageCard';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import { selectImportFileName } from '@/store/transfer/importSlice';
+
+/** The first card of each import step. It names the file and announces the step. */
+export function ImportStatusCard({ children, ...cardProps }: MessageCardProps & { title: string }) {
+  const { accessibility } = useServices();
+  const fileName = useAppSelector(selectImportFileName);
+  const announcement = `${cardProps.title}\n${cardProps.message}`;
+
+  useEffect(() => {
+    accessibility.announceMessage(announcement);
+  }, [accessibility, announcement]);
+
+  return (
+    <MessageCard {...cardProps}>
+      {fileName !== undefined && (
+        <AppText variant="captionStrong" align="center">
+          {fileName}
+        </AppText>
+      )}
+      {children}
+    </MessageCard>
+  );
+}

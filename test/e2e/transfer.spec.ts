@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, test, type Page } from '@playwright/test';
+
+import { clickButton, getControl, openTab } from './pageActions';
+
+async function downloadBackup(page: Page) {
+  await openTab(page, 'Settings');
+  await clickButton(page, 'Back up and restore');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Create a backup'),
+  ]);
+  await clickButton(page, 'Back');
+  return readFile(await download.path(), 'utf8');
+}
+
+async function pickFile(page: Page, buttonName: string, content: string) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles({
+    name: 'diary',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content),
+  });
+}
+
+test('backup, erase and restore return the same diary', async ({ page }) => {
+  await page.goto('/?sampleDayCount=90');
+  const backupText = await downloadBackup(page);
+  await clickButton(page, 'Erase all data');
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Erase everything');
+
+  await pickFile(page, 'Restore a backup', backupText);
+  await clickButton(page, 'Restore');
+  await clickButton(page, 'Done');
+
+  expect(JSON.parse(await downloadBackup(page))).toEqual({
+    ...JSON.parse(backupText),
+    createdAt: expect.any(String),
+  });
+});
+
+test('a diary from a spreadsheet appears in History', async ({ page }) => {
+  await page.goto('/settings');
+  await clickButton(page, 'Back up and restore');
+
+  await pickFile(page, 'Import a CSV', 'Date;Stool type\n03/04/2026;Type 6\n');
+  await clickButton(page, 'Apr 3, 2026, Day first');
+  await clickButton(page, 'Restore');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Back');
+  await openTab(page, 'History');
+
+  await expect(page.getByText(/^Friday, April 3/)).toBeVisible();
+  await expect(getControl(page, 'button', /^Type 6/)).toBeVisible();
+});

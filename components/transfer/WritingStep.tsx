@@ -1,15 +1,12 @@
 import { View } from 'react-native';
-import { Bar } from 'react-native-progress';
 
+import { RatioBar } from '@/components/insights/RatioBar';
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/layout';
-import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { ImportStatusCard } from './ImportStatusCard';
 
 /** `progress` is the written fraction, from 0 to 1. */
 export function WritingStep({ progress }: { progress: number }) {
-  const { colors } = useAppTheme();
   const percent = Math.round(progress * 100);
   return (
     <ImportStatusCard
@@ -25,15 +22,7 @@ export function WritingStep({ progress }: { progress: number }) {
         aria-valuemax={100}
         aria-valuenow={percent}
       >
-        <Bar
-          animated={false}
-          progress={progress}
-          width={null}
-          height={SPACING.sm}
-          borderWidth={0}
-          color={colors.accent}
-          unfilledColor={colors.divider}
-        />
+        <RatioBar count={percent} totalCount={100} color="accent" />
       </View>
       <AppText aria-hidden variant="control" align="center" hasTabularNumerals>
         {percent}%

@@ -23,7 +23,6 @@ export interface Imported<Item> {
 
 /** The validated content of a backup or a CSV file. */
 export interface ImportedDiary {
-  format: 'backup' | 'csv';
   entries: Imported<Entry>[];
   checkins: Imported<DietCheckin>[];
   preferences: Preferences | null;

@@ -64,7 +64,6 @@ export function parseBackup(text: string, timeZone: TimeZone): ParsedFile {
   const checkinSchema = createCheckinSchema(timeZone);
   const creationTime = v.safeParse(createDateSchemas(timeZone).timestampSchema, createdAt);
   const diary: ImportedDiary = {
-    format: 'backup',
     entries: entries.map((entry, index) => validateEntry(entry, `Entry ${index + 1}`)),
     checkins: checkins.map((checkin, index) => ({
       record: validateRecord(checkinSchema, checkin, `Check-in ${index + 1}`),

@@ -28,7 +28,7 @@ export function parseCsv(text: string, options: ParseOptions): ParseResult {
   }
   return {
     status: 'parsed',
-    diary: { format: 'csv', entries, checkins, preferences: null, backupCreatedAt: null },
+    diary: { entries, checkins, preferences: null, backupCreatedAt: null },
     ignoredColumns,
     ignoredTags,
     ignoredRowCount: rows.length - filledRows.length,

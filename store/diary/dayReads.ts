@@ -1,11 +1,23 @@
 import type { DayKeyQuery, Repos } from '@/database/types';
-import type { DayKey, DayRange } from '@/domain/days';
+import { shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
 import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
+import type { Entry, MovementEntry } from '@/domain/entry';
+import { findPreviousMovement } from '@/domain/history/previousMovement';
+import { getDayKey, type Timestamp } from '@/domain/timestamps';
+
+/** UTC offsets span 26 hours, so the day keys of one instant differ by at most this many days. */
+const MAX_DAY_KEY_SKEW = 2;
+const PREVIOUS_MOVEMENT_PAGE_SIZE = 4;
 
 export interface DayPage {
   days: DiaryDay[];
   /** The `beforeDayKey` of the next page, or null on the last page. */
   nextCursor: DayKey | null;
+}
+
+interface EntryPage extends Pick<DayPage, 'nextCursor'> {
+  /** In unspecified order. */
+  entries: Entry[];
 }
 
 /** Returns the days of `range` that have an entry or a check-in, newest first. */
@@ -32,17 +44,49 @@ export async function readDayKeys(
   return [...new Set(dayKeyLists.flat())].sort().reverse().slice(0, query.limit);
 }
 
-export async function readDayPage(repos: Repos, query: DayKeyQuery): Promise<DayPage> {
-  const dayKeys = await readDayKeys(repos, query);
+/** `dayKeys` is the result of a query with `limit`, newest first. `range` is null if it is empty. */
+function getPageBounds(dayKeys: readonly DayKey[], limit: number) {
   const lastDayKey = dayKeys.at(0);
   const firstDayKey = dayKeys.at(-1);
   if (firstDayKey === undefined || lastDayKey === undefined) {
-    return { days: [], nextCursor: null };
+    return { range: null, nextCursor: null };
   }
   return {
-    days: await readDays(repos, { firstDayKey, lastDayKey }),
-    nextCursor: dayKeys.length === query.limit ? firstDayKey : null,
+    range: { firstDayKey, lastDayKey },
+    nextCursor: dayKeys.length === limit ? firstDayKey : null,
   };
+}
+
+export async function readDayPage(repos: Repos, query: DayKeyQuery): Promise<DayPage> {
+  const { range, nextCursor } = getPageBounds(await readDayKeys(repos, query), query.limit);
+  return { days: range ? await readDays(repos, range) : [], nextCursor };
+}
+
+/** Like `readDayPage`, without the cost of reading check-ins, grouping and sorting. */
+export async function readEntryPage({ entryRepo }: Repos, query: DayKeyQuery): Promise<EntryPage> {
+  const { range, nextCursor } = getPageBounds(await entryRepo.listDayKeys(query), query.limit);
+  return { entries: range ? await entryRepo.listInRange(range) : [], nextCursor };
+}
+
+/** Returns the latest movement that occurred at or before `timestamp`, in any UTC offset. */
+export async function readPreviousMovement(
+  repos: Repos,
+  timestamp: Timestamp,
+): Promise<MovementEntry | null> {
+  let movement: MovementEntry | null = null;
+  let cursor: DayKey | null = shiftDayKey(getDayKey(timestamp), MAX_DAY_KEY_SKEW + 1);
+  while (cursor !== null) {
+    const { entries, nextCursor } = await readEntryPage(repos, {
+      beforeDayKey: cursor,
+      limit: PREVIOUS_MOVEMENT_PAGE_SIZE,
+    });
+    movement = findPreviousMovement(movement ? [movement, ...entries] : entries, timestamp);
+    cursor = nextCursor;
+    if (movement && cursor !== null && cursor <= shiftDayKey(movement.dayKey, -MAX_DAY_KEY_SKEW)) {
+      break;
+    }
+  }
+  return movement;
 }
 
 export async function isDiaryEmpty(repos: Repos): Promise<boolean> {

@@ -2,10 +2,11 @@ import type { DayConflict } from '@/domain/dayConflict';
 import { createTrailingRange, DAYS_PER_WEEK, type DayKey, type DayRange } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
 import type { DietCheckin } from '@/domain/diet';
-import type { Entry } from '@/domain/entry';
+import type { Entry, MovementEntry } from '@/domain/entry';
+import type { Timestamp } from '@/domain/timestamps';
 
 import { api, createQueryFn, createVoidQueryFn } from '../api';
-import { isDiaryEmpty, readDays } from './dayReads';
+import { isDiaryEmpty, readDays, readPreviousMovement } from './dayReads';
 import {
   revertEntryChange,
   saveEntry,
@@ -46,6 +47,14 @@ export const diaryApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
 
+    getPreviousMovement: build.query<MovementEntry | null, Timestamp>({
+      queryFn: createQueryFn((timestamp, { database }) =>
+        database.runQuery((repos) => readPreviousMovement(repos, timestamp)),
+      ),
+      // Each form reads once, so that a closing form does not offer the movement that it saved.
+      keepUnusedDataFor: 0,
+    }),
+
     saveEntry: build.mutation<SaveEntryResult, SaveEntryRequest>({
       queryFn: createQueryFn((request, { database }) =>
         database.runTransaction(({ entryRepo }) => saveEntry(entryRepo, request)),
@@ -82,6 +91,7 @@ export const {
   useGetDaysQuery,
   useGetWeekOverviewQuery,
   useGetEntryQuery,
+  useGetPreviousMovementQuery,
   useDeleteEntryMutation,
   useRevertEntryChangeMutation,
   useSaveCheckinMutation,

@@ -6,6 +6,7 @@ import { DeleteEntryButton } from './DeleteEntryButton';
 import { EntryFormHeader } from './EntryFormHeader';
 import { MovementFields } from './MovementFields';
 import { NotesField } from './NotesField';
+import { RepeatMovementButton } from './RepeatMovementButton';
 import { TimeField } from './TimeField';
 import { useEntryDraft } from './useEntryDraft';
 import { useEntrySubmission } from './useEntrySubmission';
@@ -28,6 +29,13 @@ export function EntryForm({ initialDraft }: { initialDraft: EntryDraft }) {
       }
     >
       <TimeField draft={draft} onChange={(occurredAt) => setEntry({ ...entry, occurredAt })} />
+      {!isEditing && entry.kind === 'movement' && (
+        <RepeatMovementButton
+          movement={entry}
+          initialTime={draft.initialEntry.occurredAt}
+          onChange={setEntry}
+        />
+      )}
       {entry.kind === 'movement' && <MovementFields movement={entry} onChange={setEntry} />}
       <NotesField notes={entry.notes} onChange={(notes) => setEntry({ ...entry, notes })} />
       {isEditing && <DeleteEntryButton entry={draft.initialEntry} />}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -23,7 +24,13 @@ function EntryTile({ entry }: { entry: Entry }) {
   );
 }
 
-export function EntryRow({ entry }: { entry: Entry }) {
+interface EntryRowProps {
+  entry: Entry;
+  /** Replaces the two-line preview of the notes. */
+  notesContent?: ReactNode;
+}
+
+export function EntryRow({ entry, notesContent }: EntryRowProps) {
   const { formatTime } = useDateFormatter();
   const isLargeText = useIsLargeText();
   const title = formatEntryTitle(entry);
@@ -52,8 +59,8 @@ export function EntryRow({ entry }: { entry: Entry }) {
           </AppText>
         )}
         {entry.notes !== '' && (
-          <AppText variant="caption" numberOfLines={2}>
-            {entry.notes}
+          <AppText variant="caption" numberOfLines={notesContent ? undefined : 2}>
+            {notesContent ?? entry.notes}
           </AppText>
         )}
       </View>

@@ -1,27 +1,20 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { SPACING } from '@/constants/layout';
-import { isAbnormalDay } from '@/domain/abnormality';
-import type { DiaryDay } from '@/domain/diaryDay';
-import { formatCount } from '@/domain/text';
+import type { DayKey } from '@/domain/days';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 
-export function DayHeader({ day }: { day: DiaryDay }) {
+/** The date above a day's card. `children` is the trailing accessory. */
+export function DayHeader({ dayKey, children }: { dayKey: DayKey; children?: ReactNode }) {
   const { formatRelativeDate } = useDateFormatter();
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="bodyStrong">
-        {formatRelativeDate(day.dayKey, 'full')}
+        {formatRelativeDate(dayKey, 'full')}
       </AppText>
-      {isAbnormalDay(day.entries) ? (
-        <Badge icon="alert-circle" tone="abnormal" label="Abnormal day" />
-      ) : (
-        <AppText variant="caption" color="foregroundMuted">
-          {day.entries.length > 0 ? formatCount(day.entries.length, 'movement') : 'Not logged'}
-        </AppText>
-      )}
+      {children}
     </View>
   );
 }

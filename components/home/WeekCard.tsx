@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { DAY_STATUS_LABELS, DayStatusTile } from '@/components/entry/DayStatusTile';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
 import { getDayStatus } from '@/domain/abnormality';
 import { createTrailingRange, DAYS_PER_WEEK, listDayKeys } from '@/domain/days';
@@ -18,10 +20,10 @@ function WeekStripDay({ day, isToday }: { day: DiaryDay; isToday: boolean }) {
   const status = getDayStatus(day.entries);
   const weekday = isToday ? 'Today' : formatDate(day.dayKey, 'weekday');
   return (
-    <View
-      accessible
-      role="img"
+    <Touchable
       aria-label={`${formatRelativeDate(day.dayKey, 'full')}: ${DAY_STATUS_LABELS[status]}`}
+      accessibilityHint="Opens this day in the calendar"
+      onPress={() => router.navigate({ pathname: '/history', params: { dayKey: day.dayKey } })}
       style={styles.day}
     >
       <DayStatusTile status={status} isHighlighted={isToday} />
@@ -31,7 +33,7 @@ function WeekStripDay({ day, isToday }: { day: DiaryDay; isToday: boolean }) {
       >
         {isLargeText ? formatDate(day.dayKey, 'weekdayInitial') : weekday}
       </AppText>
-    </View>
+    </Touchable>
   );
 }
 
@@ -51,5 +53,6 @@ export function WeekCard({ days }: { days: DiaryDay[] }) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
-  day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  // Seven 44 pt targets overflow a window narrower than 360 pt.
+  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACING.xs },
 });

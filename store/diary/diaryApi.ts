@@ -89,6 +89,7 @@ export const diaryApi = api.injectEndpoints({
 
 export const {
   useGetDaysQuery,
+  useLazyGetDaysQuery,
   useGetWeekOverviewQuery,
   useGetEntryQuery,
   useGetPreviousMovementQuery,

@@ -1,11 +1,23 @@
+import { HistoryCalendar } from '@/components/history/calendar/HistoryCalendar';
+import { HistoryHeader } from '@/components/history/HistoryHeader';
 import { HistoryList } from '@/components/history/HistoryList';
-import { TabHeader } from '@/components/navigation/TabHeader';
+import { useHistorySelection } from '@/components/history/useHistorySelection';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { TabScrollView } from '@/components/navigation/TabScrollView';
 
 export default function HistoryRoute() {
+  const { viewMode, setViewMode, selectedDayKey, setSelectedDayKey } = useHistorySelection();
+  const header = <HistoryHeader viewMode={viewMode} onChangeViewMode={setViewMode} />;
   return (
     <TabScreen>
-      <HistoryList header={<TabHeader title="History" />} />
+      {viewMode === 'list' ? (
+        <HistoryList header={header} />
+      ) : (
+        <TabScrollView>
+          {header}
+          <HistoryCalendar selectedDayKey={selectedDayKey} onSelectDay={setSelectedDayKey} />
+        </TabScrollView>
+      )}
     </TabScreen>
   );
 }

@@ -62,3 +62,12 @@
     cursor: pointer;
   }
 }
+
+/*
+ * A covered stack screen keeps its layout on a phone. The web stack sets `display: none`, where
+ * FlashList measures each row as 0 px and loses its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -26,11 +26,11 @@ function createExportFile(fileName: string): File {
 }
 
 /** The file stays in the cache, because an Android receiver can read it after the sheet closes. */
-async function shareFile(file: File, type: keyof typeof SHARE_OPTIONS): Promise<ShareResult> {
+async function shareFile(uri: string, type: keyof typeof SHARE_OPTIONS): Promise<ShareResult> {
   if (!(await isAvailableAsync())) {
     return 'unavailable';
   }
-  await shareAsync(file.uri, SHARE_OPTIONS[type]);
+  await shareAsync(uri, SHARE_OPTIONS[type]);
   return 'opened';
 }
 
@@ -38,15 +38,18 @@ export const deviceFiles: FileService = {
   async shareText({ fileName, type, text }) {
     const file = createExportFile(fileName);
     file.write(text);
-    return shareFile(file, type);
+    return shareFile(file.uri, type);
   },
 
-  async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+  async printPdf({ fileName, html }) {
+    // A fixed textZoom keeps Android's font size setting from changing the page breaks.
+    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS, textZoom: 100 });
     const file = createExportFile(fileName);
     await new File(uri).move(file, { overwrite: true });
-    return shareFile(file, 'pdf');
+    return file.uri;
   },
+
+  sharePdf: (uri) => shareFile(uri, 'pdf'),
 
   async pickFile(maxByteCount) {
     // Android providers report inconsistent MIME types for CSV, so a filter would disable files.

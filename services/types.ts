@@ -77,7 +77,9 @@ export interface FileService {
     type: 'csv' | 'json';
     text: string;
   }) => Promise<ShareResult>;
-  sharePdf: (file: { fileName: string; html: string }) => Promise<ShareResult>;
+  /** Resolves to the URI that `sharePdf` takes. */
+  printPdf: (file: { fileName: string; html: string }) => Promise<string>;
+  sharePdf: (uri: string) => Promise<ShareResult>;
   /** A file of more than `maxByteCount` bytes is not read. */
   pickFile: (maxByteCount: number) => Promise<PickResult>;
   /** Deletes shared files and the temporary copies of the picker and the printer. */

@@ -1,13 +1,18 @@
 import type { FileService, ShareResult } from '@/services/types';
 
-const objectUrls: string[] = [];
+const fileNamesByUrl = new Map<string, string>();
 
-function downloadText(fileName: string, text: string): Promise<ShareResult> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text]));
-  link.download = fileName;
-  link.click();
-  objectUrls.push(link.href);
+function createFileUrl(fileName: string, text: string): string {
+  const url = URL.createObjectURL(new Blob([text]));
+  fileNamesByUrl.set(url, fileName);
+  return url;
+}
+
+function downloadFile(url: string): Promise<ShareResult> {
+  Object.assign(document.createElement('a'), {
+    href: url,
+    download: fileNamesByUrl.get(url),
+  }).click();
   return Promise.resolve('opened');
 }
 
@@ -22,8 +27,10 @@ function promptForFile(): Promise<File | undefined> {
 }
 
 export const browserFiles: FileService = {
-  shareText: ({ fileName, text }) => downloadText(fileName, text),
-  sharePdf: ({ fileName, html }) => downloadText(fileName.replace(/\.pdf$/, '.html'), html),
+  shareText: ({ fileName, text }) => downloadFile(createFileUrl(fileName, text)),
+  printPdf: ({ fileName, html }) =>
+    Promise.resolve(createFileUrl(fileName.replace('.pdf', '.html'), html)),
+  sharePdf: downloadFile,
 
   async pickFile(maxByteCount) {
     const file = await promptForFile();
@@ -35,5 +42,8 @@ export const browserFiles: FileService = {
       : { status: 'picked', fileName: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
-  deleteCachedFiles: () => objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url)),
+  deleteCachedFiles() {
+    fileNamesByUrl.forEach((_fileName, url) => URL.revokeObjectURL(url));
+    fileNamesByUrl.clear();
+  },
 };

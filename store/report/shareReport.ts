@@ -9,7 +9,8 @@ import { selectIsLocked } from '../lock/lockSlice';
 export function shareReport(options: ReportOptions): AppThunk<Promise<ShareResult | 'locked'>> {
   return async (_dispatch, getState, { database, files }) => {
     const days = await database.runQuery((repos) => readDays(repos, options.range));
-    // The app can lock during the read, and the share sheet would draw above the lock screen.
-    return selectIsLocked(getState()) ? 'locked' : files.sharePdf(createReportFile(days, options));
+    const uri = await files.printPdf(createReportFile(days, options));
+    // The app can lock during printing, and the share sheet would draw above the lock screen.
+    return selectIsLocked(getState()) ? 'locked' : files.sharePdf(uri);
   };
 }

@@ -41,6 +41,7 @@ export function createFakeServices() {
     systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },
     files: {
       shareText: jest.fn(async () => 'opened'),
+      printPdf: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
       sharePdf: jest.fn(async () => 'opened'),
       pickFile: jest.fn(async () => ({ status: 'cancelled' })),
       deleteCachedFiles: jest.fn(),

@@ -36,7 +36,7 @@ test('shares a PDF that is named with the current date', async () => {
 
   await pressButton(SHARE_LABEL);
 
-  expect(files.sharePdf).toHaveBeenCalledWith({
+  expect(files.printPdf).toHaveBeenCalledWith({
     fileName: 'fennel-report-2027-01-09.pdf',
     html: expect.stringContaining('After lunch'),
   });
@@ -48,7 +48,7 @@ test('shares the selected range', async () => {
 
   await pressButton(SHARE_LABEL);
 
-  expect(files.sharePdf.mock.lastCall[0].html).toContain('On holiday');
+  expect(files.printPdf.mock.lastCall[0].html).toContain('On holiday');
 });
 
 test('shares no notes when the switch is off', async () => {
@@ -57,7 +57,7 @@ test('shares no notes when the switch is off', async () => {
 
   await pressButton(SHARE_LABEL);
 
-  expect(files.sharePdf.mock.lastCall[0].html).not.toContain('After lunch');
+  expect(files.printPdf.mock.lastCall[0].html).not.toContain('After lunch');
 });
 
 test('a range without entries has no share button', async () => {
@@ -109,7 +109,7 @@ test('shows an error when sharing is unavailable', async () => {
 
 test('shows an error when sharePdf rejects', async () => {
   const { files } = await renderReport();
-  files.sharePdf.mockRejectedValue(new Error('printToFileAsync failed'));
+  files.sharePdf.mockRejectedValue(new Error('shareAsync failed'));
 
   await pressButton(SHARE_LABEL);
 
@@ -118,7 +118,7 @@ test('shows an error when sharePdf rejects', async () => {
 
 test('a retry clears the error', async () => {
   const { files } = await renderReport();
-  files.sharePdf.mockRejectedValueOnce(new Error('printToFileAsync failed'));
+  files.sharePdf.mockRejectedValueOnce(new Error('shareAsync failed'));
   await pressButton(SHARE_LABEL);
 
   await pressButton(SHARE_LABEL);
@@ -127,16 +127,16 @@ test('a retry clears the error', async () => {
   expect(screen.queryByText('Could not create the file, try again')).toBeNull();
 });
 
-test('shares nothing if the app locks during the read', async () => {
-  const { database, files } = await renderUnlockedApp({ entries: [RECENT_ENTRY] });
+test('shares nothing if the app locks during printing', async () => {
+  const { files } = await renderUnlockedApp({ entries: [RECENT_ENTRY] });
   act(() => router.push('/settings/report'));
   await flushUpdates();
-  let resolveRead;
-  database.runQuery.mockReturnValueOnce(new Promise((resolve) => (resolveRead = resolve)));
+  let resolvePrint;
+  files.printPdf.mockReturnValueOnce(new Promise((resolve) => (resolvePrint = resolve)));
   await pressButton(SHARE_LABEL);
 
   await suspendApp(61_000);
-  resolveRead([]);
+  resolvePrint('file:///cache/report.pdf');
   await flushUpdates();
 
   expect(files.sharePdf).not.toHaveBeenCalled();

@@ -60,7 +60,9 @@ test('keeps the file when sharing is unavailable', async () => {
 test('shares the printed PDF under the given name', async () => {
   printToFileAsync.mockResolvedValue({ uri: createCachedFile('Print', '%PDF').uri });
 
-  await deviceFiles.sharePdf({ fileName: 'report.pdf', html: '<p>Report</p>' });
+  await deviceFiles.sharePdf(
+    await deviceFiles.printPdf({ fileName: 'report.pdf', html: '<p>Report</p>' }),
+  );
 
   expect(getSharedFile().name).toBe('report.pdf');
   expect(await getSharedFile().text()).toBe('%PDF');

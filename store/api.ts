@@ -1,6 +1,7 @@
 import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
+import type { Repos } from '@/database/types';
 import type { Services } from '@/services/types';
 
 /** Caches database reads. Each feature injects its endpoints. */
@@ -12,11 +13,11 @@ export const api = createApi({
 
 /** Adapts `operation` to a `queryFn`; a rejection becomes the endpoint's `error`. */
 export function createQueryFn<Result, Argument>(
-  operation: (argument: Argument, services: Services) => Promise<Result>,
+  operation: (argument: Argument, services: Services, signal: AbortSignal) => Promise<Result>,
 ) {
-  return async (argument: Argument, { extra }: BaseQueryApi) => {
+  return async (argument: Argument, { extra, signal }: BaseQueryApi) => {
     try {
-      return { data: await operation(argument, extra as Services) };
+      return { data: await operation(argument, extra as Services, signal) };
     } catch (error) {
       return { error: miniSerializeError(error) };
     }
@@ -31,4 +32,16 @@ export function createVoidQueryFn<Argument>(
     await operation(argument, services);
     return null;
   });
+}
+
+/** Defines a query that runs `readResult` again after every write to the diary. */
+export function defineDiaryQuery<Result, Argument>(
+  readResult: (repos: Repos, argument: Argument) => Promise<Result>,
+) {
+  return {
+    queryFn: createQueryFn((argument: Argument, { database }) =>
+      database.runQuery((repos) => readResult(repos, argument)),
+    ),
+    providesTags: ['Diary'] as const,
+  };
 }

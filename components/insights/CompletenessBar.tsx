@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { RatioBar } from '@/components/ui/RatioBar';
 import { SPACING } from '@/constants/layout';
 import { formatCompleteness, type Completeness } from '@/domain/insights/completeness';
 import { computePercent, formatPercent } from '@/domain/insights/rates';
 
-import { RatioBar } from './RatioBar';
 import { SplitRow } from './SplitRow';
 
 export function CompletenessBar({ completeness }: { completeness: Completeness }) {

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { RatioBar, type RatioBarProps } from '@/components/ui/RatioBar';
 import { SPACING } from '@/constants/layout';
-
-import { RatioBar, type RatioBarProps } from './RatioBar';
 
 interface LabelledBarProps extends RatioBarProps {
   label: string;

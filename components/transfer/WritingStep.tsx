@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { RatioBar } from '@/components/insights/RatioBar';
 import { AppText } from '@/components/ui/AppText';
+import { RatioBar } from '@/components/ui/RatioBar';
 
 import { ImportStatusCard } from './ImportStatusCard';
 

@@ -1,3 +1,4 @@
+import type { Repos } from '@/database/types';
 import type { DayConflict } from '@/domain/dayConflict';
 import { createTrailingRange, DAYS_PER_WEEK, type DayKey, type DayRange } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
@@ -5,7 +6,7 @@ import type { DietCheckin } from '@/domain/diet';
 import type { Entry, MovementEntry } from '@/domain/entry';
 import type { Timestamp } from '@/domain/timestamps';
 
-import { api, createQueryFn, createVoidQueryFn } from '../api';
+import { api, createQueryFn, createVoidQueryFn, defineDiaryQuery } from '../api';
 import { isDiaryEmpty, readDays, readPreviousMovement } from './dayReads';
 import {
   revertEntryChange,
@@ -20,24 +21,16 @@ interface WeekOverview {
   isDiaryEmpty: boolean;
 }
 
+async function readWeekOverview(repos: Repos, todayKey: DayKey): Promise<WeekOverview> {
+  const days = await readDays(repos, createTrailingRange(todayKey, DAYS_PER_WEEK));
+  return { days, isDiaryEmpty: days.length === 0 && (await isDiaryEmpty(repos)) };
+}
+
 export const diaryApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getDays: build.query<DiaryDay[], DayRange>({
-      queryFn: createQueryFn((range, { database }) =>
-        database.runQuery((repos) => readDays(repos, range)),
-      ),
-      providesTags: ['Diary'],
-    }),
+    getDays: build.query<DiaryDay[], DayRange>(defineDiaryQuery(readDays)),
 
-    getWeekOverview: build.query<WeekOverview, DayKey>({
-      queryFn: createQueryFn((todayKey, { database }) =>
-        database.runQuery(async (repos) => {
-          const days = await readDays(repos, createTrailingRange(todayKey, DAYS_PER_WEEK));
-          return { days, isDiaryEmpty: days.length === 0 && (await isDiaryEmpty(repos)) };
-        }),
-      ),
-      providesTags: ['Diary'],
-    }),
+    getWeekOverview: build.query<WeekOverview, DayKey>(defineDiaryQuery(readWeekOverview)),
 
     getEntry: build.query<Entry | null, string>({
       queryFn: createQueryFn((id, { database }) =>

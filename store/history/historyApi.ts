@@ -1,8 +1,9 @@
+import type { Repos } from '@/database/types';
 import type { DayKey, DayRange } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
 import type { SearchCriteria } from '@/domain/history/search';
 
-import { api, createQueryFn } from '../api';
+import { api, createQueryFn, defineDiaryQuery } from '../api';
 import { searchEntries } from './searchEntries';
 import { readDayKeys, readDayPage, readDays, type DayPage } from '../diary/dayReads';
 
@@ -19,6 +20,11 @@ interface CalendarMonth {
   newestDayKey: DayKey | null;
 }
 
+async function readCalendarMonth(repos: Repos, month: DayRange): Promise<CalendarMonth> {
+  const [newestDayKey = null] = await readDayKeys(repos, { beforeDayKey: null, limit: 1 });
+  return { days: await readDays(repos, month), newestDayKey };
+}
+
 const historyApi = api.injectEndpoints({
   endpoints: (build) => ({
     getHistory: build.infiniteQuery<DayPage, void, DayKey | null>({
@@ -31,22 +37,13 @@ const historyApi = api.injectEndpoints({
       providesTags: ['Diary'],
     }),
 
-    getCalendarMonth: build.query<CalendarMonth, DayRange>({
-      queryFn: createQueryFn((month, { database }) =>
-        database.runQuery(async (repos) => {
-          const [newestDayKey = null] = await readDayKeys(repos, { beforeDayKey: null, limit: 1 });
-          return { days: await readDays(repos, month), newestDayKey };
-        }),
-      ),
-      providesTags: ['Diary'],
-    }),
+    getCalendarMonth: build.query<CalendarMonth, DayRange>(defineDiaryQuery(readCalendarMonth)),
 
     searchHistory: build.infiniteQuery<DayPage, SearchCriteria, DayKey | null>({
       infiniteQueryOptions: PAGINATION_OPTIONS,
-      queryFn: ({ queryArg, pageParam }, queryApi) =>
-        createQueryFn((criteria: SearchCriteria, { database }) =>
-          searchEntries(database, { criteria, beforeDayKey: pageParam, signal: queryApi.signal }),
-        )(queryArg, queryApi),
+      queryFn: createQueryFn(({ queryArg, pageParam }, { database }, signal) =>
+        searchEntries(database, { criteria: queryArg, beforeDayKey: pageParam, signal }),
+      ),
       providesTags: ['Diary'],
       // Removing the cache entry aborts `signal`, which stops the scan of a superseded search.
       keepUnusedDataFor: 0,

@@ -1,9 +1,8 @@
-import type { Repos } from '@/database/types';
 import type { DayKey } from '@/domain/days';
 import type { Nudge } from '@/domain/insights/completeness';
 import type { FoodSignal } from '@/domain/insights/foodSignal';
 
-import { api, createQueryFn } from '../api';
+import { api, defineDiaryQuery } from '../api';
 import {
   readFoodInsights,
   readFoodSignals,
@@ -13,17 +12,6 @@ import {
   type InsightPeriod,
   type Trends,
 } from './insightReads';
-
-function defineDiaryQuery<Result, Argument>(
-  readResult: (repos: Repos, argument: Argument) => Promise<Result>,
-) {
-  return {
-    queryFn: createQueryFn((argument: Argument, { database }) =>
-      database.runQuery((repos) => readResult(repos, argument)),
-    ),
-    providesTags: ['Diary'] as const,
-  };
-}
 
 /** These endpoints cache aggregates, not the entries from which they are computed. */
 const insightsApi = api.injectEndpoints({

@@ -3,7 +3,7 @@ import { createTrailingRange } from '@/domain/days';
 import { listMovements } from '@/domain/insights/frequency';
 import { countLoggedDays } from '@/domain/insights/rates';
 
-import { api, createQueryFn } from '../api';
+import { api, defineDiaryQuery } from '../api';
 import { readDays } from '../diary/dayReads';
 import type { InsightPeriod } from '../insights/insightReads';
 
@@ -23,12 +23,9 @@ async function readReportContents(repos: Repos, { todayKey, dayCount }: InsightP
 
 const reportApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getReportContents: build.query<ReportContents, InsightPeriod>({
-      queryFn: createQueryFn((period, { database }) =>
-        database.runQuery((repos) => readReportContents(repos, period)),
-      ),
-      providesTags: ['Diary'],
-    }),
+    getReportContents: build.query<ReportContents, InsightPeriod>(
+      defineDiaryQuery(readReportContents),
+    ),
   }),
 });
 

@@ -3,7 +3,7 @@ import type { DayKey } from '@/domain/days';
 import { compareTimestamps, type Timestamp } from '@/domain/timestamps';
 import { BACKUP_PROMPT_DAY_COUNT, isBackupPromptDue } from '@/domain/transfer/backup/backupPrompt';
 
-import { api, createQueryFn } from '../api';
+import { api, defineDiaryQuery } from '../api';
 
 function readRecentDayKeys({ entryRepo }: Repos): Promise<DayKey[]> {
   return entryRepo.listDayKeys({ beforeDayKey: null, limit: BACKUP_PROMPT_DAY_COUNT });
@@ -11,10 +11,7 @@ function readRecentDayKeys({ entryRepo }: Repos): Promise<DayKey[]> {
 
 export const { useGetRecentDayKeysQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    getRecentDayKeys: build.query<DayKey[], void>({
-      queryFn: createQueryFn((_argument, { database }) => database.runQuery(readRecentDayKeys)),
-      providesTags: ['Diary'],
-    }),
+    getRecentDayKeys: build.query<DayKey[], void>(defineDiaryQuery(readRecentDayKeys)),
   }),
 });
 

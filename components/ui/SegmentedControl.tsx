@@ -7,6 +7,9 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { OptionTile } from './OptionTile';
 
+/** More segments than this fit a narrow window only if each is as wide as its label. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 interface SegmentedControlProps<Value> {
   label: string;
   values: readonly Value[];
@@ -24,6 +27,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
+  const hasEqualWidths = !isLargeText && values.length <= MAX_EQUAL_SEGMENT_COUNT;
   return (
     <View
       role="radiogroup"
@@ -38,7 +42,11 @@ export function SegmentedControl<Value extends string | number>({
           accessibilityHint={label}
           isSelected={value === selectedValue}
           onPress={() => onChange(value)}
-          style={[styles.segment, isLargeText && styles.largeTextSegment]}
+          style={[
+            styles.segment,
+            hasEqualWidths && styles.equalSegment,
+            isLargeText && styles.largeTextSegment,
+          ]}
         >
           <AppText
             variant="control"
@@ -69,5 +77,6 @@ const styles = StyleSheet.create({
     backgroundColor: 'transparent',
     borderColor: 'transparent',
   },
+  equalSegment: { flexBasis: 0 },
   largeTextSegment: { minWidth: '34%' },
 });

@@ -45,3 +45,8 @@ export function defineDiaryQuery<Result, Argument>(
     providesTags: ['Diary'] as const,
   };
 }
+
+/** A `selectFromResult` that renders the component only when `data` changes, not on each refetch. */
+export function selectDataOnly<Data>({ data }: { data?: Data }) {
+  return { data };
+}

@@ -54,6 +54,8 @@ export function createAppStore(services: Services) {
         immutableCheck: { ignoredPaths },
         serializableCheck: { ignoredPaths, ignoreActions: true },
       }).concat(api.middleware),
+    // The default notifies subscribers in the next animation frame, which delays every read.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,7 +18,7 @@ import { FOOD_ICONS } from './foodIcons';
 const EMPTY_CHECKIN_LABEL = 'None of the listed foods';
 
 /** Shows a day's tags and opens its diet sheet. */
-export function FoodsRow({ day: { dayKey, checkin } }: { day: DiaryDay }) {
+export const FoodsRow = memo(function FoodsRow({ dayKey, checkin }: Omit<DiaryDay, 'entries'>) {
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
   const date = useDateFormatter().formatRelativeDate(dayKey, 'full');
@@ -57,7 +58,7 @@ export function FoodsRow({ day: { dayKey, checkin } }: { day: DiaryDay }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   addButton: { justifyContent: 'flex-start', minHeight: 52 },

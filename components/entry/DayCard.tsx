@@ -30,7 +30,9 @@ export function DayCard({ day, label, children }: DayCardProps) {
         </AppText>
       )}
       {children}
-      {(!isFuture || day.checkin !== null) && <FoodsRow day={day} />}
+      {(!isFuture || day.checkin !== null) && (
+        <FoodsRow dayKey={day.dayKey} checkin={day.checkin} />
+      )}
     </ListCard>
   );
 }

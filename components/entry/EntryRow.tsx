@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -30,7 +32,15 @@ interface EntryRowProps {
   notesContent?: ReactNode;
 }
 
-export function EntryRow({ entry, notesContent }: EntryRowProps) {
+/** A refetch creates new entry objects, so they are compared by their fields. */
+function arePropsEqual(
+  { entry: previousEntry, ...previousProps }: EntryRowProps,
+  { entry, ...props }: EntryRowProps,
+): boolean {
+  return shallowEqual(previousEntry, entry) && shallowEqual(previousProps, props);
+}
+
+export const EntryRow = memo(function EntryRow({ entry, notesContent }: EntryRowProps) {
   const { formatTime } = useDateFormatter();
   const isLargeText = useIsLargeText();
   const title = formatEntryTitle(entry);
@@ -67,7 +77,7 @@ export function EntryRow({ entry, notesContent }: EntryRowProps) {
       <Icon name="chevron-forward" size={18} color="foregroundMuted" />
     </Touchable>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },

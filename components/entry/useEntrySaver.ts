@@ -11,7 +11,7 @@ import { diaryApi } from '@/store/diary/diaryApi';
 import type { EntryChange } from '@/store/diary/entryWrites';
 
 interface EntrySaverCallbacks {
-  onSuccess: (entry: Entry, change: EntryChange) => void;
+  onSuccess: (entry: Entry, change: EntryChange) => void | Promise<void>;
   onFailure: (failure: { kind: 'info' | 'error'; message: string }) => void;
 }
 
@@ -37,7 +37,7 @@ export function useEntrySaver({ onSuccess, onFailure }: EntrySaverCallbacks): En
       onFailure({ kind: 'error', message: SAVE_ERROR_MESSAGE });
     } else if (result.status === 'saved') {
       haptics.playImpact();
-      onSuccess(entry, result.change);
+      await onSuccess(entry, result.change);
     } else if (result.conflict.reason === 'movementOnMarkedDay') {
       setUnconfirmedEntry(entry);
     } else {

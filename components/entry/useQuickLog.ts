@@ -6,7 +6,9 @@ import { useServices } from '@/hooks/useServices';
 import { readDeviceState, setDeviceState } from '@/store/deviceSlice';
 import { openDietSheet } from '@/store/diary/dietSheetSlice';
 import { createNewEntryParams } from '@/store/diary/newEntryParams';
+import { cacheLoggedEntry } from '@/store/diary/weekOverviewApi';
 import { openToast } from '@/store/toastSlice';
+import { waitForPaint } from '@/store/waitForPaint';
 
 import { useEntrySaver } from './useEntrySaver';
 
@@ -18,11 +20,18 @@ export function useQuickLog() {
   const { formatTime } = useDateFormatter();
 
   const { saveEntry, replaceMarkDialog } = useEntrySaver({
-    onSuccess(entry, undoableChange) {
+    async onSuccess(entry, undoableChange) {
       const message =
         entry.kind === 'no_poop'
           ? 'Marked as a no-poop day'
           : `Logged at ${formatTime(entry.occurredAt)}`;
+      if (entry.dayKey !== store.getState().device.todayKey) {
+        // The clock or the time zone can have changed since the last refresh.
+        dispatch(setDeviceState(readDeviceState(services)));
+      }
+      dispatch(cacheLoggedEntry(entry, undoableChange.deletedEntry));
+      // Mounting the toast and the sheet takes several frames, so the new row is painted first.
+      await waitForPaint();
       dispatch(openToast({ kind: 'success', message, undoableChange }));
       dispatch(openDietSheet(entry.dayKey));
     },
@@ -36,7 +45,6 @@ export function useQuickLog() {
       return;
     }
     saveEntry(createEntry(createNewEntryParams(services, dayKey)));
-    dispatch(setDeviceState(readDeviceState(services)));
   }
 
   return { logEntry, replaceMarkDialog };

@@ -9,12 +9,16 @@ import { BACKUP_PROMPT_DAY_COUNT, isBackupPromptDue } from '@/domain/transfer/ba
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useSettings } from '@/hooks/useSettings';
 import { useTodayKey } from '@/hooks/useTodayKey';
+import { selectDataOnly } from '@/store/api';
 import { useGetRecentDayKeysQuery } from '@/store/transfer/backupStatus';
 
 export function BackupPromptCard() {
   const todayKey = useTodayKey();
   const [settings, updateSettings] = useSettings();
-  const { data: dayKeys } = useGetRecentDayKeysQuery(undefined, { skip: !useIsActiveTab() });
+  const { data: dayKeys } = useGetRecentDayKeysQuery(undefined, {
+    skip: !useIsActiveTab(),
+    selectFromResult: selectDataOnly,
+  });
   if (!dayKeys || !isBackupPromptDue(dayKeys, settings)) {
     return null;
   }

@@ -5,32 +5,26 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
-import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import { NUDGE_DAY_COUNT } from '@/domain/insights/completeness';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
+import { useSettings } from '@/hooks/useSettings';
 import { useTodayKey } from '@/hooks/useTodayKey';
+import { selectDataOnly } from '@/store/api';
 import { openDietSheet } from '@/store/diary/dietSheetSlice';
 import { useGetNudgeQuery } from '@/store/insights/insightsApi';
-import { selectSettings, useUpdateSettingsMutation } from '@/store/settingsApi';
-import { openToast } from '@/store/toastSlice';
 
 export function CompletenessNudge() {
   const dispatch = useAppDispatch();
   const todayKey = useTodayKey();
   const { formatRelativeDate } = useDateFormatter();
   const isActiveTab = useIsActiveTab();
-  const isDismissed = useAppSelector(selectSettings).nudgeDismissedOn === todayKey;
-  const { data: nudge } = useGetNudgeQuery(todayKey, { skip: !isActiveTab || isDismissed });
-  const [updateSettings] = useUpdateSettingsMutation();
-
-  const dismissNudge = useExclusiveAction(async () => {
-    const { error } = await updateSettings({ nudgeDismissedOn: todayKey });
-    if (error) {
-      dispatch(openToast({ kind: 'error', message: SAVE_ERROR_MESSAGE }));
-    }
+  const [settings, updateSettings] = useSettings();
+  const isDismissed = settings.nudgeDismissedOn === todayKey;
+  const { data: nudge } = useGetNudgeQuery(todayKey, {
+    skip: !isActiveTab || isDismissed,
+    selectFromResult: selectDataOnly,
   });
 
   if (!nudge || isDismissed) {
@@ -49,7 +43,11 @@ export function CompletenessNudge() {
           label="Fill in foods"
           onPress={() => dispatch(openDietSheet(nudge.dayKey))}
         />
-        <Button variant="text" label="Not today" onPress={dismissNudge} />
+        <Button
+          variant="text"
+          label="Not today"
+          onPress={() => updateSettings({ nudgeDismissedOn: todayKey })}
+        />
       </View>
     </Card>
   );

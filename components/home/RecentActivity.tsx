@@ -1,13 +1,13 @@
-import { DayCard } from '@/components/entry/DayCard';
 import { WarningSignNotice } from '@/components/entry/WarningSignNotice';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { hasWarningSign } from '@/domain/abnormality';
 import { getDay } from '@/domain/diaryDay';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useGetWeekOverviewQuery } from '@/store/diary/diaryApi';
+import { useGetWeekOverviewQuery } from '@/store/diary/weekOverviewApi';
 
 import { CompletenessNudge } from './CompletenessNudge';
+import { TodayCard } from './TodayCard';
 import { WeekCard } from './WeekCard';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -24,7 +24,7 @@ export function RecentActivity() {
     <>
       <WeekCard days={days} />
       {isDiaryEmpty && <WelcomeCard />}
-      <DayCard day={today} label="Today’s entries" />
+      <TodayCard key={todayKey} day={today} />
       {today.entries.some(hasWarningSign) && <WarningSignNotice />}
       <CompletenessNudge />
     </>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DAY_STATUS_LABELS, DayStatusTile } from '@/components/entry/DayStatusTile';
@@ -6,24 +7,29 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
-import { getDayStatus } from '@/domain/abnormality';
-import { createTrailingRange, DAYS_PER_WEEK, listDayKeys } from '@/domain/days';
+import { getDayStatus, type DayStatus } from '@/domain/abnormality';
+import { createTrailingRange, DAYS_PER_WEEK, listDayKeys, type DayKey } from '@/domain/days';
 import { getDay, type DiaryDay } from '@/domain/diaryDay';
 import { formatWeekSummary } from '@/domain/weekSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
-function WeekStripDay({ day, isToday }: { day: DiaryDay; isToday: boolean }) {
+interface WeekStripDayProps {
+  dayKey: DayKey;
+  status: DayStatus;
+  isToday: boolean;
+}
+
+const WeekStripDay = memo(function WeekStripDay({ dayKey, status, isToday }: WeekStripDayProps) {
   const { formatDate, formatRelativeDate } = useDateFormatter();
   const isLargeText = useIsLargeText();
-  const status = getDayStatus(day.entries);
-  const weekday = isToday ? 'Today' : formatDate(day.dayKey, 'weekday');
+  const weekday = isToday ? 'Today' : formatDate(dayKey, 'weekday');
   return (
     <Touchable
-      aria-label={`${formatRelativeDate(day.dayKey, 'full')}: ${DAY_STATUS_LABELS[status]}`}
+      aria-label={`${formatRelativeDate(dayKey, 'full')}: ${DAY_STATUS_LABELS[status]}`}
       accessibilityHint="Opens this day in the calendar"
-      onPress={() => router.navigate({ pathname: '/history', params: { dayKey: day.dayKey } })}
+      onPress={() => router.navigate({ pathname: '/history', params: { dayKey } })}
       style={styles.day}
     >
       <DayStatusTile status={status} isHighlighted={isToday} />
@@ -31,11 +37,11 @@ function WeekStripDay({ day, isToday }: { day: DiaryDay; isToday: boolean }) {
         variant={isToday ? 'captionStrong' : 'caption'}
         color={isToday ? 'foreground' : 'foregroundMuted'}
       >
-        {isLargeText ? formatDate(day.dayKey, 'weekdayInitial') : weekday}
+        {isLargeText ? formatDate(dayKey, 'weekdayInitial') : weekday}
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function WeekCard({ days }: { days: DiaryDay[] }) {
   const todayKey = useTodayKey();
@@ -43,7 +49,12 @@ export function WeekCard({ days }: { days: DiaryDay[] }) {
     <Card label="Last 7 days">
       <View style={styles.strip}>
         {listDayKeys(createTrailingRange(todayKey, DAYS_PER_WEEK)).map((dayKey) => (
-          <WeekStripDay key={dayKey} day={getDay(days, dayKey)} isToday={dayKey === todayKey} />
+          <WeekStripDay
+            key={dayKey}
+            dayKey={dayKey}
+            status={getDayStatus(getDay(days, dayKey).entries)}
+            isToday={dayKey === todayKey}
+          />
         ))}
       </View>
       <AppText variant="bodyStrong">{formatWeekSummary(days)}</AppText>

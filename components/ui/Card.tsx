@@ -1,10 +1,21 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CARD_SHADOW, RADII, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { SectionLabel } from './SectionLabel';
+
+const CardGradient = memo(function CardGradient() {
+  const { colors } = useAppTheme();
+  return (
+    <LinearGradient
+      colors={[colors.surfaceGradientTop, colors.surfaceGradientBottom]}
+      style={styles.gradient}
+    />
+  );
+});
 
 interface CardProps extends ViewProps {
   label?: string;
@@ -20,12 +31,7 @@ export function Card({ label, isAccented, style, children, ...viewProps }: CardP
 
   return (
     <View {...viewProps} style={[styles.card, colorStyle, style]}>
-      {!isAccented && (
-        <LinearGradient
-          colors={[colors.surfaceGradientTop, colors.surfaceGradientBottom]}
-          style={styles.gradient}
-        />
-      )}
+      {!isAccented && <CardGradient />}
       {label !== undefined && <SectionLabel>{label}</SectionLabel>}
       {children}
     </View>

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   const { colors } = useAppTheme();
   return <View style={{ height: 1, backgroundColor: colors.divider }} />;
-}
+});

@@ -1,13 +1,13 @@
-import type { Repos } from '@/database/types';
 import type { DayConflict } from '@/domain/dayConflict';
-import { createTrailingRange, DAYS_PER_WEEK, type DayKey, type DayRange } from '@/domain/days';
+import type { DayRange } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
 import type { DietCheckin } from '@/domain/diet';
 import type { Entry, MovementEntry } from '@/domain/entry';
 import type { Timestamp } from '@/domain/timestamps';
 
 import { api, createQueryFn, createVoidQueryFn, defineDiaryQuery } from '../api';
-import { isDiaryEmpty, readDays, readPreviousMovement } from './dayReads';
+import { waitForPaint } from '../waitForPaint';
+import { readDays, readPreviousMovement } from './dayReads';
 import {
   revertEntryChange,
   saveEntry,
@@ -16,21 +16,9 @@ import {
   type SaveEntryResult,
 } from './entryWrites';
 
-interface WeekOverview {
-  days: DiaryDay[];
-  isDiaryEmpty: boolean;
-}
-
-async function readWeekOverview(repos: Repos, todayKey: DayKey): Promise<WeekOverview> {
-  const days = await readDays(repos, createTrailingRange(todayKey, DAYS_PER_WEEK));
-  return { days, isDiaryEmpty: days.length === 0 && (await isDiaryEmpty(repos)) };
-}
-
 export const diaryApi = api.injectEndpoints({
   endpoints: (build) => ({
     getDays: build.query<DiaryDay[], DayRange>(defineDiaryQuery(readDays)),
-
-    getWeekOverview: build.query<WeekOverview, DayKey>(defineDiaryQuery(readWeekOverview)),
 
     getEntry: build.query<Entry | null, string>({
       queryFn: createQueryFn((id, { database }) =>
@@ -52,7 +40,12 @@ export const diaryApi = api.injectEndpoints({
       queryFn: createQueryFn((request, { database }) =>
         database.runTransaction(({ entryRepo }) => saveEntry(entryRepo, request)),
       ),
-      invalidatesTags: ['Diary'],
+      // Starting the refetches takes part of a frame, so the result of the tap is painted first.
+      async onQueryStarted(_request, { dispatch, queryFulfilled }) {
+        await Promise.allSettled([queryFulfilled]);
+        await waitForPaint();
+        dispatch(api.util.invalidateTags(['Diary']));
+      },
     }),
 
     deleteEntry: build.mutation<null, string>({
@@ -83,7 +76,6 @@ export const diaryApi = api.injectEndpoints({
 export const {
   useGetDaysQuery,
   useLazyGetDaysQuery,
-  useGetWeekOverviewQuery,
   useGetEntryQuery,
   useGetPreviousMovementQuery,
   useDeleteEntryMutation,

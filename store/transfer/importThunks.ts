@@ -8,6 +8,7 @@ import type { Services } from '@/services/types';
 
 import { api } from '../api';
 import type { AppThunk } from '../createAppStore';
+import { waitForPaint } from '../waitForPaint';
 import { recordRestoredBackup } from './backupStatus';
 import { applyImport, previewImport } from './diaryImport';
 import { selectImportStep, setImportStep, startImport, type ImportStep } from './importSlice';
@@ -16,11 +17,6 @@ const READ_FAILED_STEP: ImportStep = {
   status: 'invalid',
   message: 'Fennel could not compare this file with your diary. Try it again.',
 };
-
-/** Resolves once the current state is on screen. The first callback runs before its frame is drawn. */
-function waitForPaint(): Promise<unknown> {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-}
 
 /** The result goes to the store, because on Android it can arrive after the app has locked. */
 export function pickImportFile(): AppThunk<Promise<void>> {

@@ -172,6 +172,23 @@ test('the week strip names the status of each day', async () => {
   expect(screen.getByLabelText('Thursday, January 7: Abnormal')).toBeVisible();
 });
 
+test('a day with many movements shows the earlier ones on request', async () => {
+  await renderApp('/', { entries: Array.from({ length: 7 }, () => buildMovement(TODAY)) });
+
+  await pressButton('Show 2 earlier entries');
+
+  expect(screen.getAllByText('Type 4 · Smooth')).toHaveLength(7);
+});
+
+test('a one-tap log is shown before the refetch completes', async () => {
+  const { database } = await renderApp();
+  database.runQuery.mockReturnValue(new Promise(jest.fn()));
+
+  await pressButton('Normal');
+
+  expect(screen.getByText('1 movement, 0 abnormal in the last 7 days')).toBeVisible();
+});
+
 test('an entry with blood shows the advice under today', async () => {
   await renderApp('/', { entries: [buildMovement(TODAY, { blood: true })] });
 

@@ -22,6 +22,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: `http://localhost:${port}`,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
@@ -32,5 +33,9 @@ export default defineConfig({
     command: `npx sirv dev/dist --single --quiet --port ${port}`,
     url: `http://localhost:${port}`,
   },
-  projects: [{ name: 'e2e', testDir: 'test/e2e' }],
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.bench.ts', timeout: 0 },
+  ],
 });

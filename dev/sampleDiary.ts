@@ -19,7 +19,7 @@ import { createRandom } from './random';
 
 export interface SampleDiaryOptions {
   dayCount: number;
-  /** The mean number of movements on a day that has any. */
+  /** The mean number of movements per calendar day. */
   entriesPerDay: number;
   seed: number;
 }
@@ -33,6 +33,8 @@ const PROBABILITIES = {
   abnormalWithFried: 0.75,
   abnormalWithoutFried: 0.12,
 };
+
+const MOVEMENT_DAY_PROBABILITY = (1 - PROBABILITIES.unlogged) * (1 - PROBABILITIES.noPoop);
 
 const NORMAL_VARIANTS: Partial<MovementEntry>[] = [
   {},
@@ -76,15 +78,17 @@ export function createSampleDiary(
 
   function addMovements(wakeTime: Timestamp, abnormalProbability: number) {
     const variants = getRandom() < abnormalProbability ? ABNORMAL_VARIANTS : NORMAL_VARIANTS;
-    const movementCount = Math.floor(entriesPerDay + getRandom());
+    const movementCount = Math.floor(entriesPerDay / MOVEMENT_DAY_PROBABILITY + getRandom());
     for (let index = 0; index < movementCount; index += 1) {
       const variant = variants[Math.floor(getRandom() * variants.length)];
       entries.push({ ...createNormalMovement(createEntryParams(wakeTime)), ...variant });
     }
   }
 
-  for (const dayKey of listDayKeys(createTrailingRange(getDayKey(now), dayCount))) {
-    if (getRandom() < PROBABILITIES.unlogged) {
+  // Newest first, so that diaries of different lengths with one seed share their recent days.
+  const todayKey = getDayKey(now);
+  for (const dayKey of listDayKeys(createTrailingRange(todayKey, dayCount)).reverse()) {
+    if (dayKey !== todayKey && getRandom() < PROBABILITIES.unlogged) {
       continue;
     }
     const wakeTime = resolveLocalDateTime(`${dayKey}T06:30:00`, timeZone);
@@ -92,7 +96,7 @@ export function createSampleDiary(
     if (getRandom() < PROBABILITIES.checkin) {
       checkins.push({ dayKey, tags, updatedAt: wakeTime });
     }
-    if (getRandom() < PROBABILITIES.noPoop) {
+    if (dayKey !== todayKey && getRandom() < PROBABILITIES.noPoop) {
       entries.push(createNoPoopEntry(createEntryParams(wakeTime)));
     } else {
       const { abnormalWithFried, abnormalWithoutFried } = PROBABILITIES;

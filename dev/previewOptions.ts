@@ -7,6 +7,8 @@ export interface PreviewOptions {
   fontScale: number;
   notificationPermission: NotificationPermission;
   shouldFailWrites: boolean;
+  /** `corrupt` or `newer` makes the database refuse to open. */
+  databaseFault: string | null;
 }
 
 export function parsePreviewOptions(queryString: string): PreviewOptions {
@@ -19,11 +21,12 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
   return {
     sampleDiary: {
       dayCount: readNumber('sampleDayCount', 0),
-      entriesPerDay: readNumber('sampleEntriesPerDay', 1.4),
+      entriesPerDay: readNumber('sampleEntriesPerDay', 1.25),
       seed: readNumber('sampleSeed', 1),
     },
     fontScale: readNumber('fontScale', 1),
     notificationPermission: params.get('notifications') === 'denied' ? 'denied' : 'granted',
     shouldFailWrites: params.get('failWrites') === '1',
+    databaseFault: params.get('database'),
   };
 }

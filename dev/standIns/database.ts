@@ -26,6 +26,7 @@ async function seedEmptyDiary(repos: Repos, options: SampleDiaryOptions): Promis
 export function createPreviewDatabase({
   sampleDiary,
   shouldFailWrites,
+  databaseFault,
 }: PreviewOptions): DiaryDatabase {
   const database = createSqliteDatabase({
     openConnection: () => openDatabaseAsync(DATABASE_NAME),
@@ -38,6 +39,12 @@ export function createPreviewDatabase({
     ...database,
 
     async openDatabase() {
+      if (databaseFault === 'corrupt') {
+        throw new Error('open rejected because database=corrupt');
+      }
+      if (databaseFault === 'newer') {
+        return 'newerVersion';
+      }
       const openResult = await database.openDatabase();
       if (isSeedPending) {
         isSeedPending = false;

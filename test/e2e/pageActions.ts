@@ -15,3 +15,15 @@ export function clickButton(page: Page, name: string | RegExp) {
 export function openTab(page: Page, name: string) {
   return getControl(page, 'tab', name).click();
 }
+
+export async function pickFile(page: Page, buttonName: string, content: string) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles({
+    name: 'diary',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content),
+  });
+}

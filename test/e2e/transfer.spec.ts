@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test, type Page } from '@playwright/test';
 
-import { clickButton, getControl, openTab } from './pageActions';
+import { clickButton, getControl, openTab, pickFile } from './pageActions';
 
 async function downloadBackup(page: Page) {
   await openTab(page, 'Settings');
@@ -13,18 +13,6 @@ async function downloadBackup(page: Page) {
   ]);
   await clickButton(page, 'Back');
   return readFile(await download.path(), 'utf8');
-}
-
-async function pickFile(page: Page, buttonName: string, content: string) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    clickButton(page, buttonName),
-  ]);
-  await fileChooser.setFiles({
-    name: 'diary',
-    mimeType: 'text/plain',
-    buffer: Buffer.from(content),
-  });
 }
 
 test('backup, erase and restore return the same diary', async ({ page }) => {

@@ -1,0 +1,76 @@
+import {
+  clickControl,
+  DENSE_SAMPLE,
+  fillField,
+  restoreDays,
+  SAMPLE,
+  type ScreenState,
+} from './stateActions';
+import { repeatDays } from '../support/diaryFactory';
+
+const MARK_TODAY = ['No poop today', 'Marked as a no-poop day', 'Skip'];
+
+export const LOGGING_STATES: Record<string, ScreenState> = {
+  'home-first-launch': { url: '/', expectedText: 'Welcome to Fennel' },
+  home: { url: `/?${SAMPLE}`, expectedText: 'Time for a backup?' },
+  'home-very-full': { url: `/?${DENSE_SAMPLE}`, expectedText: 'Time for a backup?' },
+  'home-nudge': {
+    url: '/',
+    steps: [restoreDays(repeatDays(3, { types: [4], tags: ['dairy'] }, { types: ['noPoop'] }))],
+    expectedText: 'Fill in foods',
+  },
+  'home-warning-sign': {
+    url: '/entry/new',
+    steps: [clickControl('switch', 'Blood'), 'Save', /^Logged at/, 'Skip'],
+    expectedText: 'Worth keeping an eye on',
+  },
+  'home-write-error': { url: '/?failWrites=1', steps: ['Normal'], expectedText: 'Could not save' },
+  'home-already-marked': {
+    url: '/',
+    steps: [...MARK_TODAY, 'No poop today'],
+    expectedText: 'already marked',
+  },
+  'home-replace-mark': {
+    url: '/',
+    steps: [...MARK_TODAY, 'Normal'],
+    expectedText: 'Remove the no-poop mark?',
+  },
+  'diet-sheet': {
+    url: '/',
+    steps: ['Normal', clickControl('checkbox', 'Spicy'), clickControl('checkbox', 'Dairy')],
+    expectedText: '2 ticked',
+  },
+  'diet-sheet-write-error': {
+    url: '/?failWrites=1',
+    steps: ['Add foods, Today', 'Done'],
+    expectedText: 'Could not save',
+  },
+  'entry-new': { url: `/entry/new?${SAMPLE}`, expectedText: 'Same as last time' },
+  'entry-future-time': {
+    url: '/entry/new',
+    steps: [fillField('Time', '2027-01-10T09:00'), 'Save'],
+    expectedText: 'in the future',
+  },
+  'entry-edit-full': {
+    url: `/?${SAMPLE}`,
+    steps: [
+      /^Type \d ·/,
+      clickControl('radio', 'Black'),
+      'Longer duration',
+      fillField('Notes', 'Long note '.repeat(50)),
+    ],
+    expectedText: 'Limit reached',
+  },
+  'entry-discard': {
+    url: '/entry/new',
+    steps: [fillField('Notes', 'Draft'), 'Cancel'],
+    expectedText: 'Discard your notes?',
+  },
+  'entry-no-poop': { url: '/', steps: [...MARK_TODAY, 'No poop'], expectedText: 'Delete entry' },
+  'entry-delete': {
+    url: `/?${SAMPLE}`,
+    steps: [/^Type \d ·/, 'Delete entry'],
+    expectedText: 'Delete this entry?',
+  },
+  'entry-missing': { url: '/entry/unknown', expectedText: 'no longer in your diary' },
+};

@@ -1,0 +1,37 @@
+import { expect, type Page } from '@playwright/test';
+
+import { LOGGING_STATES } from './loggingStates';
+import { PRIVACY_STATES } from './privacyStates';
+import { REVIEW_STATES } from './reviewStates';
+import { NOW, type ScreenState } from './stateActions';
+import { TRANSFER_STATES } from './transferStates';
+import { getControl } from '../e2e/pageActions';
+
+/** The longest delay plus transition of the app. */
+export const TRANSITION_TIMEOUT_MS = 700;
+
+/** The screenshots and the accessibility checks both cover this list. */
+export const SCREEN_STATES = {
+  ...LOGGING_STATES,
+  ...REVIEW_STATES,
+  ...PRIVACY_STATES,
+  ...TRANSFER_STATES,
+};
+
+export async function openScreenState(
+  page: Page,
+  { url, steps = [], expectedText }: ScreenState,
+  fontScale = 1,
+) {
+  await page.clock.setSystemTime(NOW);
+  await page.goto(`${url}${url.includes('?') ? '&' : '?'}fontScale=${fontScale}`);
+  await page.getByRole('main').getByText(/\w/).filter({ visible: true }).first().waitFor();
+
+  for (const step of steps) {
+    await (typeof step === 'function'
+      ? step(page)
+      : getControl(page, 'button', step).first().click());
+  }
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+}

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileService, ShareResult } from './types';
 
@@ -32,6 +33,20 @@ async function shareFile(uri: string, type: keyof typeof SHARE_OPTIONS): Promise
   }
   await shareAsync(uri, SHARE_OPTIONS[type]);
   return 'opened';
+}
+
+/** The iOS picker leaves its own copy of a picked file in `tmp/<bundle id>-Inbox`. */
+function deletePickerInbox(): void {
+  if (Platform.OS !== 'ios') {
+    return;
+  }
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (temporaryDirectory.exists) {
+    temporaryDirectory
+      .list()
+      .filter((item) => item.name.endsWith('-Inbox'))
+      .forEach((item) => item.delete());
+  }
 }
 
 export const deviceFiles: FileService = {
@@ -65,6 +80,7 @@ export const deviceFiles: FileService = {
         : { status: 'picked', fileName: asset.name, bytes: await cachedCopy.bytes() };
     } finally {
       cachedCopy.delete();
+      deletePickerInbox();
     }
   },
 
@@ -72,5 +88,6 @@ export const deviceFiles: FileService = {
     CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache, name))
       .filter((directory) => directory.exists)
       .forEach((directory) => directory.delete());
+    deletePickerInbox();
   },
 };

@@ -10,11 +10,17 @@ import type { ScreenPrivacyService } from './types';
 
 const MAX_BLUR_INTENSITY = 1;
 
+/** The library skips a repeated call, but a recreated activity has a new window without the flag. */
+async function setSecureFlag(): Promise<void> {
+  await allowScreenCaptureAsync();
+  await preventScreenCaptureAsync();
+}
+
 export const deviceScreenPrivacy: ScreenPrivacyService = {
   setProtection(isEnabled) {
     // The app-switcher functions throw on Android, where FLAG_SECURE blanks the switcher's preview.
     if (Platform.OS === 'android') {
-      void (isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+      void (isEnabled ? setSecureFlag() : allowScreenCaptureAsync());
     } else {
       void (isEnabled
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)

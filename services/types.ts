@@ -66,7 +66,7 @@ export interface SystemSettingsService {
 /** The share sheet does not report whether the user sent the file or cancelled. */
 export type ShareResult = 'opened' | 'unavailable';
 
-export type PickResult =
+type PickResult =
   | { status: 'picked'; fileName: string; bytes: Uint8Array }
   | { status: 'tooLarge'; fileName: string }
   | { status: 'cancelled' };

@@ -8,34 +8,54 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useServices } from '@/hooks/useServices';
 import { lockApp } from '@/store/lock/lockSlice';
 
-/** Covers the unlocked app while it is not active, and locks it on return from a long absence. */
+/** The native stack draws a removed screen for a few more frames, which the cover must outlast. */
+const SCREEN_REMOVAL_TIMEOUT_MS = 400;
+
+/** Covers the app while it is not active, and locks it on return from a long absence. */
 export function BackgroundGuard() {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const { colors } = useAppTheme();
-  const [isCovered, setIsCovered] = useState(AppState.currentState === 'background');
+  const [coverState, setCoverState] = useState<'hidden' | 'inactive' | 'locking'>(
+    AppState.currentState === 'background' ? 'inactive' : 'hidden',
+  );
 
   useEffect(() => {
     let backgroundedAtMs = AppState.currentState === 'background' ? clock.getEpochMs() : null;
 
+    function handleForeground() {
+      const isLocking =
+        backgroundedAtMs !== null && shouldRelock(backgroundedAtMs, clock.getEpochMs());
+      backgroundedAtMs = null;
+      if (isLocking) {
+        Keyboard.dismiss();
+        dispatch(lockApp());
+      }
+      setCoverState(isLocking ? 'locking' : 'hidden');
+    }
+
     const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        handleForeground();
+        return;
+      }
       if (appState === 'background') {
         backgroundedAtMs ??= clock.getEpochMs();
-      } else if (appState === 'active') {
-        if (backgroundedAtMs !== null && shouldRelock(backgroundedAtMs, clock.getEpochMs())) {
-          // The cover stays up: locking unmounts it in the same commit as the private screens.
-          Keyboard.dismiss();
-          dispatch(lockApp());
-          return;
-        }
-        backgroundedAtMs = null;
       }
-      setIsCovered(appState !== 'active');
+      setCoverState('inactive');
     });
     return () => subscription.remove();
   }, [clock, dispatch]);
 
-  if (!isCovered) {
+  useEffect(() => {
+    if (coverState !== 'locking') {
+      return;
+    }
+    const timeoutId = setTimeout(() => setCoverState('hidden'), SCREEN_REMOVAL_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [coverState]);
+
+  if (coverState === 'hidden') {
     return null;
   }
   return (

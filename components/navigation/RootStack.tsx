@@ -22,7 +22,7 @@ export function RootStack() {
           <Stack.Screen name="lock" />
         </Stack.Protected>
       </Stack>
-      {hasPattern && !isLocked && <BackgroundGuard />}
+      {hasPattern && <BackgroundGuard />}
     </>
   );
 }

@@ -201,3 +201,11 @@ test('opts out of predictive back, so that Back reaches BackHandler', async () =
 
   expect(application.$['android:enableOnBackInvokedCallback']).toBe('false');
 });
+
+test('a change of font size does not recreate the activity', async () => {
+  const [activity] = getAttributes((await readApplication()).activity);
+
+  expect(activity['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining(['fontScale', 'uiMode']),
+  );
+});

@@ -37,27 +37,30 @@ describe('Info.plist', () => {
   });
 });
 
-describe('backup-exclusion module', () => {
+describe('ios-privacy module', () => {
   let linkedModule;
 
   beforeAll(() => {
     const { modules } = project.runAutolinking('resolve', '--platform', 'apple');
-    linkedModule = modules.find(({ packageName }) => packageName === 'backup-exclusion');
+    linkedModule = modules.find(({ packageName }) => packageName === 'ios-privacy');
   });
 
-  test('is autolinked as an AppDelegate subscriber, also in release builds', () => {
+  test('is autolinked with its AppDelegate subscribers, also in release builds', () => {
     expect(linkedModule).toMatchObject({
-      pods: [{ podName: 'BackupExclusion' }],
-      appDelegateSubscribers: ['BackupExclusionAppDelegateSubscriber'],
+      pods: [{ podName: 'IosPrivacy' }],
+      appDelegateSubscribers: [
+        'BackupExclusionAppDelegateSubscriber',
+        'ShareSheetAppDelegateSubscriber',
+      ],
       debugOnly: false,
     });
   });
 
-  test('defines the subscriber class that it registers', () => {
-    const [className] = linkedModule.appDelegateSubscribers;
+  test('defines each subscriber class that it registers', () => {
+    for (const className of linkedModule.appDelegateSubscribers) {
+      const source = project.readText(`${linkedModule.pods[0].podspecDir}/${className}.swift`);
 
-    const source = project.readText(`${linkedModule.pods[0].podspecDir}/${className}.swift`);
-
-    expect(source).toContain(`public class ${className}: ExpoAppDelegateSubscriber`);
+      expect(source).toContain(`public class ${className}: ExpoAppDelegateSubscriber`);
+    }
   });
 });

@@ -5,21 +5,28 @@ import { buildMovement } from '../support/factories';
 import {
   CORRECT_PATTERN,
   enterPattern,
+  renderLockedApp,
   renderUnlockedApp,
   WRONG_PATTERN,
 } from '../support/patternLock';
 import { renderApp, TODAY } from '../support/renderApp';
-import { pressButton, pressControl, typeText } from '../support/userActions';
+import { advanceTime, pressButton, pressControl, typeText } from '../support/userActions';
 
 const LOCK_PROMPT = 'Draw your pattern to unlock';
 
-test('acceptance 11: the app locks after 60 s away, and 5 wrong tries start a 30 s wait', async () => {
+test('acceptance 11: a new pattern locks the app after 60 s away', async () => {
   await renderApp('/settings/pattern-lock');
   await enterPattern(CORRECT_PATTERN);
   await enterPattern(CORRECT_PATTERN);
 
   await suspendApp(61_000);
+
   expect(screen.getByText(LOCK_PROMPT)).toBeVisible();
+});
+
+test('acceptance 11: 5 wrong tries start a 30 s wait', async () => {
+  await renderLockedApp();
+
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
     await enterPattern(WRONG_PATTERN);
   }
@@ -77,6 +84,16 @@ test('an inactive app is covered', async () => {
   await setAppState('inactive');
 
   expect(screen.getByLabelText('Fennel is hidden')).toBeVisible();
+});
+
+test('the cover outlasts the removal of the private screens', async () => {
+  await renderUnlockedApp();
+
+  await suspendApp(61_000);
+  expect(screen.getByLabelText('Fennel is hidden')).toBeVisible();
+  await advanceTime(400);
+
+  expect(screen.queryByLabelText('Fennel is hidden')).toBeNull();
 });
 
 describe('after a relock', () => {

@@ -13,8 +13,9 @@ const [enableProtection, disableProtection] = Platform.select({
   android: [ScreenCapture.preventScreenCaptureAsync, ScreenCapture.allowScreenCaptureAsync],
 });
 
-test('enables the protection of this platform', () => {
+test('enables the protection of this platform', async () => {
   deviceScreenPrivacy.setProtection(true);
+  await new Promise(setImmediate);
 
   expect(enableProtection).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,12 @@
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
+import { syncReminders } from '@/store/reminders/syncReminders';
 
 /** Renders nothing unless notification permission is known to be missing. */
 export function PermissionNotice() {
+  const dispatch = useAppDispatch();
   const { systemSettings } = useServices();
   const permission = useAppSelector((state) => state.notification.permission);
   if (permission === null || permission === 'granted') {
@@ -17,7 +19,19 @@ export function PermissionNotice() {
       title="Reminders are off"
       message="Your phone doesn’t allow notifications from Fennel."
     >
-      <Button variant="pill" label="Open phone settings" onPress={systemSettings.openAppSettings} />
+      {permission === 'requestable' ? (
+        <Button
+          variant="pill"
+          label="Allow notifications"
+          onPress={() => void dispatch(syncReminders({ shouldRequestPermission: true }))}
+        />
+      ) : (
+        <Button
+          variant="pill"
+          label="Open phone settings"
+          onPress={systemSettings.openAppSettings}
+        />
+      )}
     </Notice>
   );
 }

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { useRef } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import type { TimerSession } from '@/domain/settings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
 import { useWriteAction } from '@/hooks/useWriteAction';
 import { syncReminders } from '@/store/reminders/syncReminders';
 import { selectSettings } from '@/store/settingsApi';
@@ -11,21 +13,29 @@ import { clearTimer, startTimer, stopTimer, storeTimerDraft } from '@/store/time
 
 import { useTimerPhase } from './useTimer';
 
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 export function TimerControls() {
   const dispatch = useAppDispatch();
   const { remindersOn } = useAppSelector(selectSettings);
   const session = useAppSelector(selectTimerSession);
   const phase = useTimerPhase();
+  const { clock } = useServices();
+  const startTapTimeRef = useRef(0);
 
   const handleStart = useWriteAction(async () => {
+    startTapTimeRef.current = clock.getEpochMs();
     await dispatch(startTimer());
     if (remindersOn) {
       void dispatch(syncReminders({ shouldRequestPermission: true }));
     }
   });
-  const handleStop = useWriteAction((runningSession: TimerSession) =>
-    dispatch(stopTimer(runningSession)),
-  );
+  const handleStop = useWriteAction(async (runningSession: TimerSession) => {
+    // Stop takes the position of Start, so it receives the second tap of a double tap.
+    if (Math.abs(clock.getEpochMs() - startTapTimeRef.current) > DOUBLE_TAP_TIMEOUT_MS) {
+      await dispatch(stopTimer(runningSession));
+    }
+  });
   const handleDiscard = useWriteAction(() => dispatch(clearTimer()));
 
   function handleSaveAsLog(stoppedSession: TimerSession) {

@@ -20,15 +20,20 @@ export function TimerNotice() {
       />
     );
   }
-  if (phase === 'overdue' && remindersOn) {
-    return (
-      <Notice
-        icon="notifications-outline"
-        tone="abnormal"
-        title={formatTimerReminder(timerThresholdMin)}
-        message="It’s fine to get up and try again later."
-      />
-    );
+  if (!remindersOn || phase === 'idle' || phase === 'stopped') {
+    return null;
   }
-  return phase === 'running' && remindersOn ? <PermissionNotice /> : null;
+  return (
+    <>
+      {phase === 'overdue' && (
+        <Notice
+          icon="notifications-outline"
+          tone="abnormal"
+          title={formatTimerReminder(timerThresholdMin)}
+          message="It’s fine to get up and try again later."
+        />
+      )}
+      <PermissionNotice />
+    </>
+  );
 }

@@ -1,31 +1,29 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { setIsTimerScreenRequested } from '@/store/timer/timerSlice';
 
 import { useTimerPhase } from './useTimer';
 
 /** Opens the timer screen after a tap on its reminder, and to prompt after an automatic stop. */
 export function useOpenRequestedTimer(): void {
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const hasDraft = useAppSelector((state) => state.entryDraft.draft !== null);
   const isRequested = useAppSelector((state) => state.timer.isScreenRequested);
   const isAutoStopped = useTimerPhase() === 'autoStopped';
 
   useEffect(() => {
     if (isAutoStopped) {
-      store.dispatch(setIsTimerScreenRequested(true));
+      dispatch(setIsTimerScreenRequested(true));
     }
-  }, [store, isAutoStopped]);
+  }, [dispatch, isAutoStopped]);
 
   useEffect(() => {
-    if (!isRequested) {
-      return;
-    }
-    store.dispatch(setIsTimerScreenRequested(false));
-    // An open form has priority, because "Save as log" would replace its draft.
-    if (!store.getState().entryDraft.draft) {
+    // The request waits for an open form, because "Save as log" would replace its draft.
+    if (isRequested && !hasDraft) {
+      dispatch(setIsTimerScreenRequested(false));
       router.navigate('/timer');
     }
-  }, [store, isRequested]);
+  }, [dispatch, isRequested, hasDraft]);
 }

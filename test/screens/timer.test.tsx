@@ -141,3 +141,11 @@ test('a failed write does not start the timer', async () => {
   expect(screen.getByText('Could not save, try again')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Start' })).toBeVisible();
 });
+
+test('a double tap on Start does not stop the timer', async () => {
+  const { database } = await startTimer();
+
+  await pressButton('Stop');
+
+  expect(database.tables.timerSession.running).toBe(true);
+});

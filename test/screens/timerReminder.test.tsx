@@ -14,18 +14,22 @@ async function startTimer({ promptResult = 'granted', remindersOn = true } = {})
   return services;
 }
 
-test('acceptance 10: a notification arrives after 5 minutes, but not after an earlier Stop', async () => {
+test('acceptance 10: a notification arrives after 5 minutes', async () => {
   const { notifications } = await startTimer();
 
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(notifications.deliveredMessages).toEqual([FIVE_MINUTE_MESSAGE]);
+});
+
+test('acceptance 10: no notification arrives after an earlier Stop', async () => {
+  const { notifications } = await startTimer();
   await advanceTime(4 * MINUTE_MS);
+
   await pressButton('Stop');
   await advanceTime(2 * MINUTE_MS);
-  expect(notifications.deliveredMessages).toEqual([]);
 
-  await pressButton('Discard');
-  await pressButton('Start');
-  await advanceTime(5 * MINUTE_MS);
-  expect(notifications.deliveredMessages).toEqual([FIVE_MINUTE_MESSAGE]);
+  expect(notifications.deliveredMessages).toEqual([]);
 });
 
 test('the session stores the id of its notification', async () => {
@@ -86,6 +90,7 @@ test('Stop during the permission prompt leaves nothing scheduled', async () => {
     promptResult: new Promise((resolve) => (resolvePrompt = resolve)),
   });
 
+  await advanceTime(2000);
   await pressButton('Stop');
   resolvePrompt('granted');
   await flushUpdates();
@@ -125,4 +130,24 @@ test('tapping the reminder opens the timer', async () => {
   await tapNotification(services, services.database.tables.timerSession.notificationId);
 
   expect(screen).toHavePathname('/timer');
+});
+
+test('a reminder tapped over an open form opens the timer when the form closes', async () => {
+  const services = await startTimer();
+  await pressButton('Back');
+  await pressButton('Detailed log');
+  await tapNotification(services, services.database.tables.timerSession.notificationId);
+
+  await pressButton('Cancel');
+
+  expect(screen).toHavePathname('/timer');
+});
+
+test('the note prompts again while the system allows it', async () => {
+  const { notifications } = await startTimer({ promptResult: 'requestable' });
+  notifications.promptResult = 'granted';
+
+  await pressButton('Allow notifications');
+
+  expect(notifications.listPendingReminders()).toHaveLength(1);
 });

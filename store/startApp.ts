@@ -3,12 +3,24 @@ import { loadLockState } from './lock/lockThunks';
 import { loadSettings } from './settingsApi';
 import { setStartupStatus } from './startupSlice';
 import { loadTimerSession } from './timer/timerThunks';
+import { openToast } from './toastSlice';
+
+/** A failure is reported and does not keep the diary from opening. */
+function deleteCachedFiles(): AppThunk {
+  return (dispatch, _getState, { files }) => {
+    try {
+      files.deleteCachedFiles();
+    } catch {
+      dispatch(openToast({ kind: 'error', message: 'Could not clear earlier exports' }));
+    }
+  };
+}
 
 /** Opens the database and loads the state that the first screen needs. */
 export function startApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, files, secureStore }) => {
+  return async (dispatch, _getState, { database, secureStore }) => {
+    dispatch(deleteCachedFiles());
     try {
-      files.deleteCachedFiles();
       const openResult = await database.openDatabase();
       if (openResult === 'newerVersion') {
         dispatch(setStartupStatus('newerVersion'));

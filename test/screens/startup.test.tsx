@@ -59,3 +59,15 @@ test('an unknown link opens Home', async () => {
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
+
+test('the diary opens although cached files cannot be deleted', async () => {
+  const services = createFakeServices();
+  services.files.deleteCachedFiles.mockImplementation(() => {
+    throw new Error('delete failed');
+  });
+
+  await renderApp('/', { services });
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+  expect(screen.getByText('Could not clear earlier exports')).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { CREATE_DIARY } from './migrations/001-create-diary';
 import type { OpenResult } from './types';
 
 /** The migration at index N upgrades schema version N to N + 1. A released one is never edited. */
-export const MIGRATIONS = [CREATE_DIARY];
+const MIGRATIONS = [CREATE_DIARY];
 
 async function readSchemaVersion(connection: SqliteConnection): Promise<number> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

@@ -52,7 +52,7 @@ export type OpenResult = 'created' | 'opened' | 'newerVersion';
 
 /** All calls share one queue, so a task that awaits another call on this interface deadlocks. */
 export interface DiaryDatabase {
-  /** Opens and migrates the file. A file that fails to open or migrate is never recreated. */
+  /** Opens and migrates the file. On failure it rejects and leaves the file as it was. */
   openDatabase: () => Promise<OpenResult>;
   runQuery: <Result>(task: RepoTask<Result>) => Promise<Result>;
   /** Commits if `task` resolves and rolls back if it rejects. */

@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's Back while the component is mounted. The last mounted handler has priority. */
-export function useHardwareBack(onBack: () => void): void {
+export function useHardwareBack(onBack: () => void, { isEnabled = true } = {}): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +14,5 @@ export function useHardwareBack(onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -15,7 +15,7 @@ interface EntrySaverCallbacks {
   onFailure: (failure: { kind: 'info' | 'error'; message: string }) => void;
 }
 
-export interface EntrySaver {
+interface EntrySaver {
   saveEntry: (entry: Entry) => void;
   /** Non-null while the user must confirm that a movement replaces the day's no-poop mark. */
   replaceMarkDialog: ConfirmDialogProps | null;

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -9,6 +9,9 @@ export type InsightsView = (typeof VIEWS)[number];
 
 const VIEW_LABELS: Record<InsightsView, string> = { foods: 'Foods', trends: 'Trends' };
 
+/** Without a definite width, Yoga stretches a row of growing segments to the whole line. */
+const COMPACT_WIDTH = 164;
+
 interface ViewSelectorProps {
   view: InsightsView;
   onChange: (view: InsightsView) => void;
@@ -16,8 +19,9 @@ interface ViewSelectorProps {
 
 export function ViewSelector({ view, onChange }: ViewSelectorProps) {
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={isLargeText ? styles.fullWidth : styles.compact}>
+    <View style={{ width: isLargeText ? '100%' : COMPACT_WIDTH * fontScale }}>
       <SegmentedControl
         label="View"
         values={VIEWS}
@@ -28,8 +32,3 @@ export function ViewSelector({ view, onChange }: ViewSelectorProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  compact: { minWidth: 168 },
-  fullWidth: { width: '100%' },
-});

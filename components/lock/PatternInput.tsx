@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/layout';
 import { MIN_PATTERN_LENGTH, type Pattern } from '@/domain/pattern';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 
 import { DragPatternGrid } from './DragPatternGrid';
@@ -28,6 +29,7 @@ export function PatternInput({
   failureMessage,
 }: PatternInputProps) {
   const { accessibility } = useServices();
+  const isLargeText = useIsLargeText();
   const isScreenReaderEnabled = useAppSelector((state) => state.device.isScreenReaderEnabled);
   const [tapModeOverride, setTapModeOverride] = useState<boolean | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -56,15 +58,23 @@ export function PatternInput({
   return (
     <View style={styles.container}>
       <View style={styles.messages}>
-        <AppText
-          color={isDisabled ? 'foreground' : 'foregroundMuted'}
-          align="center"
-          hasTabularNumerals
-        >
-          {instruction}
-        </AppText>
+        {/* At large text sizes, both messages together would push the grid off screen. */}
+        {(!isLargeText || errorMessage === null) && (
+          <AppText
+            variant={isLargeText ? 'caption' : 'body'}
+            color={isDisabled ? 'foreground' : 'foregroundMuted'}
+            align="center"
+            hasTabularNumerals
+          >
+            {instruction}
+          </AppText>
+        )}
         {errorMessage !== null && (
-          <AppText variant="bodyStrong" color="destructive" align="center">
+          <AppText
+            variant={isLargeText ? 'captionStrong' : 'bodyStrong'}
+            color="destructive"
+            align="center"
+          >
             {errorMessage}
           </AppText>
         )}

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -34,6 +35,8 @@ export function AppThemeProvider({ children }: { children: ReactNode }) {
     <AppThemeContext value={theme}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        {/* `auto` follows the native color scheme, which applyTheme sets. */}
+        <NavigationBar style="auto" />
         {children}
       </ThemeProvider>
     </AppThemeContext>

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
 import { MessageCard, type MessageCardProps } from '@/components/ui/MessageCard';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
@@ -19,11 +20,15 @@ export function ImportStatusCard({ children, ...cardProps }: MessageCardProps & 
   return (
     <MessageCard {...cardProps}>
       {fileName !== undefined && (
-        <AppText variant="captionStrong" align="center">
-          {fileName}
-        </AppText>
+        <View style={styles.fileName}>
+          <Chip icon="document-outline" label={fileName} />
+        </View>
       )}
       {children}
     </MessageCard>
   );
 }
+
+const styles = StyleSheet.create({
+  fileName: { alignItems: 'center' },
+});

@@ -3,6 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CARD_SHADOW, PAGE_GUTTER, RADII, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -36,6 +37,8 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const cancelButton = <Button variant="secondary" label={cancelLabel} onPress={onCancel} />;
   return (
     <Overlay label={title} onDismiss={onCancel}>
       <SafeAreaView style={styles.container}>
@@ -44,17 +47,20 @@ export function ConfirmDialog({
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <OverlayTitle>{title}</OverlayTitle>
-            <AppText color="foregroundMuted">{message}</AppText>
+            <AppText variant={isLargeText ? 'detail' : 'body'} color="foregroundMuted">
+              {message}
+            </AppText>
             {errorMessage ? <ErrorNotice message={errorMessage} /> : null}
-            <View style={[styles.actions, isCancelFirst && styles.reversedActions]}>
-              <Button
-                variant={isDestructive ? 'destructive' : 'primary'}
-                label={confirmLabel}
-                onPress={onConfirm}
-              />
-              <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {isCancelFirst && cancelButton}
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              onPress={onConfirm}
+            />
+            {!isCancelFirst && cancelButton}
+          </View>
         </View>
       </SafeAreaView>
     </Overlay>
@@ -71,7 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     boxShadow: CARD_SHADOW,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
-  reversedActions: { flexDirection: 'column-reverse' },
-  actions: { gap: SPACING.sm, marginTop: SPACING.md },
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xl },
+  actions: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { Text } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 
 import { AppText } from './AppText';
@@ -11,6 +12,7 @@ const FOCUS_DELAY_MS = 400;
 /** The heading of a sheet or dialog. It takes the screen reader's focus once it is visible. */
 export function OverlayTitle({ children }: { children: string }) {
   const { accessibility } = useServices();
+  const isLargeText = useIsLargeText();
   const textRef = useRef<Text>(null);
 
   useEffect(() => {
@@ -23,7 +25,7 @@ export function OverlayTitle({ children }: { children: string }) {
   }, [accessibility, children]);
 
   return (
-    <AppText ref={textRef} role="heading" variant="heading">
+    <AppText ref={textRef} role="heading" variant={isLargeText ? 'cardHeading' : 'heading'}>
       {children}
     </AppText>
   );

@@ -1,11 +1,11 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/layout';
-import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { Button } from './Button';
 import { MessageCard } from './MessageCard';
+import { Spinner } from './Spinner';
 
 /** Most reads finish sooner, so the spinner does not flash. */
 const SPINNER_DELAY_MS = 300;
@@ -16,7 +16,6 @@ interface QueryPlaceholderProps {
 
 /** Stands in for the content of `query` while it loads or after it fails. */
 export function QueryPlaceholder({ query }: QueryPlaceholderProps) {
-  const { colors } = useAppTheme();
   if (query.isError) {
     return (
       <MessageCard
@@ -31,7 +30,7 @@ export function QueryPlaceholder({ query }: QueryPlaceholderProps) {
   }
   return (
     <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.spinner}>
-      <ActivityIndicator aria-label="Loading" color={colors.accent} />
+      <Spinner label="Loading" />
     </Animated.View>
   );
 }

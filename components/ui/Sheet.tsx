@@ -17,7 +17,7 @@ import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 
 /** The space above a full-height sheet, which keeps the toast clear of its header. */
-const TOAST_CLEARANCE = 64;
+const TOAST_CLEARANCE = { oneLine: 64, twoLines: 96 };
 const SLIDE_ANIMATION = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
@@ -59,7 +59,7 @@ export function Sheet({ title, subtitle, dismissLabel, onDismiss, children }: Sh
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         animationConfigs={SLIDE_ANIMATION}
-        topInset={insets.top + TOAST_CLEARANCE}
+        topInset={insets.top + (isLargeText ? TOAST_CLEARANCE.twoLines : TOAST_CLEARANCE.oneLine)}
         enablePanDownToClose
         onChange={() => setHasOpened(true)}
         onClose={onDismiss}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 
 import { Grid } from './Grid';
 
@@ -10,9 +10,8 @@ import { Grid } from './Grid';
 const MIN_SINGLE_ROW_WIDTH = 360;
 
 export function SwatchGroup({ label, children }: { label: string; children: ReactNode }) {
-  const { width, fontScale } = useWindowDimensions();
   const wrappedColumnCount = useIsLargeText() ? 2 : 3;
-  const columnCount = width / fontScale < MIN_SINGLE_ROW_WIDTH ? wrappedColumnCount : 6;
+  const columnCount = useScaledWidth() < MIN_SINGLE_ROW_WIDTH ? wrappedColumnCount : 6;
   return (
     <Grid
       role="radiogroup"

@@ -17,7 +17,8 @@ export default function AboutRoute() {
         title={`Fennel ${Constants.expoConfig?.version ?? ''}`}
         message="A private bowel and diet log. No account, no ads, no cloud."
       />
-      <Card label="Not medical advice">
+      {/* A keyboard can scroll this screen only if something on it takes focus. */}
+      <Card label="Not medical advice" tabIndex={0}>
         <AppText>
           Fennel shows trends only. They don’t prove that a food is the cause, and they are not
           medical advice. Talk to a doctor about anything that worries you, and before you cut out a

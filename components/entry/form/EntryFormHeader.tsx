@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { PAGE_GUTTER, SPACING } from '@/constants/layout';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -29,7 +30,9 @@ export function EntryFormHeader({
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
 
   const cancelForm = hasUnsavedNotes ? () => setIsDiscardDialogOpen(true) : closeScreen;
-  useHardwareBack(cancelForm);
+  // After an unlock, the diet sheet can mount before the form below it.
+  const isDietSheetOpen = useAppSelector((state) => state.dietSheet.dayKey !== null);
+  useHardwareBack(cancelForm, { isEnabled: !isDietSheetOpen });
 
   const heading = (
     <AppText role="heading" variant={isLargeText ? 'control' : 'cardHeading'}>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FOOD_ICONS } from '@/components/diet/foodIcons';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,7 @@ import { FOOD_TAG_LABELS } from '@/domain/diet';
 import type { FoodComparison } from '@/domain/insights/foodComparison';
 import { formatAbnormalRate, type DayGroup } from '@/domain/insights/rates';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 
 import { DifferenceBadge } from './DifferenceBadge';
 import { FoodTableColumns, GroupColumns } from './FoodTableColumns';
@@ -40,8 +41,7 @@ function GroupCells({ group, color }: { group: DayGroup; color: ColorToken }) {
 
 export function FoodTableRow({ row, isHighlighted }: FoodRowProps) {
   const { colors } = useAppTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON;
+  const hasIcon = useScaledWidth() >= MIN_SCALED_WIDTH_FOR_ICON;
   const color = row.difference === null ? 'foregroundMuted' : 'foreground';
   return (
     <View style={[styles.row, { borderColor: colors.divider }]}>

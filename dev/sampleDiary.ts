@@ -67,10 +67,8 @@ export function createSampleDiary(
   const checkins: DietCheckin[] = [];
 
   function createEntryParams(wakeTime: Timestamp) {
-    const epochMs = Math.min(
-      getEpochMs(wakeTime) + getRandom() * WAKING_DURATION_MS,
-      getEpochMs(now),
-    );
+    const startMs = Math.min(getEpochMs(wakeTime), getEpochMs(now));
+    const epochMs = startMs + getRandom() * Math.min(WAKING_DURATION_MS, getEpochMs(now) - startMs);
     const occurredAt = createTimestamp(epochMs, timeZone);
     const id = `00000000-0000-4000-8000-${String(entries.length).padStart(12, '0')}`;
     return { id, occurredAt, now: occurredAt };

@@ -22,7 +22,7 @@ export async function pickFile(page: Page, buttonName: string, content: string) 
     clickButton(page, buttonName),
   ]);
   await fileChooser.setFiles({
-    name: 'diary',
+    name: 'my-diary.txt',
     mimeType: 'text/plain',
     buffer: Buffer.from(content),
   });

@@ -4,6 +4,7 @@ import {
   fillField,
   restoreDays,
   SAMPLE,
+  waitForTransitions,
   type ScreenState,
 } from './stateActions';
 import { repeatDays } from '../support/diaryFactory';
@@ -37,7 +38,12 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
   },
   'diet-sheet': {
     url: '/',
-    steps: ['Normal', clickControl('checkbox', 'Spicy'), clickControl('checkbox', 'Dairy')],
+    steps: [
+      'Normal',
+      waitForTransitions,
+      clickControl('checkbox', 'Spicy'),
+      clickControl('checkbox', 'Dairy'),
+    ],
     expectedText: '2 ticked',
   },
   'diet-sheet-write-error': {

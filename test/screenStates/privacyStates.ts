@@ -15,7 +15,7 @@ const reloadPage = (page: Page) => page.reload();
 const corruptLockRecord = (page: Page) =>
   page.evaluate(() => localStorage.setItem('lockRecord', '{'));
 
-const LOCK_APP = [setPattern, reloadPage];
+const LOCK_APP = [setPattern, clickControl('tab', 'Home'), 'Lock now'];
 
 export const PRIVACY_STATES: Record<string, ScreenState> = {
   'timer-idle': { url: '/timer', expectedText: 'Ready when you are' },

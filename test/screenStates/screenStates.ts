@@ -3,12 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { LOGGING_STATES } from './loggingStates';
 import { PRIVACY_STATES } from './privacyStates';
 import { REVIEW_STATES } from './reviewStates';
-import { NOW, type ScreenState } from './stateActions';
+import { NOW, waitForTransitions, type ScreenState } from './stateActions';
 import { TRANSFER_STATES } from './transferStates';
 import { getControl } from '../e2e/pageActions';
-
-/** The longest delay plus transition of the app. */
-export const TRANSITION_TIMEOUT_MS = 700;
 
 /** The screenshots and the accessibility checks both cover this list. */
 export const SCREEN_STATES = {
@@ -33,5 +30,5 @@ export async function openScreenState(
       : getControl(page, 'button', step).first().click());
   }
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await waitForTransitions(page);
 }

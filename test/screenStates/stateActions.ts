@@ -7,6 +7,9 @@ export const NOW = '2027-01-09T13:15:00-08:00';
 export const SAMPLE = 'sampleDayCount=180';
 export const DENSE_SAMPLE = 'sampleDayCount=180&sampleEntriesPerDay=15';
 
+/** The longest delay plus transition of the app. */
+const TRANSITION_TIMEOUT_MS = 700;
+
 export interface ScreenState {
   url: string;
   /** A string or a pattern is the name of a button to click. */
@@ -60,4 +63,8 @@ export function injectDatabaseError(page: Page) {
 /** Makes the next render of a formatted count throw. */
 export function injectRenderError(page: Page) {
   return page.evaluate(() => Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format'));
+}
+
+export function waitForTransitions(page: Page) {
+  return page.waitForTimeout(TRANSITION_TIMEOUT_MS);
 }

@@ -26,7 +26,7 @@ export const TRANSFER_STATES: Record<string, ScreenState> = {
   'backup-created': {
     url: `/settings/backup?${SAMPLE}`,
     steps: ['Create a backup'],
-    expectedText: /today/i,
+    expectedText: 'Last backup created',
   },
   'backup-empty': {
     url: '/settings/backup',

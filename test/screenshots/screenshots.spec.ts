@@ -1,10 +1,7 @@
 import { test, type Page } from '@playwright/test';
 
-import {
-  openScreenState,
-  SCREEN_STATES,
-  TRANSITION_TIMEOUT_MS,
-} from '../screenStates/screenStates';
+import { openScreenState, SCREEN_STATES } from '../screenStates/screenStates';
+import { waitForTransitions } from '../screenStates/stateActions';
 
 const VARIANTS = {
   light: { colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 1 },
@@ -42,7 +39,7 @@ for (const [variantName, { colorScheme, viewport, fontScale }] of Object.entries
             ...viewport,
             height: Math.min(viewport.height + overflowHeight, MAX_FULL_HEIGHT),
           });
-          await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+          await waitForTransitions(page);
           await page.screenshot({
             path: `screenshots/${variantName}/${stateName}.full-height.png`,
           });

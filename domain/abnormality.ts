@@ -20,7 +20,7 @@ export function isLooseType(bristol: BristolType): boolean {
   return bristol >= 6;
 }
 
-export function hasAbnormalColor(entry: Entry): boolean {
+function hasAbnormalColor(entry: Entry): boolean {
   return ABNORMAL_COLORS.includes(entry.color);
 }
 

@@ -1,5 +1,6 @@
 import { parseUtc } from './dayjs';
 import { countDaysBetween, type DayKey } from './days';
+import { memoizeFunction } from './memoize';
 import { convertToUtcDate, getLocalDateTime } from './timestamps';
 
 export interface DeviceLocale {
@@ -33,19 +34,14 @@ export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): Dat
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
   // Constructing an Intl.DateTimeFormat is far slower than calling one, so instances are cached.
-  const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
-
-  function getFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-    const format =
-      formatCache.get(options) ??
+  const getFormat = memoizeFunction(
+    (options: Intl.DateTimeFormatOptions) =>
       new Intl.DateTimeFormat(locale.languageTag, {
         ...options,
         calendar: 'gregory',
         timeZone: 'UTC',
-      });
-    formatCache.set(options, format);
-    return format;
-  }
+      }),
+  );
 
   function formatTime(dateTime: string): string {
     return getFormat(timeOptions).format(convertToUtcDate(getLocalDateTime(dateTime)));

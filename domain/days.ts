@@ -12,6 +12,10 @@ export interface DayRange {
 export const DAY_KEY_FORMAT = 'YYYY-MM-DD';
 export const DAYS_PER_WEEK = 7;
 
+export function isValidDayKey(text: string): boolean {
+  return parseUtc(text, DAY_KEY_FORMAT, true).isValid();
+}
+
 export function shiftDayKey(dayKey: DayKey, dayCount: number): DayKey {
   return parseUtc(dayKey).add(dayCount, 'day').format(DAY_KEY_FORMAT);
 }

@@ -14,6 +14,7 @@ export interface TimeZone {
 
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
 export const SECONDS_PER_MINUTE = 60;
 export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
 
@@ -28,7 +29,7 @@ export function convertToUtcDate(localDateTime: LocalDateTime): Date {
 }
 
 /** Inverse of `convertToUtcDate`. */
-export function convertFromUtcDate(date: Date): LocalDateTime {
+function convertFromUtcDate(date: Date): LocalDateTime {
   return date.toISOString().slice(0, LOCAL_DATE_TIME_FORMAT.length);
 }
 

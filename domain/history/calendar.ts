@@ -10,9 +10,7 @@ import {
 } from '../days';
 import type { DiaryDay } from '../diaryDay';
 
-export function isValidDayKey(text: string): boolean {
-  return parseUtc(text, DAY_KEY_FORMAT, true).isValid();
-}
+export { isValidDayKey } from '../days';
 
 export function getDayOfMonth(dayKey: DayKey): number {
   return parseUtc(dayKey).date();

@@ -49,6 +49,15 @@ export function listStoolTypePoints(
   });
 }
 
+/** Returns a function from `movementCount` to dot radius. The largest count gets `maxRadius`. */
+export function createDotRadiusScale(
+  points: readonly StoolTypePoint[],
+  maxRadius: number,
+): (movementCount: number) => number {
+  const maxMovementCount = Math.max(...points.map((point) => point.movementCount));
+  return (movementCount) => maxRadius * Math.cbrt(movementCount / maxMovementCount);
+}
+
 export function countDaysWithType(
   points: readonly StoolTypePoint[],
   isMatchingType: (bristol: BristolType) => boolean,

@@ -5,7 +5,7 @@ import { formatBristolType } from '../entryLabels';
 import { FINDINGS, hasFinding } from './findings';
 import { html, type Html } from './html';
 import type { Report } from './types';
-import { isNormalType, listStoolTypePoints } from '../insights/stoolTypes';
+import { createDotRadiusScale, isNormalType, listStoolTypePoints } from '../insights/stoolTypes';
 
 const CROSS = html`<path
   d="M-2.2 -2.2l4.4 4.4m0 -4.4l-4.4 4.4"
@@ -23,13 +23,13 @@ export interface TimelineRow {
 /** Returns a row for each stool type, loosest first. The largest count has `maxRadius`. */
 export function listStoolTypeRows({ days, range }: Report, maxRadius: number): TimelineRow[] {
   const points = listStoolTypePoints(days, range.firstDayKey);
-  const maxMovementCount = Math.max(...points.map((point) => point.movementCount));
+  const getDotRadius = createDotRadiusScale(points, maxRadius);
   return [...BRISTOL_TYPES].reverse().map((bristol) => ({
     label: formatBristolType(bristol),
     marks: points
       .filter((point) => point.bristol === bristol)
       .map(({ dayIndex, movementCount }) => {
-        const radius = maxRadius * Math.cbrt(movementCount / maxMovementCount);
+        const radius = getDotRadius(movementCount);
         const fill = isNormalType(bristol) ? '#fff' : '#000';
         return { dayIndex, shape: html`<circle r="${radius}" fill="${fill}" stroke="#000" />` };
       }),

@@ -1,10 +1,8 @@
 import * as v from 'valibot';
 
-import { parseUtc } from '@/domain/dayjs';
-import { DAY_KEY_FORMAT } from '@/domain/days';
+import { isValidDayKey } from '@/domain/days';
+import { memoizeFunction } from '@/domain/memoize';
 import { createTimestamp, getDayKey, getEpochMs, type TimeZone } from '@/domain/timestamps';
-
-import { memoizeFunction } from './memoize';
 
 export const TIMESTAMP_PATTERN =
   /^\d{4}-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:Z|[+-][01]\d:[0-5]\d)$/;
@@ -13,10 +11,7 @@ const TIMESTAMP_MESSAGE = 'It must be a real date and time, such as 2026-03-25T0
 
 /** The schemas cache each distinct day, so they are created once per file. */
 export function createDateSchemas(timeZone: TimeZone) {
-  const isDayKey = memoizeFunction(
-    (text: string) =>
-      v.ISO_DATE_REGEX.test(text) && parseUtc(new Date(text)).format(DAY_KEY_FORMAT) === text,
-  );
+  const isDayKey = memoizeFunction(isValidDayKey);
 
   function isTimestamp(text: string): boolean {
     return TIMESTAMP_PATTERN.test(text) && isDayKey(getDayKey(text));

@@ -1,7 +1,7 @@
 import { parseBackup } from './backup/parseBackup';
 import { parseCsv } from './csv/parseCsv';
 import { InvalidFileError } from './invalidFile';
-import { memoizeTimeZone } from './memoize';
+import { memoizeTimeZone } from './memoizeTimeZone';
 import type { ParseOptions, ParseResult } from './types';
 
 /** The caller compares the size of a picked file with this limit before it reads the file. */

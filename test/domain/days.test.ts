@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 
-import { countDaysBetween, createTrailingRange, listDayKeys, shiftDayKey } from '@/domain/days';
+import {
+  countDaysBetween,
+  createTrailingRange,
+  isValidDayKey,
+  listDayKeys,
+  shiftDayKey,
+} from '@/domain/days';
 
 const dayKeyArbitrary = fc
   .date({ min: new Date('1990-01-01'), max: new Date('2090-01-01'), noInvalidDate: true })
@@ -36,4 +42,12 @@ test('a trailing range has dayCount distinct days', () => {
   );
 
   fc.assert(property, { seed: 2 });
+});
+
+test.each([
+  ['2024-02-29', true],
+  ['2026-02-29', false],
+  ['0026-03-25', false],
+])('isValidDayKey(%j) is %s', (text, expected) => {
+  expect(isValidDayKey(text)).toBe(expected);
 });

@@ -6,7 +6,11 @@ import { RADII, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/textStyles';
 import { shiftDayKey, type DayKey } from '@/domain/days';
 import { BRISTOL_TYPES } from '@/domain/entry';
-import { isNormalType, type StoolTypePoint } from '@/domain/insights/stoolTypes';
+import {
+  createDotRadiusScale,
+  isNormalType,
+  type StoolTypePoint,
+} from '@/domain/insights/stoolTypes';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -47,8 +51,7 @@ export function StoolTypeChart({ points, firstDayKey, dayCount }: StoolTypeChart
   const isLargeText = useIsLargeText();
   const rowHeight = TEXT_STYLES.caption.lineHeight * useWindowDimensions().fontScale;
   const middleDayKey = shiftDayKey(firstDayKey, Math.floor(dayCount / 2));
-  const maxMovementCount = Math.max(...points.map((point) => point.movementCount));
-  const maxRadius = DOT_RADIUS_SCALE / Math.sqrt(dayCount);
+  const getDotRadius = createDotRadiusScale(points, DOT_RADIUS_SCALE / Math.sqrt(dayCount));
 
   return (
     <View style={styles.chart}>
@@ -73,7 +76,7 @@ export function StoolTypeChart({ points, firstDayKey, dayCount }: StoolTypeChart
               key={`${dayIndex}-${bristol}`}
               cx={`${computeCenterPercent(dayIndex, dayCount)}%`}
               cy={(ROW_TYPES.indexOf(bristol) + 0.5) * rowHeight}
-              r={Math.max(MIN_DOT_RADIUS, maxRadius * Math.cbrt(movementCount / maxMovementCount))}
+              r={Math.max(MIN_DOT_RADIUS, getDotRadius(movementCount))}
               fill={colors[getStoolTypeColor(bristol)]}
             />
           ))}

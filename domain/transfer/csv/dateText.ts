@@ -5,7 +5,7 @@ import { TIMESTAMP_PATTERN } from '../dateSchemas';
 import type { DateOrder } from '../types';
 
 /** The day that a text denotes in each order, or null if it is no date in that order. */
-export type DateCandidates = Record<DateOrder, DayKey | null>;
+type DateCandidates = Record<DateOrder, DayKey | null>;
 export type ParseDate = (text: string) => DateCandidates;
 
 interface DateTimeText {

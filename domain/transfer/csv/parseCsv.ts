@@ -1,10 +1,11 @@
+import { memoizeFunction } from '@/domain/memoize';
+
 import { InvalidFileError } from '../invalidFile';
-import { memoizeFunction } from '../memoize';
 import type { ParseOptions, ParseResult } from '../types';
 import { readDatedRow, rejectFutureRow } from './datedRow';
 import { detectDateOrder } from './dateOrder';
 import { parseDateText } from './dateText';
-import { hasCheckin, readCheckins } from './readCheckins';
+import { readCheckins } from './readCheckins';
 import { hasEntry, readEntries } from './readEntries';
 import { readTable } from './readTable';
 
@@ -18,11 +19,11 @@ export function parseCsv(text: string, options: ParseOptions): ParseResult {
 
   const context = { ...options, dateOrder: orderResult.dateOrder, parseDate };
   const datedRows = rows.map((row) => readDatedRow(row, context));
-  const filledRows = datedRows.filter((row) => hasEntry(row) || hasCheckin(row));
+  const { checkins, checkinRows, ignoredTags } = readCheckins(datedRows);
+  const filledRows = datedRows.filter((row) => hasEntry(row) || checkinRows.has(row));
   filledRows.forEach((row) => rejectFutureRow(row, options.now));
 
   const entries = readEntries(datedRows, context);
-  const { checkins, ignoredTags } = readCheckins(datedRows);
   if (entries.length === 0 && checkins.length === 0) {
     throw new InvalidFileError('This file has no entries below its column names.');
   }

@@ -6,9 +6,9 @@ import {
   type DietCheckin,
   type FoodTagId,
 } from '@/domain/diet';
+import { memoizeFunction } from '@/domain/memoize';
 
 import { createValueError } from '../invalidFile';
-import { memoizeFunction } from '../memoize';
 import type { Imported } from '../types';
 import { normalizeName } from './columns';
 import type { DatedRow } from './datedRow';
@@ -47,27 +47,27 @@ function isDietLogged({ cells, location }: DatedRow): boolean {
   return value;
 }
 
-export function hasCheckin(row: DatedRow, parseTags = parseTagsCell): boolean {
-  return isDietLogged(row) || parseTags(row.cells.tags ?? '').hasKnownName;
-}
-
 /** Returns one check-in per day that has foods, with the tags of all rows of that day. */
 export function readCheckins(rows: readonly DatedRow[]): {
   checkins: Imported<DietCheckin>[];
+  /** The rows that contribute to a check-in. */
+  checkinRows: Set<DatedRow>;
   ignoredTags: string[];
 } {
   const parseTags = memoizeFunction(parseTagsCell);
   const checkinsByDay = new Map<DayKey, DietCheckin>();
+  const checkinRows = new Set<DatedRow>();
   const ignoredTagsByName = new Map<string, string>();
 
   for (const row of rows) {
     const { dayKey, timestamp } = row;
-    const { tags, unknownNames } = parseTags(row.cells.tags ?? '');
+    const { tags, hasKnownName, unknownNames } = parseTags(row.cells.tags ?? '');
     unknownNames.forEach((name) => ignoredTagsByName.set(normalizeName(name), name));
-    if (hasCheckin(row, parseTags)) {
+    if (isDietLogged(row) || hasKnownName) {
       const checkin = checkinsByDay.get(dayKey) ?? { dayKey, tags: [], updatedAt: timestamp };
       checkin.tags.push(...tags);
       checkinsByDay.set(dayKey, checkin);
+      checkinRows.add(row);
     }
   }
 
@@ -76,5 +76,5 @@ export function readCheckins(rows: readonly DatedRow[]): {
     record: { ...checkin, tags: normalizeTags(checkin.tags) },
     canOverwrite: false,
   }));
-  return { checkins, ignoredTags: [...ignoredTagsByName.values()] };
+  return { checkins, checkinRows, ignoredTags: [...ignoredTagsByName.values()] };
 }

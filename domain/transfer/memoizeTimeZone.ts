@@ -1,17 +1,5 @@
-import { MS_PER_MINUTE, type TimeZone } from '@/domain/timestamps';
-
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
-
-export function memoizeFunction<Key, Value extends NonNullable<unknown>>(
-  computeValue: (key: Key) => Value,
-): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? computeValue(key);
-    cache.set(key, value);
-    return value;
-  };
-}
+import { memoizeFunction } from '@/domain/memoize';
+import { MS_PER_DAY, type TimeZone } from '@/domain/timestamps';
 
 /** Queries `timeZone` once per UTC day, except on a day on which its offset changes. */
 export function memoizeTimeZone(timeZone: TimeZone): TimeZone {

@@ -8,7 +8,7 @@ export interface FoodComparison {
   tagId: FoodTagId;
   withTag: DayGroup;
   withoutTag: DayGroup;
-  /** In percentage points. Null if a group has fewer than `MIN_DAYS_PER_GROUP` days. */
+  /** In percentage points. Null until both groups reach `MIN_DAYS_PER_GROUP`. */
   difference: number | null;
 }
 

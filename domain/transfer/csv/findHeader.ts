@@ -36,7 +36,7 @@ function describeMissingColumns(candidates: CsvHeader[]): string {
   return 'This file isn’t a Fennel backup, or a CSV with columns named “Date” and “Type”.';
 }
 
-/** papaparse misses the delimiter of a narrow file with a title row, so each one is tried. */
+/** Tries each of `DELIMITERS`: a title above few columns defeats papaparse's auto-detection. */
 export function findHeader(text: string): CsvHeader {
   const prefix = text.slice(0, SEARCH_LENGTH);
   // Splitting CRLF at its LF also reads a file that mixes the two.

@@ -20,7 +20,7 @@ export function hasEntry({ id, cells }: DatedRow): boolean {
 }
 
 /**
- * Returns a function that derives an id from a row's time, type and index among equal rows.
+ * Returns a generator of `csv-<wallClockKey>-<bristol>-<index>` ids; `index` separates duplicates.
  * Changing the derivation would duplicate the entries of a file that is imported again.
  */
 function createIdGenerator(rows: readonly DatedRow[]) {

@@ -16,7 +16,7 @@ import { countCharacters } from '@/domain/text';
 import { getDayKey, type Timestamp, type TimeZone } from '@/domain/timestamps';
 
 import { createDateSchemas } from './dateSchemas';
-import { createValueError, validateRecord } from './invalidFile';
+import { InvalidValueError, validateRecord } from './invalidFile';
 import { createDuplicateIdCheck } from './recordVersions';
 import type { Imported } from './types';
 
@@ -103,11 +103,11 @@ export function createEntryValidator(timeZone: TimeZone): ValidateEntry {
 
     if (!isConsistentDayKey(entry.dayKey, entry.occurredAt)) {
       const cause = `It must be the day of occurredAt, ${getDayKey(entry.occurredAt)}.`;
-      throw createValueError(location, 'dayKey', entry.dayKey, cause);
+      throw new InvalidValueError(location, 'dayKey', entry.dayKey, cause);
     }
     if (entry.notes.length > MAX_NOTES_LENGTH && countCharacters(entry.notes) > MAX_NOTES_LENGTH) {
       const cause = `It has ${countCharacters(entry.notes)} characters, and the limit is ${MAX_NOTES_LENGTH}.`;
-      throw createValueError(location, 'the note', entry.notes, cause);
+      throw new InvalidValueError(location, 'the note', entry.notes, cause);
     }
     const importedEntry = { record: entry, canOverwrite: Boolean(fields.updatedAt) };
     checkDuplicateId(importedEntry, location);

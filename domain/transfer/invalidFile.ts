@@ -14,14 +14,20 @@ function describeValue(value: unknown): string {
   return excerpt === text ? `“${text}”` : `“${excerpt}…”`;
 }
 
-/** Returns an error that reads as "Row 3: pain is “9”. It must be 0, 1, 2 or 3." */
-export function createValueError(
-  location: string,
-  fieldName: string,
-  value: unknown,
-  cause: string,
-): InvalidFileError {
-  return new InvalidFileError(`${location}: ${fieldName} is ${describeValue(value)}. ${cause}`);
+/** Its message reads as "Row 3: pain is “9”. It must be 0, 1, 2 or 3." */
+export class InvalidValueError extends InvalidFileError {
+  constructor(
+    readonly location: string,
+    readonly fieldName: string,
+    readonly value: unknown,
+    readonly reason: string,
+  ) {
+    super(`${location}: ${fieldName} is ${describeValue(value)}. ${reason}`);
+  }
+
+  renameField(fieldName: string): InvalidValueError {
+    return new InvalidValueError(this.location, fieldName, this.value, this.reason);
+  }
 }
 
 /** Returns the output of `schema`, or throws an `InvalidFileError` for its first issue. */
@@ -37,5 +43,5 @@ export function validateRecord<Output>(
   const [issue] = result.issues;
   const key = issue.path?.[0].key;
   const fieldName = typeof key === 'string' ? key : 'the content';
-  throw createValueError(location, fieldName, issue.input, issue.message);
+  throw new InvalidValueError(location, fieldName, issue.input, issue.message);
 }

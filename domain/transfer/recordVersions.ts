@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/entry';
 import { compareTimestamps, type Timestamp } from '@/domain/timestamps';
 
-import { createValueError } from './invalidFile';
+import { InvalidValueError } from './invalidFile';
 import type { Imported } from './types';
 
 const CONTENT_FIELDS = [
@@ -65,7 +65,7 @@ export function createDuplicateIdCheck(): (entry: Imported<Entry>, location: str
       compareTimestamps(record.updatedAt, previous.entry.record.updatedAt) !== 0;
     if (!isOrderKnown) {
       const cause = `${previous.location} has the same id and other details. Change one of the ids to keep both.`;
-      throw createValueError(location, 'id', record.id, cause);
+      throw new InvalidValueError(location, 'id', record.id, cause);
     }
   };
 }

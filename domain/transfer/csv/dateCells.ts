@@ -10,10 +10,11 @@ import {
 } from '@/domain/timestamps';
 
 import { isConsistentDayKey } from '../entrySchema';
-import { createValueError } from '../invalidFile';
+import { InvalidValueError } from '../invalidFile';
 import type { ParseOptions } from '../types';
 import type { Cells } from './columns';
 import { isExportedTimestamp, splitDateTime, type ParseDate } from './dateText';
+import { convertDayFraction, listAmbiguousTimes } from './dayFraction';
 import { parseTimeText, type ClockTime } from './timeText';
 
 export interface DateContext extends Required<ParseOptions> {
@@ -39,16 +40,29 @@ function readDate(text: string, location: string, { parseDate, dateOrder }: Date
     candidates.dayFirst === candidates.monthFirst
       ? 'It must be a real date with a year, such as 2026-03-25.'
       : `Other dates in this file have the ${firstUnit} first.`;
-  throw createValueError(location, 'the date', text, cause);
+  throw new InvalidValueError(location, 'the date', text, cause);
 }
 
 function readTime(text: string | undefined, location: string): ClockTime | null {
   const clockTime = text === undefined ? null : parseTimeText(text);
   if (text !== undefined && clockTime === null) {
     const cause = 'It must be a time of day, such as 19:30 or 7:30 PM.';
-    throw createValueError(location, 'the time', text, cause);
+    throw new InvalidValueError(location, 'the time', text, cause);
   }
   return clockTime;
+}
+
+/** Unlike a time that follows a date, a time in its own cell can be a fraction of a day. */
+function readTimeCell(text: string | undefined, location: string): ClockTime | null {
+  if (text === undefined) {
+    return null;
+  }
+  const ambiguousTimes = listAmbiguousTimes(text);
+  if (ambiguousTimes) {
+    const cause = `That could mean ${ambiguousTimes.join(' or ')}. Write it with a colon.`;
+    throw new InvalidValueError(location, 'the time', text, cause);
+  }
+  return readTime(convertDayFraction(text), location);
 }
 
 /** Reads a date cell, which can include a time, together with an optional time cell. */
@@ -66,7 +80,7 @@ export function readDateTime(
   const inlineTime = readTime(timeText, location);
   // Spreadsheets append midnight to a date that has no time.
   const hasInlineTime = inlineTime !== null && inlineTime.time !== MIDNIGHT;
-  const clockTime = hasInlineTime ? inlineTime : (readTime(time, location) ?? inlineTime);
+  const clockTime = hasInlineTime ? inlineTime : (readTimeCell(time, location) ?? inlineTime);
   if (clockTime === null) {
     return { timestamp: resolveDayKey(dayKey, now, timeZone), wallClockKey: dayKey };
   }

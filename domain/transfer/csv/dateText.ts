@@ -1,5 +1,6 @@
 import { parseUtc } from '@/domain/dayjs';
 import { DAY_KEY_FORMAT, type DayKey } from '@/domain/days';
+import { SECONDS_PER_DAY } from '@/domain/timestamps';
 
 import { TIMESTAMP_PATTERN } from '../dateSchemas';
 import type { DateOrder } from '../types';
@@ -16,7 +17,6 @@ interface DateTimeText {
 /** A spreadsheet saves a date cell that lost its format as the number of days since this epoch. */
 const SERIAL_DATE_EPOCH = parseUtc('1899-12-30');
 const SERIAL_DATE_PATTERN = /^[45]\d{4}([.,]\d+)?$/;
-const SECONDS_PER_DAY = 86_400;
 
 const YEAR_FIRST_FORMATS = ['YYYY M D', 'YYYYMMDD', 'YYYY MMM D'];
 const NAMED_MONTH_FORMATS = ['D MMM YYYY', 'MMM D YYYY', 'D MMM YY', 'MMM D YY'];
@@ -44,7 +44,8 @@ export function splitDateTime(text: string): DateTimeText {
   if (SERIAL_DATE_PATTERN.test(text)) {
     return splitSerialDate(Number(text.replace(',', '.')));
   }
-  const match = TRAILING_TIME_PATTERN.exec(text);
+  // ISO 8601's "T07:30-05:00" has an offset. With seconds, it no longer resembles a time range.
+  const match = TRAILING_TIME_PATTERN.exec(text.replace(/T\d\d:\d\d(?=-)/i, '$&:00'));
   return { dateText: match?.[1] ?? text, timeText: match?.[2] };
 }
 

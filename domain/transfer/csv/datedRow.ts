@@ -1,7 +1,7 @@
 import type { DayKey } from '@/domain/days';
 import { compareTimestamps, getDayKey, type Timestamp } from '@/domain/timestamps';
 
-import { createValueError } from '../invalidFile';
+import { InvalidValueError } from '../invalidFile';
 import { getDateCell, type Cells } from './columns';
 import { readDateTime, readDayKey, type DateContext, type RowTime } from './dateCells';
 import type { CsvRow } from './readTable';
@@ -34,6 +34,6 @@ export function rejectFutureRow(
 ): void {
   if (id === undefined && compareTimestamps(timestamp, now) > 0) {
     const text = [getDateCell(cells), cells.time].join(' ').trim();
-    throw createValueError(location, 'the date', text, 'It can’t be in the future.');
+    throw new InvalidValueError(location, 'the date', text, 'It can’t be in the future.');
   }
 }

@@ -2,6 +2,7 @@ import { parse } from 'papaparse';
 
 import { InvalidFileError } from '../invalidFile';
 import { findColumnIndexes, type Column } from './columns';
+import { removeQuotePadding } from './quotePadding';
 
 export interface CsvHeader {
   delimiter: string;
@@ -42,7 +43,11 @@ export function findHeader(text: string): CsvHeader {
   // Splitting CRLF at its LF also reads a file that mixes the two.
   const newline = /\r\n?|\n/.exec(prefix)?.[0] === '\r' ? '\r' : '\n';
   const candidates = DELIMITERS.flatMap((delimiter) => {
-    const { data } = parse<string[]>(prefix, { delimiter, newline, preview: SEARCH_ROW_COUNT });
+    const { data } = parse<string[]>(removeQuotePadding(prefix, delimiter), {
+      delimiter,
+      newline,
+      preview: SEARCH_ROW_COUNT,
+    });
     return data.map((cells, rowIndex): CsvHeader => {
       const names = cells.map((cell) => cell.trim());
       const isPadded = cells.some((cell) => cell.startsWith(' '));
@@ -56,4 +61,10 @@ export function findHeader(text: string): CsvHeader {
     throw new InvalidFileError(describeMissingColumns(candidates));
   }
   return header;
+}
+
+/** Returns the header's name for `fieldName`, or `fieldName` if the file has no such column. */
+export function getColumnName({ names, columnIndexes }: CsvHeader, fieldName: string): string {
+  const match = [...columnIndexes].find(([column]) => column === fieldName);
+  return (match && names[match[1]]) ?? fieldName;
 }

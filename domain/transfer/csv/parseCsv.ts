@@ -1,16 +1,17 @@
 import { memoizeFunction } from '@/domain/memoize';
 
-import { InvalidFileError } from '../invalidFile';
+import { InvalidFileError, InvalidValueError } from '../invalidFile';
 import type { ParseOptions, ParseResult } from '../types';
 import { readDatedRow, rejectFutureRow } from './datedRow';
 import { detectDateOrder } from './dateOrder';
 import { parseDateText } from './dateText';
+import { findHeader, getColumnName, type CsvHeader } from './findHeader';
 import { readCheckins } from './readCheckins';
 import { hasEntry, readEntries } from './readEntries';
 import { readTable } from './readTable';
 
-export function parseCsv(text: string, options: ParseOptions): ParseResult {
-  const { rows, ignoredColumns } = readTable(text);
+function parseRows(text: string, header: CsvHeader, options: ParseOptions): ParseResult {
+  const { rows, ignoredColumns } = readTable(text, header);
   const parseDate = memoizeFunction(parseDateText);
   const orderResult = detectDateOrder(rows, parseDate, options.dateOrder);
   if (orderResult.status === 'ambiguous') {
@@ -34,4 +35,16 @@ export function parseCsv(text: string, options: ParseOptions): ParseResult {
     ignoredTags,
     ignoredRowCount: rows.length - filledRows.length,
   };
+}
+
+/** An `InvalidValueError` is rethrown with the column name that the file uses. */
+export function parseCsv(text: string, options: ParseOptions): ParseResult {
+  const header = findHeader(text);
+  try {
+    return parseRows(text, header, options);
+  } catch (error) {
+    throw error instanceof InvalidValueError
+      ? error.renameField(getColumnName(header, error.fieldName))
+      : error;
+  }
 }

@@ -8,7 +8,7 @@ import {
 } from '@/domain/diet';
 import { memoizeFunction } from '@/domain/memoize';
 
-import { createValueError } from '../invalidFile';
+import { InvalidValueError } from '../invalidFile';
 import type { Imported } from '../types';
 import { normalizeName } from './columns';
 import type { DatedRow } from './datedRow';
@@ -42,7 +42,7 @@ function parseTagsCell(text: string) {
 function isDietLogged({ cells, location }: DatedRow): boolean {
   const value = parseBoolean(cells.dietLogged);
   if (typeof value === 'string') {
-    throw createValueError(location, 'dietLogged', value, 'It must be true or false.');
+    throw new InvalidValueError(location, 'dietLogged', value, 'It must be true or false.');
   }
   return value;
 }

@@ -1,9 +1,10 @@
 import { parse } from 'papaparse';
 
-import { createValueError, InvalidFileError } from '../invalidFile';
+import { InvalidFileError, InvalidValueError } from '../invalidFile';
 import { getDateCell, type Cells } from './columns';
 import { isExportedTimestamp } from './dateText';
-import { findHeader, type CsvHeader } from './findHeader';
+import type { CsvHeader } from './findHeader';
+import { removeQuotePadding } from './quotePadding';
 
 export interface CsvRow {
   /** The row as a spreadsheet numbers it, as "Row 3". */
@@ -48,7 +49,12 @@ function checkRowLength(values: string[], { names }: CsvHeader, location: string
   const extraValue = values.slice(names.length).find(hasText);
   if (extraValue !== undefined) {
     const cause = 'Name its column, or put quotes around the text that it belongs to.';
-    throw createValueError(location, 'the text after the last column', extraValue.trim(), cause);
+    throw new InvalidValueError(
+      location,
+      'the text after the last column',
+      extraValue.trim(),
+      cause,
+    );
   }
 }
 
@@ -75,10 +81,15 @@ function listIgnoredColumns(records: string[][], { names, columnIndexes }: CsvHe
 }
 
 /** Returns the rows below the header, without empty rows, summary rows and repeated headers. */
-export function readTable(text: string): { rows: CsvRow[]; ignoredColumns: string[] } {
-  const header = findHeader(text);
+export function readTable(
+  text: string,
+  header: CsvHeader,
+): { rows: CsvRow[]; ignoredColumns: string[] } {
   const { delimiter, newline, rowIndex } = header;
-  const { data, errors } = parse<string[]>(text, { delimiter, newline });
+  const { data, errors } = parse<string[]>(removeQuotePadding(text, delimiter), {
+    delimiter,
+    newline,
+  });
   if (errors[0]) {
     throw new InvalidFileError(
       `Row ${(errors[0].row ?? 0) + 1}: a quotation mark isn’t closed at the end of its cell. The file may be cut off.`,

@@ -39,6 +39,6 @@ export function parseTimeText(text: string): ClockTime | null {
     return { time, offset: utcName === undefined ? null : 'Z' };
   }
   // "07:30-07:45" is a time range, not a time with an offset.
-  const isRange = second === undefined && offsetHour.startsWith('-');
+  const isRange = second === undefined && utcName === undefined && offsetHour.startsWith('-');
   return isRange ? null : { time, offset: `${offsetHour}:${offsetMinute ?? '00'}` };
 }

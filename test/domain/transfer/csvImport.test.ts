@@ -24,6 +24,20 @@ describe('layout', () => {
     ]);
   });
 
+  test.each([
+    ['"a, b"', 'a, b'],
+    ['"Cramps" ', 'Cramps'],
+    ['"one\ntwo"\r\n', 'one\ntwo'],
+    ['"a, ""b"", c"', 'a, "b", c'],
+    ['"Bad" day', '"Bad" day'],
+  ])('reads the cell %j after a delimiter and a space as %j', (cell, expected) => {
+    expect(parseEntries(`date, type, notes\n2026-03-25, "4", ${cell}`)[0].notes).toBe(expected);
+  });
+
+  test('reads a quoted column name after a delimiter and a space', () => {
+    expect(parseEntries('date, "where, when", type\n2026-03-25, Home, 4')[0].bristol).toBe(4);
+  });
+
   test('reads an export that a spreadsheet saved with its own dates and booleans', () => {
     const exportText = readFixture('export-v1.csv');
     const rows = parse(exportText).data.map((row) =>

@@ -22,6 +22,8 @@ export interface Settings {
   nudgeDismissedOn: DayKey | null;
   backupPromptDismissedOn: DayKey | null;
   lastBackupAt: Timestamp | null;
+  /** Days that CSV imports added since the last backup or dismissal, dated on or before it. */
+  backfilledDayCount: number;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -35,6 +37,7 @@ export const DEFAULT_SETTINGS: Settings = {
   nudgeDismissedOn: null,
   backupPromptDismissedOn: null,
   lastBackupAt: null,
+  backfilledDayCount: 0,
 };
 
 /** The salted hash of the lock pattern. */

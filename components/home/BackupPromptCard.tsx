@@ -34,7 +34,9 @@ export function BackupPromptCard() {
           variant="text"
           label="Not now"
           accessibilityHint="Hides the backup reminder"
-          onPress={() => updateSettings({ backupPromptDismissedOn: todayKey })}
+          onPress={() =>
+            updateSettings({ backupPromptDismissedOn: todayKey, backfilledDayCount: 0 })
+          }
         />
         <Button
           variant="text"

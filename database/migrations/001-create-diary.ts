@@ -62,6 +62,7 @@ CREATE TABLE settings (
   nudgeDismissedOn TEXT,
   backupPromptDismissedOn TEXT,
   lastBackupAt TEXT,
+  backfilledDayCount INTEGER NOT NULL DEFAULT 0 CHECK (backfilledDayCount >= 0),
   CHECK ((patternHash IS NULL) = (patternSalt IS NULL))
 ) STRICT;
 

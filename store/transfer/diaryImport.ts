@@ -4,6 +4,7 @@ import { planMerge } from '@/domain/transfer/merge/planMerge';
 import { summarizePlan, type MergeSummary } from '@/domain/transfer/merge/summarizePlan';
 import type { ImportedDiary } from '@/domain/transfer/types';
 
+import { recordBackfilledDays } from './backupStatusWrites';
 import { readDiary } from './diaryExport';
 
 const ENTRIES_PER_PROGRESS_STEP = 2000;
@@ -21,7 +22,8 @@ export async function applyImport(
   file: ImportedDiary,
   onProgress: (fraction: number) => void,
 ): Promise<MergeSummary> {
-  const plan = planMerge(await readDiary(repos), file);
+  const storedDiary = await readDiary(repos);
+  const plan = planMerge(storedDiary, file);
   const { added, updated, removed } = plan.entries;
 
   // SQLite checks one-mark-per-day row by row, so marks that swap days cannot be updated in place.
@@ -36,6 +38,9 @@ export async function applyImport(
   await repos.checkinRepo.saveAll([...plan.checkins.updated, ...plan.checkins.added]);
   if (plan.preferences) {
     await repos.settingsRepo.updateSettings(plan.preferences);
+  }
+  if (file.backupCreatedAt === null) {
+    await recordBackfilledDays(repos, storedDiary.entries, added);
   }
   onProgress(1);
   return summarizePlan(plan);

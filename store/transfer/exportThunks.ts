@@ -48,7 +48,7 @@ export function shareBackup(): ExportThunk {
     const result = await dispatch(shareFile(file, 'json'));
     if (result === 'opened') {
       await database.runTransaction(({ settingsRepo }) =>
-        settingsRepo.updateSettings({ lastBackupAt: now }),
+        settingsRepo.updateSettings({ lastBackupAt: now, backfilledDayCount: 0 }),
       );
       dispatch(api.util.invalidateTags(['Settings']));
     }

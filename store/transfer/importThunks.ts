@@ -8,8 +8,9 @@ import type { Services } from '@/services/types';
 
 import { api } from '../api';
 import type { AppThunk } from '../createAppStore';
+import { syncReminders } from '../reminders/syncReminders';
 import { waitForPaint } from '../waitForPaint';
-import { recordRestoredBackup } from './backupStatus';
+import { recordRestoredBackup } from './backupStatusWrites';
 import { applyImport, previewImport } from './diaryImport';
 import { selectImportStep, setImportStep, startImport, type ImportStep } from './importSlice';
 
@@ -96,6 +97,9 @@ export function writeImportFile(): AppThunk<Promise<void>> {
         return applyImport(repos, diary, setProgress);
       });
       dispatch(setImportStep({ status: 'complete', summary }));
+      if (summary.restoresPreferences && diary.preferences?.dailyReminderOn) {
+        void dispatch(syncReminders({ shouldRequestPermission: true }));
+      }
     } catch {
       dispatch(setImportStep({ status: 'writeFailed', diary }));
       return;

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createTrailingRange, listDayKeys } from '@/domain/days';
 
@@ -91,3 +92,43 @@ test.each([
     expect(services.database.tables.settings.lastBackupAt).toBe(expected);
   },
 );
+
+describe('days imported from a CSV after a backup', () => {
+  const lastBackupAt = '2027-01-09T08:00:00-08:00';
+
+  test.each([
+    [30, { lastBackupAt }, false],
+    [31, { lastBackupAt }, true],
+    [11, { lastBackupAt, backfilledDayCount: 20 }, true],
+    [29, { lastBackupAt: '2026-12-25T08:00:00-08:00' }, false],
+    [30, { lastBackupAt: '2026-12-25T08:00:00-08:00' }, true],
+  ])(
+    'with %i days, one already stored, and settings %j, the prompt shows: %s',
+    async (dayCount, settings, expected) => {
+      const services = await renderApp('/', { entries: buildEntries(1), settings });
+      const rows = buildEntries(dayCount).map(({ dayKey }) => `${dayKey},4`);
+      await act(async () => router.navigate('/settings/backup'));
+
+      await pickFile(services, ['date,type', ...rows].join('\n'));
+      await pressButton('Restore');
+      await pressButton('Done');
+      await pressButton('Back');
+
+      expect(screen.queryByText(PROMPT_TITLE) !== null).toBe(expected);
+    },
+  );
+
+  test.each([[['Not now']], [['Back up', 'Create a backup', 'Back']]])(
+    'pressing %j hides the prompt',
+    async (buttonNames) => {
+      const settings = { lastBackupAt, backfilledDayCount: 30 };
+      await renderApp('/', { entries: buildEntries(31), settings });
+
+      for (const buttonName of buttonNames) {
+        await pressButton(buttonName);
+      }
+
+      expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+    },
+  );
+});

@@ -67,6 +67,7 @@ test('a version 1 database opens with its diary and settings', async () => {
     nudgeDismissedOn: '2027-01-04',
     backupPromptDismissedOn: '2027-01-02',
     lastBackupAt: '2026-12-01T10:00:00-08:00',
+    backfilledDayCount: 12,
   });
 });
 

@@ -1,21 +1,34 @@
 import type { DayKey } from '@/domain/days';
+import type { Entry } from '@/domain/entry';
 import type { Settings } from '@/domain/settings';
 import { getDayKey } from '@/domain/timestamps';
 
 export const BACKUP_PROMPT_DAY_COUNT = 30;
 
-/**
- * Returns whether BACKUP_PROMPT_DAY_COUNT logged days are later than both the last backup and the
- * last dismissal. `loggedDayKeys` is sorted newest first.
- */
-export function isBackupPromptDue(
-  loggedDayKeys: readonly DayKey[],
+/** The cutoff is the later of the last backup and the last dismissal of the prompt. */
+function isAfterCutoff(
+  dayKey: DayKey,
   { lastBackupAt, backupPromptDismissedOn }: Settings,
 ): boolean {
-  const firstDayKey = loggedDayKeys[BACKUP_PROMPT_DAY_COUNT - 1];
   return (
-    firstDayKey !== undefined &&
-    (lastBackupAt === null || firstDayKey > getDayKey(lastBackupAt)) &&
-    (backupPromptDismissedOn === null || firstDayKey > backupPromptDismissedOn)
+    (lastBackupAt === null || dayKey > getDayKey(lastBackupAt)) &&
+    (backupPromptDismissedOn === null || dayKey > backupPromptDismissedOn)
   );
+}
+
+/** Counts the days of `addedEntries` that are new to the diary and not after the cutoff. */
+export function countBackfilledDays(
+  storedEntries: readonly Entry[],
+  addedEntries: readonly Entry[],
+  settings: Settings,
+): number {
+  const newDayKeys = new Set(addedEntries.map((entry) => entry.dayKey));
+  storedEntries.forEach((entry) => newDayKeys.delete(entry.dayKey));
+  return [...newDayKeys].filter((dayKey) => !isAfterCutoff(dayKey, settings)).length;
+}
+
+/** `recentDayKeys` holds the newest logged days, up to `BACKUP_PROMPT_DAY_COUNT`. */
+export function isBackupPromptDue(recentDayKeys: readonly DayKey[], settings: Settings): boolean {
+  const laterDayCount = recentDayKeys.filter((dayKey) => isAfterCutoff(dayKey, settings)).length;
+  return laterDayCount + settings.backfilledDayCount >= BACKUP_PROMPT_DAY_COUNT;
 }

@@ -19,7 +19,7 @@ test.each([
   ['This file is empty.', ''],
   ['This file isn’t a Fennel backup.', '{"recipes":[]}'],
   ['This backup was made by a newer Fennel.', buildBackupText({ version: 2 })],
-  ['Row 3: bristol is “9”.', 'date,type\n2026-03-24,4\n2026-03-25,9'],
+  ['Row 3: type is “9”.', 'date,type\n2026-03-24,4\n2026-03-25,9'],
   ['Row 2: the date is “2026-02-31”.', 'date,type\n2026-02-31,4'],
   ['save it as “CSV UTF-8”', Buffer.from('date,type,notes\n2026-03-25,4,café noir', 'latin1')],
 ])('a bad file shows "%s" and changes nothing', async (expected, content) => {

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -21,7 +21,8 @@ export function TabButton({ tab, isActive, onPress }: TabButtonProps) {
   const color = isActive ? 'accent' : 'foregroundMuted';
   return (
     <Touchable
-      role="tab"
+      // iOS has no accessibility trait for a tab, so VoiceOver would read it as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={tab.label}
       aria-selected={isActive}
       onPress={onPress}

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createTrailingRange, listDayKeys } from '@/domain/days';
+import { createTrailingRange, listCalendarDayKeys } from '@/domain/days';
 
 import { buildBackupText } from '../support/diaryFiles';
 import { buildMovement } from '../support/factories';
@@ -13,7 +13,9 @@ const PROMPT_TITLE = 'Time for a backup?';
 
 /** Returns one movement for each of the last `dayCount` days. The 30th is 2026-12-11. */
 function buildEntries(dayCount: number) {
-  return listDayKeys(createTrailingRange(TODAY, dayCount)).map((dayKey) => buildMovement(dayKey));
+  return listCalendarDayKeys(createTrailingRange(TODAY, dayCount)).map((dayKey) =>
+    buildMovement(dayKey),
+  );
 }
 
 async function restoreBackup(services, backup) {

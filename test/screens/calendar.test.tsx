@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/services';
 import { buildMovement, buildNoPoopEntry } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userActions';
+import { pressButton, openTab, pressControl } from '../support/userActions';
 
 function renderCalendar(dayKey: string, options = {}) {
   return renderApp(`/history?dayKey=${dayKey}`, options);
@@ -85,7 +85,7 @@ test('a cancelled entry does not backdate the next detailed log', async () => {
   const { database } = await renderCalendar('2027-01-04');
   await pressButton('Add entry');
   await pressButton('Cancel');
-  await pressControl('tab', 'Home');
+  await openTab('Home');
 
   await pressButton('Detailed log');
   await pressButton('Save');
@@ -149,7 +149,7 @@ test('the week strip opens the same day a second time', async () => {
   await pressButton(/^Tuesday, January 5/);
   await pressButton('Previous month');
   await pressControl('radio', 'List');
-  await pressControl('tab', 'Home');
+  await openTab('Home');
 
   await pressButton(/^Tuesday, January 5/);
 
@@ -160,8 +160,8 @@ test('keeps the selected day across a tab switch', async () => {
   await renderCalendar('2027-01-05');
   await pressControl('radio', /^Monday, January 4/);
 
-  await pressControl('tab', 'Home');
-  await pressControl('tab', 'History');
+  await openTab('Home');
+  await openTab('History');
 
   expect(screen.getByRole('radio', { name: /^Monday, January 4/ })).toBeChecked();
 });

@@ -6,7 +6,7 @@ import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factor
 import { renderUnlockedApp } from '../support/patternLock';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { blockDatabase } from '../support/transferActions';
-import { flushUpdates, pressButton, pressControl } from '../support/userActions';
+import { flushUpdates, pressButton, openTab } from '../support/userActions';
 
 const diary = { entries: [buildMovement(TODAY)] };
 
@@ -84,7 +84,7 @@ test('a failed file write is reported', async () => {
 
 test('the share sheet does not open above the lock screen', async () => {
   const services = await renderUnlockedApp(diary);
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
   const unblockDatabase = blockDatabase(services);
   await pressButton('Export CSV');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCheckin } from '../support/factories';
 import { renderApp, TODAY } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userActions';
+import { pressButton, openTab, pressControl } from '../support/userActions';
 
 test('acceptance 2: ticked foods appear as chips on today in History', async () => {
   await renderApp();
@@ -11,7 +11,7 @@ test('acceptance 2: ticked foods appear as chips on today in History', async () 
   await pressControl('checkbox', 'Spicy');
   await pressControl('checkbox', 'Dairy');
   await pressButton('Done');
-  await pressControl('tab', 'History');
+  await openTab('History');
 
   expect(screen.getByRole('button', { name: 'Edit foods, Today: Spicy, Dairy' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMovement, buildNoPoopEntry } from '../support/factories';
 import { NOW, renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { pickDateTime, pressButton, pressControl } from '../support/userActions';
+import { pickDateTime, pressButton, openTab, pressControl } from '../support/userActions';
 
 const movement = buildMovement(TODAY);
 const mark = buildNoPoopEntry(YESTERDAY);
@@ -48,14 +48,14 @@ test('moving a movement onto a no-poop day replaces the mark after confirmation'
 
 test('acceptance 9: a confirmed delete removes the entry from History and the counts', async () => {
   await renderApp('/', { entries: [movement, buildMovement(YESTERDAY, { bristol: 7 })] });
-  await pressControl('tab', 'History');
+  await openTab('History');
   await pressButton(/^Type 7/);
 
   await pressButton('Delete entry');
   await pressButton('Delete');
 
   expect(screen.queryByRole('button', { name: /^Type 7/ })).toBeNull();
-  await pressControl('tab', 'Home');
+  await openTab('Home');
   expect(screen.getByText('1 movement, 0 abnormal in the last 7 days')).toBeVisible();
 });
 

@@ -6,7 +6,7 @@ import { suspendApp } from '../support/deviceEvents';
 import { buildCheckin, buildMovement } from '../support/factories';
 import { renderLockedApp, renderUnlockedApp } from '../support/patternLock';
 import { renderApp, TODAY } from '../support/renderApp';
-import { pressButton, pressControl, typeText } from '../support/userActions';
+import { pressButton, openTab, typeText } from '../support/userActions';
 
 const diary = {
   entries: [buildMovement(TODAY)],
@@ -20,7 +20,7 @@ async function confirmErase() {
 }
 
 async function eraseFromSettings() {
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
   await pressButton('Erase all data');
   await confirmErase();
 }

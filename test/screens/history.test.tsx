@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userActions';
+import { pressButton, openTab, pressControl } from '../support/userActions';
 
 test('an empty diary points to Home', async () => {
   await renderApp('/history');
@@ -60,7 +60,7 @@ test('shows an entry that was logged while the tab was hidden', async () => {
   await pressButton('Normal');
   await pressButton('Skip');
 
-  await pressControl('tab', 'History');
+  await openTab('History');
 
   expect(screen.getByText('1 movement')).toBeVisible();
 });
@@ -68,7 +68,7 @@ test('shows an entry that was logged while the tab was hidden', async () => {
 test('loads after Retry when the first read fails', async () => {
   const { database } = await renderApp('/', { entries: [buildMovement(YESTERDAY)] });
   database.runQuery.mockRejectedValueOnce(new Error('read failed'));
-  await pressControl('tab', 'History');
+  await openTab('History');
 
   await pressButton('Retry');
 

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { buildDiary, repeatDays } from '../support/diaryFactory';
 import { renderApp } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userActions';
+import { pressButton, openTab, pressControl } from '../support/userActions';
 
 const TEN_DAY_DIARY = buildDiary([
   ...[7, 6, 1, 4].map((bristol) => ({ tags: ['fried'], types: [bristol] })),
@@ -38,11 +38,11 @@ test('acceptance 8: changing type 4 to 7 from History makes the day abnormal', a
   await renderApp('/insights', buildDiary([{ tags: ['fried'], types: [4] }]));
   expect(screen.getByText('1 day has an entry, 0 abnormal')).toBeVisible();
 
-  await pressControl('tab', 'History');
+  await openTab('History');
   await pressButton(/^Type 4/);
   await pressControl('radio', 'Type 7 · Liquid');
   await pressButton('Save');
-  await pressControl('tab', 'Insights');
+  await openTab('Insights');
 
   expect(screen.getByText('1 day has an entry, 1 abnormal')).toBeVisible();
   expect(getFoodRow('Fried').getByText('100%')).toBeVisible();
@@ -175,7 +175,7 @@ test('explains a table in which every day is abnormal', async () => {
 test('loads after Retry when the first read fails', async () => {
   const { database } = await renderApp('/', TEN_DAY_DIARY);
   database.runQuery.mockRejectedValueOnce(new Error('read failed'));
-  await pressControl('tab', 'Insights');
+  await openTab('Insights');
 
   await pressButton('Retry');
 

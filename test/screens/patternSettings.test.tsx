@@ -8,7 +8,7 @@ import {
   WRONG_PATTERN,
 } from '../support/patternLock';
 import { renderApp, restartApp } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userActions';
+import { pressButton, openTab } from '../support/userActions';
 
 const NEW_PATTERN = [0, 3, 6, 7];
 
@@ -19,7 +19,7 @@ async function enterPatternTwice(pattern: number[]) {
 
 async function openPatternAction(actionName: string) {
   const services = await renderUnlockedApp();
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
   await pressButton('Pattern lock, On');
   await pressButton(actionName);
   return services;

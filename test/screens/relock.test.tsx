@@ -10,7 +10,7 @@ import {
   WRONG_PATTERN,
 } from '../support/patternLock';
 import { renderApp, TODAY } from '../support/renderApp';
-import { advanceTime, pressButton, pressControl, typeText } from '../support/userActions';
+import { advanceTime, pressButton, openTab, pressControl, typeText } from '../support/userActions';
 
 const LOCK_PROMPT = 'Draw your pattern to unlock';
 
@@ -104,7 +104,7 @@ describe('after a relock', () => {
 
   test('the app opens on Home', async () => {
     await renderUnlockedApp();
-    await pressControl('tab', 'Settings');
+    await openTab('Settings');
     await pressButton('About');
 
     await relockAndUnlock();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTrailingRange, listDayKeys } from '@/domain/days';
+import { createTrailingRange, listCalendarDayKeys } from '@/domain/days';
 
 import { buildMovement, buildNoPoopEntry } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
@@ -146,7 +146,7 @@ test('fast typing starts one search', async () => {
 
 describe('during a slow scan of ten batches', () => {
   async function startSlowScan(searchText: string) {
-    const dayKeys = listDayKeys(createTrailingRange(TODAY, 365));
+    const dayKeys = listCalendarDayKeys(createTrailingRange(TODAY, 365));
     const { database } = await renderSearch([
       buildMovement(TODAY, { notes: 'Pizza' }),
       ...dayKeys.map((dayKey) => buildMovement(dayKey)),

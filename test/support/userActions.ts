@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 const FRAME_DURATION_MS = 17;
 const FLUSH_FRAME_COUNT = 3;
@@ -21,6 +22,10 @@ export async function pressControl(role: string, name: string | RegExp, containe
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+export function openTab(name: string) {
+  return pressControl(Platform.select({ ios: 'button', android: 'tab' }), name);
 }
 
 export async function typeText(label: string, text: string) {

@@ -41,8 +41,9 @@ export function createEntryRepo(connection: SqliteConnection): EntryRepo {
       return row ? parseEntryRow(row) : null;
     },
 
-    async listInRange(range) {
-      const rows = await selectRowsInRange<EntryRow>(connection, ENTRIES_TABLE, range);
+    async listInRange(range, filter) {
+      const condition = filter?.requiresNotes ? "notes <> ''" : undefined;
+      const rows = await selectRowsInRange<EntryRow>(connection, ENTRIES_TABLE, range, condition);
       return rows.map(parseEntryRow);
     },
 

@@ -1,9 +1,6 @@
-import {
-  DEFAULT_SETTINGS,
-  type PatternDigest,
-  type Settings,
-  type TimerSession,
-} from '@/domain/settings';
+import type { PatternDigest } from '@/domain/lock';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { TimerSession } from '@/domain/timer';
 
 import type { SqliteConnection, SqliteRow } from './connection';
 import { upsertRows, type Table } from './statements';

@@ -33,12 +33,14 @@ export async function upsertRows(
   }
 }
 
+/** `condition` is interpolated into the SQL, so it must be a constant. */
 export function selectRowsInRange<Row>(
   connection: SqliteConnection,
   table: Table,
   { firstDayKey, lastDayKey }: DayRange,
+  condition = 'true',
 ): Promise<Row[]> {
-  const sql = `SELECT * FROM ${table.name} WHERE dayKey BETWEEN ? AND ?`;
+  const sql = `SELECT * FROM ${table.name} WHERE dayKey BETWEEN ? AND ? AND ${condition}`;
   return connection.getAllAsync<Row>(sql, [firstDayKey, lastDayKey]);
 }
 

@@ -1,7 +1,9 @@
 import type { DayKey, DayRange } from '@/domain/days';
 import type { DietCheckin } from '@/domain/diet';
 import type { Entry } from '@/domain/entry';
-import type { PatternDigest, Settings, TimerSession } from '@/domain/settings';
+import type { PatternDigest } from '@/domain/lock';
+import type { Settings } from '@/domain/settings';
+import type { TimerSession } from '@/domain/timer';
 
 export interface DayKeyQuery {
   /** Exclusive upper bound. Null starts at the newest day, which can be later than today. */
@@ -9,10 +11,14 @@ export interface DayKeyQuery {
   limit: number;
 }
 
+export interface EntryFilter {
+  requiresNotes: boolean;
+}
+
 export interface EntryRepo {
   findById: (id: string) => Promise<Entry | null>;
   /** Returns the entries in unspecified order. */
-  listInRange: (range: DayRange) => Promise<Entry[]>;
+  listInRange: (range: DayRange, filter?: EntryFilter) => Promise<Entry[]>;
   /** Returns the days that have an entry, newest first. */
   listDayKeys: (query: DayKeyQuery) => Promise<DayKey[]>;
   /** Inserts or updates by `id`. Rejects a second no-poop entry on one day. */

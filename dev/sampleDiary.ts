@@ -1,4 +1,4 @@
-import { createTrailingRange, listDayKeys } from '@/domain/days';
+import { createTrailingRange, listCalendarDayKeys } from '@/domain/days';
 import { FOOD_TAG_IDS, type DietCheckin } from '@/domain/diet';
 import {
   createNoPoopEntry,
@@ -85,7 +85,7 @@ export function createSampleDiary(
 
   // Newest first, so that diaries of different lengths with one seed share their recent days.
   const todayKey = getDayKey(now);
-  for (const dayKey of listDayKeys(createTrailingRange(todayKey, dayCount)).reverse()) {
+  for (const dayKey of listCalendarDayKeys(createTrailingRange(todayKey, dayCount)).reverse()) {
     if (dayKey !== todayKey && getRandom() < PROBABILITIES.unlogged) {
       continue;
     }

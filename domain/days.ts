@@ -31,7 +31,7 @@ export function createTrailingRange(lastDayKey: DayKey, dayCount: number): DayRa
 }
 
 /** Returns every day of the range in ascending order. */
-export function listDayKeys({ firstDayKey, lastDayKey }: DayRange): DayKey[] {
+export function listCalendarDayKeys({ firstDayKey, lastDayKey }: DayRange): DayKey[] {
   const dayCount = countDaysBetween(firstDayKey, lastDayKey) + 1;
   return Array.from({ length: dayCount }, (_, index) => shiftDayKey(firstDayKey, index));
 }

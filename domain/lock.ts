@@ -1,11 +1,16 @@
 import * as v from 'valibot';
 
-import type { PatternDigest } from './settings';
 import { MS_PER_SECOND } from './timestamps';
 
 const ATTEMPTS_PER_LOCKOUT = 5;
 export const LOCKOUT_DURATION_SEC = 30;
 const RELOCK_TIMEOUT_MS = 60_000;
+
+/** The salted hash of the lock pattern. */
+export interface PatternDigest {
+  patternHash: string;
+  patternSalt: string;
+}
 
 export const lockRecordSchema = v.object({
   patternHash: v.string(),

@@ -1,5 +1,5 @@
-import type { Settings, TimerSession, TimerThresholdMin } from './settings';
-import { getElapsedSec } from './timer';
+import type { Settings, TimerThresholdMin } from './settings';
+import { getElapsedSec, type TimerSession } from './timer';
 import { SECONDS_PER_MINUTE } from './timestamps';
 
 export interface Reminder {

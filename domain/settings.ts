@@ -39,18 +39,3 @@ export const DEFAULT_SETTINGS: Settings = {
   lastBackupAt: null,
   backfilledDayCount: 0,
 };
-
-/** The salted hash of the lock pattern. */
-export interface PatternDigest {
-  patternHash: string;
-  patternSalt: string;
-}
-
-export interface TimerSession {
-  startedAt: Timestamp;
-  running: boolean;
-  /** Null exactly while `running` is true. */
-  stoppedAt: Timestamp | null;
-  /** Assigned at the start, before a reminder is scheduled. Null once the timer is stopped. */
-  notificationId: string | null;
-}

@@ -1,6 +1,15 @@
 import { MAX_DURATION_SEC } from './duration';
-import type { TimerSession, TimerThresholdMin } from './settings';
-import { getEpochMs, MS_PER_SECOND, SECONDS_PER_MINUTE } from './timestamps';
+import type { TimerThresholdMin } from './settings';
+import { getEpochMs, MS_PER_SECOND, SECONDS_PER_MINUTE, type Timestamp } from './timestamps';
+
+export interface TimerSession {
+  startedAt: Timestamp;
+  running: boolean;
+  /** Null exactly while `running` is true. */
+  stoppedAt: Timestamp | null;
+  /** Assigned at the start, before a reminder is scheduled. Null once the timer is stopped. */
+  notificationId: string | null;
+}
 
 export type TimerPhase = 'idle' | 'running' | 'overdue' | 'stopped' | 'autoStopped';
 

@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { DayKey } from '@/domain/days';
-import { isValidDayKey } from '@/domain/history/calendar';
+import { isValidDayKey, type DayKey } from '@/domain/days';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
 export const HISTORY_VIEW_MODES = ['list', 'calendar'] as const;

@@ -8,7 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
 import { getDayStatus, type DayStatus } from '@/domain/abnormality';
-import { createTrailingRange, DAYS_PER_WEEK, listDayKeys, type DayKey } from '@/domain/days';
+import {
+  createTrailingRange,
+  DAYS_PER_WEEK,
+  listCalendarDayKeys,
+  type DayKey,
+} from '@/domain/days';
 import { getDay, type DiaryDay } from '@/domain/diaryDay';
 import { formatWeekSummary } from '@/domain/weekSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -48,7 +53,7 @@ export function WeekCard({ days }: { days: DiaryDay[] }) {
   return (
     <Card label="Last 7 days">
       <View style={styles.strip}>
-        {listDayKeys(createTrailingRange(todayKey, DAYS_PER_WEEK)).map((dayKey) => (
+        {listCalendarDayKeys(createTrailingRange(todayKey, DAYS_PER_WEEK)).map((dayKey) => (
           <WeekStripDay
             key={dayKey}
             dayKey={dayKey}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import type { TimerSession } from '@/domain/settings';
+import type { TimerSession } from '@/domain/timer';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { useWriteAction } from '@/hooks/useWriteAction';

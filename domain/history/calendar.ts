@@ -3,14 +3,12 @@ import { parseUtc } from '../dayjs';
 import {
   DAY_KEY_FORMAT,
   DAYS_PER_WEEK,
-  listDayKeys,
+  listCalendarDayKeys,
   shiftDayKey,
   type DayKey,
   type DayRange,
 } from '../days';
 import type { DiaryDay } from '../diaryDay';
-
-export { isValidDayKey } from '../days';
 
 export function getDayOfMonth(dayKey: DayKey): number {
   return parseUtc(dayKey).date();
@@ -34,12 +32,15 @@ export function shiftMonth(dayKey: DayKey, monthCount: number, maxDayKey: DayKey
 export function listWeekDayKeys(dayKey: DayKey, firstWeekdayIndex: number): DayKey[] {
   const columnIndex = (parseUtc(dayKey).day() - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const firstDayKey = shiftDayKey(dayKey, -columnIndex);
-  return listDayKeys({ firstDayKey, lastDayKey: shiftDayKey(firstDayKey, DAYS_PER_WEEK - 1) });
+  return listCalendarDayKeys({
+    firstDayKey,
+    lastDayKey: shiftDayKey(firstDayKey, DAYS_PER_WEEK - 1),
+  });
 }
 
 /** Returns one row of seven cells per week. A cell outside `month` is null. */
 export function createMonthGrid(month: DayRange, firstWeekdayIndex: number): (DayKey | null)[][] {
-  const dayKeys = listDayKeys(month);
+  const dayKeys = listCalendarDayKeys(month);
   const offset = listWeekDayKeys(month.firstDayKey, firstWeekdayIndex).indexOf(month.firstDayKey);
   const rowCount = Math.ceil((offset + dayKeys.length) / DAYS_PER_WEEK);
   return Array.from({ length: rowCount }, (_row, rowIndex) =>

@@ -1,4 +1,4 @@
-import { listDayKeys } from '../days';
+import { listCalendarDayKeys } from '../days';
 import { getDay, type DiaryDay } from '../diaryDay';
 import { renderDiaryPages } from './diaryPages';
 import { html } from './html';
@@ -12,7 +12,7 @@ export const REPORT_DAY_COUNTS = [14, 30, 90];
 export function createReportFile(days: readonly DiaryDay[], options: ReportOptions) {
   const report: Report = {
     ...options,
-    days: listDayKeys(options.range).map((dayKey) => getDay(days, dayKey)),
+    days: listCalendarDayKeys(options.range).map((dayKey) => getDay(days, dayKey)),
   };
   const { markup } = html`<!doctype html>
     <html lang="en">

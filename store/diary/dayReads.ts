@@ -1,4 +1,4 @@
-import type { DayKeyQuery, Repos } from '@/database/types';
+import type { DayKeyQuery, EntryFilter, Repos } from '@/database/types';
 import { shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
 import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
 import type { Entry, MovementEntry } from '@/domain/entry';
@@ -63,9 +63,13 @@ export async function readDayPage(repos: Repos, query: DayKeyQuery): Promise<Day
 }
 
 /** Like `readDayPage`, without the cost of reading check-ins, grouping and sorting. */
-export async function readEntryPage({ entryRepo }: Repos, query: DayKeyQuery): Promise<EntryPage> {
+export async function readEntryPage(
+  { entryRepo }: Repos,
+  query: DayKeyQuery,
+  filter?: EntryFilter,
+): Promise<EntryPage> {
   const { range, nextCursor } = getPageBounds(await entryRepo.listDayKeys(query), query.limit);
-  return { entries: range ? await entryRepo.listInRange(range) : [], nextCursor };
+  return { entries: range ? await entryRepo.listInRange(range, filter) : [], nextCursor };
 }
 
 /** Returns the latest movement that occurred at or before `timestamp`, in any UTC offset. */

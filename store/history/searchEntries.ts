@@ -23,10 +23,13 @@ export async function searchEntries(
   database: DiaryDatabase,
   { criteria, beforeDayKey, signal }: SearchRequest,
 ): Promise<DayPage> {
+  const filter = { requiresNotes: criteria.terms.length > 0 };
   let page: DayPage = { days: [], nextCursor: beforeDayKey };
   do {
     const query = { beforeDayKey: page.nextCursor, limit: DAYS_PER_BATCH };
-    const { entries, nextCursor } = await database.runQuery((repos) => readEntryPage(repos, query));
+    const { entries, nextCursor } = await database.runQuery((repos) =>
+      readEntryPage(repos, query, filter),
+    );
     const matches = entries.filter((entry) => matchesCriteria(entry, criteria));
     page = { days: groupByDay(matches, []), nextCursor };
   } while (page.days.length === 0 && page.nextCursor !== null && !signal.aborted);

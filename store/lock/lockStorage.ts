@@ -1,6 +1,5 @@
-import { createLockRecord, type LockRecord } from '@/domain/lock';
+import { createLockRecord, type LockRecord, type PatternDigest } from '@/domain/lock';
 import { serializePattern, type Pattern } from '@/domain/pattern';
-import type { PatternDigest } from '@/domain/settings';
 import type { Services } from '@/services/types';
 
 export function hashPattern({ crypto }: Services, pattern: Pattern, salt: string): Promise<string> {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { TimerSession } from '@/domain/settings';
+import type { TimerSession } from '@/domain/timer';
 
 interface TimerState {
   /** Mirrors the stored session. */

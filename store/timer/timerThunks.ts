@@ -1,7 +1,6 @@
 import { createNormalMovement } from '@/domain/entry';
 import { createEntryDraft } from '@/domain/entryDraft';
-import type { TimerSession } from '@/domain/settings';
-import { getElapsedSec } from '@/domain/timer';
+import { getElapsedSec, type TimerSession } from '@/domain/timer';
 
 import type { AppThunk } from '../createAppStore';
 import { setTimerSession } from './timerSlice';

@@ -86,6 +86,19 @@ describe.each([
       expect(entries.map((entry) => entry.dayKey).sort()).toEqual(['2027-01-02', '2027-01-03']);
     });
 
+    test('omits entries without notes on request', async () => {
+      await writeEntries(
+        buildMovement('2027-01-09'),
+        buildMovement('2027-01-09', { notes: 'Note' }),
+      );
+
+      const entries = await database.runQuery(({ entryRepo }) =>
+        entryRepo.listInRange(JANUARY, { requiresNotes: true }),
+      );
+
+      expect(entries).toMatchObject([{ notes: 'Note' }]);
+    });
+
     test('lists distinct days before the cursor, newest first', async () => {
       await writeEntries(
         ...['01', '02', '03', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)),

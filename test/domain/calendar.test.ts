@@ -1,9 +1,9 @@
+import { isValidDayKey } from '@/domain/days';
 import { groupByDay } from '@/domain/diaryDay';
 import {
   createMonthGrid,
   getCalendarStatus,
   getMonthRange,
-  isValidDayKey,
   shiftMonth,
 } from '@/domain/history/calendar';
 

@@ -4,7 +4,7 @@ import {
   countDaysBetween,
   createTrailingRange,
   isValidDayKey,
-  listDayKeys,
+  listCalendarDayKeys,
   shiftDayKey,
 } from '@/domain/days';
 
@@ -13,7 +13,7 @@ const dayKeyArbitrary = fc
   .map((date) => date.toISOString().slice(0, 10));
 
 test('a range includes a leap day', () => {
-  expect(listDayKeys(createTrailingRange('2028-03-01', 3))).toEqual([
+  expect(listCalendarDayKeys(createTrailingRange('2028-03-01', 3))).toEqual([
     '2028-02-28',
     '2028-02-29',
     '2028-03-01',
@@ -37,7 +37,9 @@ test('a trailing range has dayCount distinct days', () => {
     dayKeyArbitrary,
     fc.integer({ min: 1, max: 400 }),
     (dayKey, dayCount) => {
-      expect(new Set(listDayKeys(createTrailingRange(dayKey, dayCount))).size).toBe(dayCount);
+      expect(new Set(listCalendarDayKeys(createTrailingRange(dayKey, dayCount))).size).toBe(
+        dayCount,
+      );
     },
   );
 

@@ -56,7 +56,10 @@ export function createFakeDatabase() {
   const repos: Repos = {
     entryRepo: {
       findById: async (id) => tables.entries.find((entry) => entry.id === id) ?? null,
-      listInRange: async (range) => filterByRange(tables.entries, range),
+      listInRange: async (range, filter) =>
+        filterByRange(tables.entries, range).filter(
+          ({ notes }) => !filter?.requiresNotes || notes !== '',
+        ),
       listDayKeys: async (query) => listDayKeys(tables.entries, query),
       saveAll: async (entries) =>
         writeTables({ entries: upsertRows(tables.entries, entries, 'id') }),

@@ -1,4 +1,4 @@
-import { createTrailingRange, listDayKeys } from '@/domain/days';
+import { createTrailingRange, listCalendarDayKeys } from '@/domain/days';
 import { readPreviousMovement } from '@/store/diary/dayReads';
 
 import { createFakeDatabase } from '../fakes/database';
@@ -12,7 +12,7 @@ function readFromEntries(entries) {
 
 test('skips a long run of no-poop days', async () => {
   const movement = buildMovement('2026-11-01');
-  const marks = listDayKeys(createTrailingRange('2027-01-09', 12)).map((dayKey) =>
+  const marks = listCalendarDayKeys(createTrailingRange('2027-01-09', 12)).map((dayKey) =>
     buildNoPoopEntry(dayKey),
   );
 

@@ -1,4 +1,4 @@
-import { createTrailingRange, listDayKeys } from '@/domain/days';
+import { createTrailingRange, listCalendarDayKeys } from '@/domain/days';
 import { searchEntries } from '@/store/history/searchEntries';
 
 import { createFakeDatabase } from '../fakes/database';
@@ -7,8 +7,8 @@ import { buildMovement } from '../support/factories';
 /** Returns a database with one movement on each day of 2026. */
 function createDatabase(bloodDayKeys: string[] = []) {
   const database = createFakeDatabase();
-  database.tables.entries = listDayKeys(createTrailingRange('2026-12-31', 365)).map((dayKey) =>
-    buildMovement(dayKey, { blood: bloodDayKeys.includes(dayKey) }),
+  database.tables.entries = listCalendarDayKeys(createTrailingRange('2026-12-31', 365)).map(
+    (dayKey) => buildMovement(dayKey, { blood: bloodDayKeys.includes(dayKey) }),
   );
   return database;
 }

@@ -28,5 +28,5 @@ export function MetricCard({ label, value, captionLines }: MetricCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.xs },
+  card: { justifyContent: 'space-between', flexGrow: 1, gap: SPACING.xs },
 });

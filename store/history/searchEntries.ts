@@ -15,7 +15,7 @@ interface SearchRequest {
 }
 
 /**
- * Scans toward older days and returns the matches of the first batch that has any. The result is
+ * Scans toward older days and returns the matches of the first batch with a match. The result is
  * empty only at the end of the diary or after an abort. SQLite folds case for ASCII only, so the
  * filter runs here. Each batch is its own database task, so other tasks run between batches.
  */

@@ -26,6 +26,9 @@ function listSmallTargets(page: Page) {
     );
 }
 
+// axe would otherwise measure the contrast of a toast in the middle of its fade.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
   test(`${stateName} has no accessibility violation`, async ({ page }) => {
     await openScreenState(page, state);

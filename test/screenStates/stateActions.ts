@@ -54,8 +54,10 @@ export function suspendDatabase(page: Page) {
   });
 }
 
-export function injectDatabaseError(page: Page) {
-  return page.evaluate(() => {
+export async function injectDatabaseError(page: Page) {
+  // The reads that follow a launch finish first, so only the next action fails.
+  await waitForTransitions(page);
+  await page.evaluate(() => {
     Worker.prototype.postMessage = undefined;
   });
 }

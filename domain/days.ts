@@ -11,6 +11,7 @@ export interface DayRange {
 
 export const DAY_KEY_FORMAT = 'YYYY-MM-DD';
 export const DAYS_PER_WEEK = 7;
+export const MS_PER_DAY = 86_400_000;
 
 export function isValidDayKey(text: string): boolean {
   return parseUtc(text, DAY_KEY_FORMAT, true).isValid();
@@ -20,9 +21,17 @@ export function shiftDayKey(dayKey: DayKey, dayCount: number): DayKey {
   return parseUtc(dayKey).add(dayCount, 'day').format(DAY_KEY_FORMAT);
 }
 
+/**
+ * Returns the number of days from 1970-01-01 to `dayKey`. `Date.parse` reads a date without a time
+ * as UTC, so the result is an integer in every zone.
+ */
+export function getEpochDay(dayKey: DayKey): number {
+  return Date.parse(dayKey) / MS_PER_DAY;
+}
+
 /** Returns the signed number of calendar days from `startDayKey` to `endDayKey`. */
 export function countDaysBetween(startDayKey: DayKey, endDayKey: DayKey): number {
-  return parseUtc(endDayKey).diff(parseUtc(startDayKey), 'day');
+  return getEpochDay(endDayKey) - getEpochDay(startDayKey);
 }
 
 /** Returns the range of `dayCount` calendar days that ends on `lastDayKey`. */

@@ -1,5 +1,5 @@
 import { parseUtc } from './dayjs';
-import { DAY_KEY_FORMAT, type DayKey } from './days';
+import { DAY_KEY_FORMAT, MS_PER_DAY, type DayKey } from './days';
 
 /** An instant with its UTC offset, as `2027-01-09T07:42:00+09:00`. The offset is never `Z`. */
 export type Timestamp = string;
@@ -14,7 +14,6 @@ export interface TimeZone {
 
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
-export const MS_PER_DAY = 86_400_000;
 export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_DAY = MS_PER_DAY / MS_PER_SECOND;
 export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';

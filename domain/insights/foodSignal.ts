@@ -1,7 +1,6 @@
-import type { DayKey } from '../days';
+import { countDaysBetween, type DayKey } from '../days';
 import type { DiaryDay } from '../diaryDay';
 import { FOOD_TAG_IDS } from '../diet';
-import { getEpochDay } from './epochDay';
 import { compareFood, type FoodComparison } from './foodComparison';
 import { computeZScore, type Stratum } from './mantelHaenszel';
 import { FOOD_LAGS, listObservations, type FoodLag, type Observation } from './observations';
@@ -19,10 +18,9 @@ export interface FoodSignal extends FoodComparison {
 }
 
 function groupByStratum(observations: readonly Observation[], todayKey: DayKey): Observation[][] {
-  const todayEpochDay = getEpochDay(todayKey);
   const groupsByIndex = new Map<number, Observation[]>();
   for (const observation of observations) {
-    const ageInDays = todayEpochDay - getEpochDay(observation.checkin.dayKey);
+    const ageInDays = countDaysBetween(observation.checkin.dayKey, todayKey);
     const index = Math.floor(ageInDays / STRATUM_DAY_COUNT);
     groupsByIndex.set(index, [...(groupsByIndex.get(index) ?? []), observation]);
   }

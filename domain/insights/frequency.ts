@@ -1,8 +1,7 @@
 import { getDayStatus } from '../abnormality';
-import { DAYS_PER_WEEK } from '../days';
+import { DAYS_PER_WEEK, getEpochDay } from '../days';
 import type { DiaryDay } from '../diaryDay';
 import { isMovement, type MovementEntry } from '../entry';
-import { getEpochDay } from './epochDay';
 import { isLoggedDay } from './rates';
 
 interface NoPoopSummary {

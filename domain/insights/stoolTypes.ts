@@ -1,8 +1,7 @@
 import { isHardType, isLooseType } from '../abnormality';
-import type { DayKey } from '../days';
+import { countDaysBetween, type DayKey } from '../days';
 import type { DiaryDay } from '../diaryDay';
 import { BRISTOL_TYPES, type BristolType } from '../entry';
-import { getEpochDay } from './epochDay';
 import { listMovements } from './frequency';
 import { computePercent } from './rates';
 
@@ -40,9 +39,8 @@ export function listStoolTypePoints(
   days: readonly DiaryDay[],
   firstDayKey: DayKey,
 ): StoolTypePoint[] {
-  const firstEpochDay = getEpochDay(firstDayKey);
   return days.flatMap((day) => {
-    const dayIndex = getEpochDay(day.dayKey) - firstEpochDay;
+    const dayIndex = countDaysBetween(firstDayKey, day.dayKey);
     return countStoolTypes([day])
       .filter((count) => count.movementCount > 0)
       .map((count) => ({ ...count, dayIndex }));

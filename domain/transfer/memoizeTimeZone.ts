@@ -1,5 +1,6 @@
+import { MS_PER_DAY } from '@/domain/days';
 import { memoizeFunction } from '@/domain/memoize';
-import { MS_PER_DAY, type TimeZone } from '@/domain/timestamps';
+import type { TimeZone } from '@/domain/timestamps';
 
 /** Queries `timeZone` once per UTC day, except on a day on which its offset changes. */
 export function memoizeTimeZone(timeZone: TimeZone): TimeZone {

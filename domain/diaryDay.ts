@@ -1,7 +1,7 @@
 import type { DayKey } from './days';
 import type { DietCheckin } from './diet';
 import type { Entry } from './entry';
-import { compareTimestamps } from './timestamps';
+import { sortEntries } from './sortEntries';
 
 export interface DiaryDay {
   dayKey: DayKey;
@@ -12,15 +12,6 @@ export interface DiaryDay {
 
 function createEmptyDay(dayKey: DayKey): DiaryDay {
   return { dayKey, entries: [], checkin: null };
-}
-
-/** Orders by instant, oldest first. `createdAt` and `id` make the order total. */
-export function compareEntries(left: Entry, right: Entry): number {
-  return (
-    compareTimestamps(left.occurredAt, right.occurredAt) ||
-    compareTimestamps(left.createdAt, right.createdAt) ||
-    (left.id < right.id ? -1 : 1)
-  );
 }
 
 /** Returns the days that have an entry or a check-in, newest first. */
@@ -40,7 +31,7 @@ export function groupByDay(
 
   const days = [...daysByKey.values()];
   for (const day of days) {
-    day.entries.sort(compareEntries).reverse();
+    day.entries = sortEntries(day.entries).reverse();
   }
   return days.sort((left, right) => (left.dayKey < right.dayKey ? 1 : -1));
 }

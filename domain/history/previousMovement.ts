@@ -1,5 +1,5 @@
-import { compareEntries } from '../diaryDay';
 import { isMovement, type Entry, type MovementEntry } from '../entry';
+import { sortEntries } from '../sortEntries';
 import { compareTimestamps, type Timestamp } from '../timestamps';
 
 /** Returns the latest movement of `entries` that occurred at or before `timestamp`. */
@@ -10,7 +10,7 @@ export function findPreviousMovement(
   const earlierMovements = entries
     .filter(isMovement)
     .filter(({ occurredAt }) => compareTimestamps(occurredAt, timestamp) <= 0);
-  return earlierMovements.sort(compareEntries).at(-1) ?? null;
+  return sortEntries(earlierMovements).at(-1) ?? null;
 }
 
 /** Returns `target` with the type, color and symptoms of `source`. */

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import type { Settings } from '@/domain/settings';
+import { sortEntries } from '@/domain/sortEntries';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
 
-import { sortEntries } from '../sortEntries';
 import type { Diary, TextFile } from '../types';
 import { BACKUP_FORMAT, BACKUP_VERSION, preferencesSchema } from './backupFormat';
 

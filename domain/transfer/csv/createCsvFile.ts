@@ -3,9 +3,9 @@ import { BYTE_ORDER_MARK, unparse } from 'papaparse';
 import { isAbnormalDay } from '@/domain/abnormality';
 import type { DietCheckin } from '@/domain/diet';
 import type { Entry } from '@/domain/entry';
+import { sortEntries } from '@/domain/sortEntries';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
 
-import { sortEntries } from '../sortEntries';
 import type { Diary, TextFile } from '../types';
 import { EXPORT_COLUMNS } from './columns';
 import { FORMULA_PATTERN } from './formulaEscape';

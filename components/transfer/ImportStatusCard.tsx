@@ -1,21 +1,17 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { MessageCard, type MessageCardProps } from '@/components/ui/MessageCard';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useServices } from '@/hooks/useServices';
 import { selectImportFileName } from '@/store/transfer/importSlice';
 
 /** The first card of each import step. It names the file and announces the step. */
 export function ImportStatusCard({ children, ...cardProps }: MessageCardProps & { title: string }) {
-  const { accessibility } = useServices();
   const fileName = useAppSelector(selectImportFileName);
   const announcement = `${cardProps.title}\n${cardProps.message}`;
 
-  useEffect(() => {
-    accessibility.announceMessage(announcement);
-  }, [accessibility, announcement]);
+  useAnnouncement(announcement);
 
   return (
     <MessageCard {...cardProps}>

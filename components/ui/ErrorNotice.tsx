@@ -1,16 +1,10 @@
-import { useEffect } from 'react';
-
-import { useServices } from '@/hooks/useServices';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Notice } from './Notice';
 
 /** An inline error, announced to screen readers when it appears. */
 export function ErrorNotice({ message }: { message: string }) {
-  const { accessibility } = useServices();
-
-  useEffect(() => {
-    accessibility.announceMessage(message);
-  }, [accessibility, message]);
+  useAnnouncement(message);
 
   return <Notice icon="alert-circle" tone="destructive" title={message} />;
 }

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
-
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
-import { useServices } from '@/hooks/useServices';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const TITLE = 'No matching entries';
 
@@ -12,11 +10,7 @@ interface NoResultsCardProps {
 }
 
 export function NoResultsCard({ isFiltered, onClearFilters }: NoResultsCardProps) {
-  const { accessibility } = useServices();
-
-  useEffect(() => {
-    accessibility.announceMessage(TITLE);
-  }, [accessibility]);
+  useAnnouncement(TITLE);
 
   return (
     <MessageCard

@@ -2,8 +2,14 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Reminder } from '@/domain/reminders';
+import { MS_PER_SECOND } from '@/domain/timestamps';
 
-import type { NotificationPermission, NotificationService, Unsubscribe } from './types';
+import type {
+  NotificationPermission,
+  NotificationService,
+  ReminderTap,
+  Unsubscribe,
+} from './types';
 
 const CHANNEL_ID = 'reminders';
 
@@ -41,11 +47,17 @@ function createTriggerInput(trigger: Reminder['trigger']): Notifications.Notific
     : { type: DAILY, hour: trigger.hour, minute: trigger.minute, channelId: CHANNEL_ID };
 }
 
-function subscribeToTaps(onTap: (reminderId: string) => void): Unsubscribe {
+function getReminderTap({ request, date }: Notifications.Notification): ReminderTap {
+  // expo-notifications reports `date` in seconds on iOS and in milliseconds on Android.
+  const deliveredAtMs = Platform.OS === 'ios' ? Math.floor(date * MS_PER_SECOND) : date;
+  return { reminderId: request.identifier, deliveredAtMs };
+}
+
+function subscribeToTaps(onTap: (tap: ReminderTap) => void): Unsubscribe {
   function consumeResponse(response: Notifications.NotificationResponse | null) {
     if (response) {
       Notifications.clearLastNotificationResponse();
-      onTap(response.notification.request.identifier);
+      onTap(getReminderTap(response.notification));
     }
   }
 

@@ -45,6 +45,12 @@ export interface ScreenPrivacyService {
 /** `requestable` means that permission is not granted, but the system would show its prompt. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
+export interface ReminderTap {
+  reminderId: string;
+  /** The epoch time at which the system delivered the notification. */
+  deliveredAtMs: number;
+}
+
 export interface NotificationService {
   readPermission: () => Promise<NotificationPermission>;
   /** Shows the system prompt if the permission is `requestable`. */
@@ -54,7 +60,7 @@ export interface NotificationService {
   cancelReminder: (id: string) => Promise<void>;
   cancelAllReminders: () => Promise<void>;
   /** Also reports a tap that launched the app. */
-  subscribeToTaps: (onTap: (reminderId: string) => void) => Unsubscribe;
+  subscribeToTaps: (onTap: (tap: ReminderTap) => void) => Unsubscribe;
 }
 
 export interface SystemSettingsService {

@@ -34,7 +34,7 @@ export function useReminders(): void {
 
   useEffect(
     () =>
-      notifications.subscribeToTaps((reminderId) => {
+      notifications.subscribeToTaps(({ reminderId }) => {
         if (reminderId === DAILY_REMINDER_ID) {
           dispatch(openDietSheet(getDayKey(clock.getTimestamp())));
         } else {

@@ -1,6 +1,6 @@
 import type { Reminder } from '@/domain/reminders';
 import { MS_PER_SECOND } from '@/domain/timestamps';
-import type { NotificationPermission, NotificationService } from '@/services/types';
+import type { NotificationPermission, NotificationService, ReminderTap } from '@/services/types';
 import dayjs from 'dayjs';
 
 import { showBanner } from './banner';
@@ -18,11 +18,12 @@ export function createBrowserNotifications(
   permission: NotificationPermission,
 ): NotificationService {
   const cancelCallbacksById = new Map<string, () => void>();
-  const tapListeners = new Set<(reminderId: string) => void>();
+  const tapListeners = new Set<(tap: ReminderTap) => void>();
 
   function deliverReminder({ id, message }: Reminder) {
+    const tap = { reminderId: id, deliveredAtMs: Date.now() };
     const banner = showBanner(`Fennel: ${message}`, () =>
-      tapListeners.forEach((onTap) => onTap(id)),
+      tapListeners.forEach((onTap) => onTap(tap)),
     );
     cancelCallbacksById.set(id, () => banner.remove());
   }

@@ -25,7 +25,8 @@ export function createFakeNotifications() {
     cancelledIds: [],
     deliveredMessages: [],
     listPendingReminders: () => [...pendingById.values()].map(({ reminder }) => reminder),
-    emitTap: (reminderId: string) => tapListeners.forEach((onTap) => onTap(reminderId)),
+    emitTap: (reminderId: string, deliveredAtMs = Date.now()) =>
+      tapListeners.forEach((onTap) => onTap({ reminderId, deliveredAtMs })),
 
     readPermission: async () => notifications.permission,
     async requestPermission() {

@@ -96,14 +96,17 @@ test('cancelling all removes pending and delivered notifications', async () => {
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
-test('consumes the tap that launched the app', () => {
+test('consumes the tap that launched the app, with its delivery time in milliseconds', () => {
   const onTap = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValue({
-    notification: { request: { identifier: 'reminder' } },
+    notification: {
+      request: { identifier: 'reminder' },
+      date: Platform.select({ ios: 1_799_000_000.25, android: 1_799_000_000_250 }),
+    },
   });
 
   createDeviceNotifications().subscribeToTaps(onTap);
 
-  expect(onTap).toHaveBeenCalledWith('reminder');
+  expect(onTap).toHaveBeenCalledWith({ reminderId: 'reminder', deliveredAtMs: 1_799_000_000_250 });
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });

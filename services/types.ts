@@ -22,12 +22,25 @@ export interface LocaleService {
   getLocale: () => DeviceLocale;
 }
 
+export interface EncryptedBytes {
+  /** 12 random bytes. */
+  nonce: Uint8Array;
+  /** Ends with the 16-byte authentication tag. */
+  ciphertext: Uint8Array;
+}
+
 export interface CryptoService {
   createUuid: () => string;
+  /** `byteCount` is at most 1024. */
+  createRandomBytes: (byteCount: number) => Promise<Uint8Array>;
   /** Returns 16 random bytes as hexadecimal text. */
   createSalt: () => Promise<string>;
   /** Returns the digest as hexadecimal text. */
   computeSha256: (text: string) => Promise<string>;
+  /** Encrypts with AES-256-GCM. `key` has 32 bytes. */
+  encryptBytes: (plaintext: Uint8Array, key: Uint8Array) => Promise<EncryptedBytes>;
+  /** Resolves to null if authentication fails, because `key` is wrong or the data was altered. */
+  decryptBytes: (encrypted: EncryptedBytes, key: Uint8Array) => Promise<Uint8Array | null>;
 }
 
 /** The lock's single value in the Keychain or Keystore. */

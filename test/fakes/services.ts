@@ -1,8 +1,7 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
-
 import { createClock, createTimeZone } from '@/services/clock';
 import type { Services } from '@/services/types';
 
+import { createFakeCrypto } from './crypto';
 import { createFakeDatabase } from './database';
 import { FakeDateTimeField } from './FakeDateTimeField';
 import { createFakeNotifications } from './notifications';
@@ -30,11 +29,7 @@ export function createFakeServices() {
         firstWeekdayIndex: 0,
       })),
     },
-    crypto: {
-      createUuid: () => randomUUID(),
-      createSalt: async () => randomBytes(16).toString('hex'),
-      computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
-    },
+    crypto: createFakeCrypto(),
     secureStore: createFakeSecureStore(),
     screenPrivacy: { setProtection: jest.fn() },
     notifications: createFakeNotifications(),

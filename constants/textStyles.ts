@@ -29,3 +29,18 @@ export const TEXT_STYLES = {
 } as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** The font scale limit of buttons and of text that does not scroll. */
+export const MAX_CHROME_FONT_SCALE = 2;
+
+/** iOS scales text to 357%, where a title's word outgrows the line. Body text has no limit. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  timer: 1.1,
+  title: 2,
+  heading: 2,
+  cardHeading: 2.25,
+  bodyStrong: 2.5,
+  control: 2.5,
+  cardLabel: 2.5,
+  iconLabel: 2,
+};

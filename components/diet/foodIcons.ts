@@ -5,7 +5,7 @@ export const FOOD_ICONS: Record<FoodTagId, IconName> = {
   spicy: 'flame-outline',
   fried: 'fast-food-outline',
   takeout: 'bag-handle-outline',
-  dairy: 'pint-outline',
+  dairy: 'carton-outline',
   alcohol: 'wine-outline',
   caffeine: 'cafe-outline',
   sugary: 'ice-cream-outline',

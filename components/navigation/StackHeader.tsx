@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { PAGE_GUTTER, SPACING } from '@/constants/layout';
+import { HEADER_HEIGHT, PAGE_GUTTER, SPACING } from '@/constants/layout';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -12,7 +13,11 @@ export function StackHeader({ title }: { title: string }) {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={closeScreen} />
-      <AppText role="heading" variant={isLargeText ? 'bodyStrong' : 'heading'}>
+      <AppText
+        role="heading"
+        variant={isLargeText ? 'bodyStrong' : 'heading'}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {title}
       </AppText>
     </View>
@@ -24,6 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    minHeight: HEADER_HEIGHT,
     paddingStart: SPACING.xs,
     paddingEnd: PAGE_GUTTER,
     paddingVertical: SPACING.sm,

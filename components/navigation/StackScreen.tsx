@@ -1,41 +1,60 @@
-import { useEffect, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { CARD_GAP, PAGE_GUTTER, SPACING } from '@/constants/layout';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { closeToast } from '@/store/toastSlice';
+import { useAppTheme } from '@/hooks/useAppTheme';
 
 /** The distance between the caret and the keyboard, which keeps a field's counter visible. */
-const KEYBOARD_CLEARANCE = 96;
+const KEYBOARD_CLEARANCE = 56;
 
 interface StackScreenProps {
   /** Stays fixed above the scrolling `children`. */
   header: ReactNode;
+  /** Buttons that stay fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Shown above `footer` without moving it. */
+  errorMessage?: string | null;
   children: ReactNode;
 }
 
 /** The root view of a screen that is pushed above the tabs. */
-export function StackScreen({ header, children }: StackScreenProps) {
-  const dispatch = useAppDispatch();
+export function StackScreen({ header, footer, errorMessage, children }: StackScreenProps) {
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-
-  // A toast from the previous screen would cover the header's buttons with its Undo.
-  useEffect(() => {
-    dispatch(closeToast());
-  }, [dispatch]);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasFooter = Boolean(footer || errorMessage);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_CLEARANCE + (hasFooter ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: hasFooter ? SPACING.lg : insets.bottom + SPACING.xl },
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
+      {hasFooter && (
+        <KeyboardStickyView
+          // The keyboard covers the bottom inset, so the footer rises by that much less.
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            { backgroundColor: colors.pageBackground, borderColor: colors.divider },
+            { paddingBottom: insets.bottom + SPACING.md },
+          ]}
+        >
+          {errorMessage ? <ErrorNotice message={errorMessage} /> : null}
+          {footer}
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
@@ -43,4 +62,10 @@ export function StackScreen({ header, children }: StackScreenProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: CARD_GAP, paddingTop: SPACING.xs, paddingHorizontal: PAGE_GUTTER },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: PAGE_GUTTER,
+    borderTopWidth: 1,
+  },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/layout';
+import { ROW_HEIGHT, SPACING } from '@/constants/layout';
 
 interface TabHeaderProps {
   title: string;
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
   },
   titleColumn: { flexShrink: 1 },
 });

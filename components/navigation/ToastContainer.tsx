@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useUndoEntryChange } from '@/components/entry/useUndoEntryChange';
-import { Toast } from '@/components/ui/Toast';
+import { Toast, ToastStack } from '@/components/ui/Toast';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { closeToast } from '@/store/toastSlice';
@@ -33,16 +33,17 @@ export function ToastContainer() {
     return () => clearTimeout(timeoutId);
   }, [content, dispatch, isScreenReaderEnabled]);
 
-  if (!content) {
-    return null;
-  }
-  const { kind, message, undoableChange } = content;
+  const undoableChange = content?.undoableChange;
   return (
-    <Toast
-      kind={kind}
-      message={message}
-      onUndo={undoableChange && (() => undoEntryChange(undoableChange))}
-      onDismiss={() => dispatch(closeToast())}
-    />
+    <ToastStack>
+      {content && (
+        <Toast
+          kind={content.kind}
+          message={content.message}
+          onUndo={undoableChange && (() => undoEntryChange(undoableChange))}
+          onDismiss={() => dispatch(closeToast())}
+        />
+      )}
+    </ToastStack>
   );
 }

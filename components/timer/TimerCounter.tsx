@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { SPACING } from '@/constants/layout';
 import { formatDuration } from '@/domain/duration';
 import { formatElapsedTime } from '@/domain/timer';
@@ -11,7 +12,6 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectSettings } from '@/store/settingsApi';
 import { selectTimerSession } from '@/store/timer/timerSlice';
 
-import { ProgressRing } from './ProgressRing';
 import { useElapsedSec } from './useTimer';
 
 /** Keeps the 60-point digits inside the ring. */
@@ -27,6 +27,7 @@ export function TimerCounter() {
   return (
     <View style={styles.container}>
       <ProgressRing
+        size={272}
         progress={Math.min(elapsedSec / thresholdSec, 1)}
         color={elapsedSec < thresholdSec ? 'accent' : 'abnormalMark'}
       >

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { TEXT_STYLES, type TextVariant } from '@/constants/textStyles';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/constants/textStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 interface AppTextProps extends TextProps {
@@ -24,6 +24,7 @@ export function AppText({
   const { colors } = useAppTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.text,

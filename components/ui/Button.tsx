@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { RADII, SPACING } from '@/constants/layout';
+import { RADII, ROW_HEIGHT, SPACING } from '@/constants/layout';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { AppText } from './AppText';
@@ -14,6 +15,7 @@ const VARIANTS = {
   destructive: { foreground: 'destructive', background: 'destructiveTint', shape: 'block' },
   pill: { foreground: 'onAccent', background: 'accent', shape: 'pill' },
   text: { foreground: 'accent', background: null, shape: 'inline' },
+  destructiveText: { foreground: 'destructive', background: null, shape: 'inline' },
 } as const satisfies Record<
   string,
   { foreground: ColorToken; background: ColorToken | null; shape: string }
@@ -46,7 +48,12 @@ export function Button({
       ]}
     >
       {icon && <Icon name={icon} color={foreground} />}
-      <AppText variant="bodyStrong" color={foreground} align="center">
+      <AppText
+        variant="bodyStrong"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -55,7 +62,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  block: { minHeight: 52, padding: SPACING.sm, borderRadius: RADII.control },
+  block: { minHeight: ROW_HEIGHT, padding: SPACING.sm, borderRadius: RADII.control },
   pill: { paddingHorizontal: SPACING.lg, borderRadius: RADII.pill },
   inline: { maxWidth: '100%' },
 });

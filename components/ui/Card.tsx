@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CARD_SHADOW, RADII, SPACING } from '@/constants/layout';
@@ -17,13 +17,27 @@ const CardGradient = memo(function CardGradient() {
   );
 });
 
+function CardLabel({ label, action }: { label: string; action: ReactNode }) {
+  if (!action) {
+    return <SectionLabel>{label}</SectionLabel>;
+  }
+  return (
+    <View style={styles.labelRow}>
+      <SectionLabel>{label}</SectionLabel>
+      {action}
+    </View>
+  );
+}
+
 interface CardProps extends ViewProps {
   label?: string;
+  /** A control at the end of the label's row, such as an "Edit" text button. */
+  action?: ReactNode;
   /** Fills the card with the accent color instead of the surface gradient. */
   isAccented?: boolean;
 }
 
-export function Card({ label, isAccented, style, children, ...viewProps }: CardProps) {
+export function Card({ label, action, isAccented, style, children, ...viewProps }: CardProps) {
   const { colors } = useAppTheme();
   const colorStyle = isAccented
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -32,7 +46,7 @@ export function Card({ label, isAccented, style, children, ...viewProps }: CardP
   return (
     <View {...viewProps} style={[styles.card, colorStyle, style]}>
       {!isAccented && <CardGradient />}
-      {label !== undefined && <SectionLabel>{label}</SectionLabel>}
+      {label !== undefined && <CardLabel label={label} action={action} />}
       {children}
     </View>
   );
@@ -47,6 +61,15 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: RADII.card,
     boxShadow: CARD_SHADOW,
+  },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    // The action's touch target is taller than the label and extends into the card's padding.
+    marginVertical: -SPACING.sm,
   },
   gradient: { position: 'absolute', inset: 0, borderRadius: RADII.card - BORDER_WIDTH },
 });

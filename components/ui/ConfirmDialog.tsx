@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -7,9 +8,13 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { ErrorNotice } from './ErrorNotice';
+import { ErrorText } from './ErrorNotice';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
+import { StableHeightView } from './StableHeightView';
+
+/** Longer than the interval between the taps of a double tap. */
+export const DESTRUCTIVE_CONFIRM_DELAY_MS = 500;
 
 export interface ConfirmDialogProps {
   title: string;
@@ -19,12 +24,24 @@ export interface ConfirmDialogProps {
   isDestructive?: boolean;
   /** Puts Cancel above the confirm button. */
   isCancelFirst?: boolean;
+  /** Replaces `message` without moving the buttons. */
   errorMessage?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** A dialog that is open while it is mounted. */
+function DestructiveButton({ label, onPress }: { label: string; onPress: () => void }) {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsEnabled(true), DESTRUCTIVE_CONFIRM_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return <Button variant="destructive" label={label} disabled={!isEnabled} onPress={onPress} />;
+}
+
+/** A dialog that is open while it is mounted. Each `title` is a step with its own confirm delay. */
 export function ConfirmDialog({
   title,
   message,
@@ -45,20 +62,25 @@ export function ConfirmDialog({
         <View
           style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.divider }]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <OverlayTitle>{title}</OverlayTitle>
-            <AppText variant={isLargeText ? 'detail' : 'body'} color="foregroundMuted">
-              {message}
-            </AppText>
-            {errorMessage ? <ErrorNotice message={errorMessage} /> : null}
-          </ScrollView>
+          <StableHeightView isFrozen={Boolean(errorMessage)}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <OverlayTitle>{title}</OverlayTitle>
+              {errorMessage ? (
+                <ErrorText message={errorMessage} />
+              ) : (
+                <AppText variant={isLargeText ? 'detail' : 'body'} color="foregroundMuted">
+                  {message}
+                </AppText>
+              )}
+            </ScrollView>
+          </StableHeightView>
           <View style={styles.actions}>
             {isCancelFirst && cancelButton}
-            <Button
-              variant={isDestructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
+            {isDestructive ? (
+              <DestructiveButton key={title} label={confirmLabel} onPress={onConfirm} />
+            ) : (
+              <Button label={confirmLabel} onPress={onConfirm} />
+            )}
             {!isCancelFirst && cancelButton}
           </View>
         </View>

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { RADII } from '@/constants/layout';
+import { MIN_TARGET_SIZE, RADII } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { Icon, type IconName } from './Icon';
 
 const DIMENSIONS = {
   small: { width: 30, iconSize: 18, borderRadius: RADII.small },
-  medium: { width: 44, iconSize: 24, borderRadius: RADII.control },
+  medium: { width: MIN_TARGET_SIZE, iconSize: 24, borderRadius: RADII.control },
   large: { width: 56, iconSize: 30, borderRadius: RADII.pill },
 };
 

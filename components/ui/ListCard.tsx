@@ -6,11 +6,21 @@ import { SPACING } from '@/constants/layout';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
+interface ListCardProps {
+  label?: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
 /** A card of rows with a divider between adjacent children. */
-export function ListCard({ label, children }: { label?: string; children: ReactNode }) {
+export function ListCard({ label, action, children }: ListCardProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card label={label} style={[styles.card, label === undefined && styles.unlabelledCard]}>
+    <Card
+      label={label}
+      action={action}
+      style={[styles.card, label === undefined && styles.unlabelledCard]}
+    >
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

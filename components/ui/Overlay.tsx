@@ -1,4 +1,4 @@
-import { use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { use, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -28,7 +28,7 @@ export function Overlay({ label, onDismiss, onScrimPress, children }: OverlayPro
 
   useHardwareBack(onDismiss);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
 

@@ -6,6 +6,20 @@ type SetOverlay = (id: string, content: ReactNode) => void;
 
 export const OverlayContext = createContext<SetOverlay | null>(null);
 
+interface OverlayLayout {
+  hasOverlay: boolean;
+  /** Undefined until the host's first layout. */
+  hostHeight?: number;
+  toastHeight: number;
+  setToastHeight?: (height: number) => void;
+}
+
+/** Lets sheets and toasts keep clear of each other. */
+export const OverlayLayoutContext = createContext<OverlayLayout>({
+  hasOverlay: false,
+  toastHeight: 0,
+});
+
 interface OverlayHostProps {
   children: ReactNode;
   /** Drawn above the overlays, and reachable by screen readers while one is open. */
@@ -18,6 +32,9 @@ interface OverlayHostProps {
  */
 export function OverlayHost({ children, toast }: OverlayHostProps) {
   const [overlaysById, setOverlaysById] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+
+  const [hostHeight, setHostHeight] = useState<number>();
+  const [toastHeight, setToastHeight] = useState(0);
 
   const setOverlay = useCallback<SetOverlay>((id, content) => {
     setOverlaysById((previous) => {
@@ -37,19 +54,26 @@ export function OverlayHost({ children, toast }: OverlayHostProps) {
       <View aria-hidden={overlaysById.size > 0} collapsable={false} style={styles.content}>
         {children}
       </View>
-      <View style={styles.layer}>
-        {[...overlaysById].map(([id, content], index) => (
-          <View
-            key={id}
-            aria-hidden={index < overlaysById.size - 1}
-            collapsable={false}
-            style={styles.layer}
-          >
-            {content}
-          </View>
-        ))}
-        {toast}
-      </View>
+      <OverlayLayoutContext
+        value={{ hasOverlay: overlaysById.size > 0, hostHeight, toastHeight, setToastHeight }}
+      >
+        <View
+          onLayout={({ nativeEvent }) => setHostHeight(nativeEvent.layout.height)}
+          style={styles.layer}
+        >
+          {[...overlaysById].map(([id, content], index) => (
+            <View
+              key={id}
+              aria-hidden={index < overlaysById.size - 1}
+              collapsable={false}
+              style={styles.layer}
+            >
+              {content}
+            </View>
+          ))}
+          {toast}
+        </View>
+      </OverlayLayoutContext>
     </OverlayContext>
   );
 }

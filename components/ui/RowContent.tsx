@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
+import { ROW_HEIGHT, SPACING } from '@/constants/layout';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
@@ -9,10 +9,12 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 export interface RowContentProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   description?: string;
   value?: string;
+  /** Shows `value` in the accent color, as a prompt such as "Choose". */
+  isValuePrompt?: boolean;
   isDestructive?: boolean;
 }
 
@@ -22,19 +24,29 @@ export function RowContent({
   title,
   description,
   value,
+  isValuePrompt,
   isDestructive,
   children,
 }: RowContentProps & { children?: ReactNode }) {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {!isLargeText && <IconTile icon={icon} tone={isDestructive ? 'destructive' : 'accent'} />}
+      {icon && !isLargeText && (
+        <IconTile icon={icon} tone={isDestructive ? 'destructive' : 'accent'} />
+      )}
       <View style={styles.textColumn}>
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" color={isDestructive ? 'destructive' : 'foreground'}>
             {title}
           </AppText>
-          {value !== undefined && <AppText color="foregroundMuted">{value}</AppText>}
+          {value !== undefined && (
+            <AppText
+              variant={isValuePrompt ? 'bodyStrong' : 'body'}
+              color={isValuePrompt ? 'accent' : 'foregroundMuted'}
+            >
+              {value}
+            </AppText>
+          )}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="foregroundMuted">
@@ -48,7 +60,7 @@ export function RowContent({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 52 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: ROW_HEIGHT },
   textColumn: { flex: 1, paddingVertical: SPACING.md },
   titleLine: {
     flexDirection: 'row',

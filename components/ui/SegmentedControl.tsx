@@ -13,7 +13,8 @@ const MAX_EQUAL_SEGMENT_COUNT = 3;
 interface SegmentedControlProps<Value> {
   label: string;
   values: readonly Value[];
-  selectedValue: Value;
+  /** Null while no value is chosen. */
+  selectedValue: Value | null;
   getLabel: (value: Value) => string;
   onChange: (value: Value) => void;
 }

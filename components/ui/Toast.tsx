@@ -1,37 +1,69 @@
-import { StyleSheet } from 'react-native';
+import { useSegments } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ColorToken } from '@/constants/colors';
-import { PAGE_GUTTER, SPACING, TRANSITION_DURATION_MS } from '@/constants/layout';
+import {
+  HEADER_HEIGHT,
+  PAGE_GUTTER,
+  ROW_HEIGHT,
+  SPACING,
+  TRANSITION_DURATION_MS,
+} from '@/constants/layout';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import type { ToastContent } from '@/store/toastSlice';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import { OverlayLayoutContext } from './OverlayHost';
 import { Touchable } from './Touchable';
 
-const ICONS_BY_KIND: Record<ToastContent['kind'], { name: IconName; color: ColorToken }> = {
+const ICONS_BY_KIND = {
   success: { name: 'checkmark-circle', color: 'normal' },
   info: { name: 'information-circle', color: 'noPoop' },
   error: { name: 'alert-circle', color: 'destructive' },
-};
+} as const;
 
-interface ToastProps extends Pick<ToastContent, 'kind' | 'message'> {
+/** The width that a stack screen's Back or Cancel needs, including the page gutter. */
+const HEADER_ACTION_WIDTH = 92;
+
+/** Positions its `Toast` children at the top, clear of a stack screen's Back or Cancel. */
+export function ToastStack({ children }: { children: ReactNode }) {
+  const { hasOverlay, setToastHeight } = use(OverlayLayoutContext);
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const segments: string[] = useSegments();
+  const hasHeaderAction = !hasOverlay && !segments.includes('(tabs)');
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setToastHeight?.(nativeEvent.layout.height)}
+      style={[
+        styles.stack,
+        { top: insets.top + SPACING.xs },
+        hasHeaderAction && (isLargeText ? styles.belowHeader : styles.besideHeaderAction),
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface ToastProps {
+  kind: keyof typeof ICONS_BY_KIND;
+  message: string;
   onUndo?: () => void;
   onDismiss: () => void;
 }
 
 export function Toast({ kind, message, onUndo, onDismiss }: ToastProps) {
-  const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   return (
     <Animated.View
       entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
       exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-      style={[styles.container, { top: insets.top + SPACING.xs }]}
     >
       <Card style={styles.card}>
         <Touchable
@@ -41,7 +73,12 @@ export function Toast({ kind, message, onUndo, onDismiss }: ToastProps) {
           style={styles.message}
         >
           {!isLargeText && <Icon {...ICONS_BY_KIND[kind]} size={22} />}
-          <AppText variant={isLargeText ? 'captionStrong' : 'bodyStrong'}>{message}</AppText>
+          <AppText
+            variant={isLargeText ? 'captionStrong' : 'control'}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            {message}
+          </AppText>
         </Touchable>
         {onUndo && <Button variant="text" label="Undo" onPress={onUndo} />}
       </Card>
@@ -50,7 +87,15 @@ export function Toast({ kind, message, onUndo, onDismiss }: ToastProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: PAGE_GUTTER, right: PAGE_GUTTER },
-  card: { flexDirection: 'row', minHeight: 56, paddingVertical: SPACING.xs },
+  stack: {
+    position: 'absolute',
+    start: PAGE_GUTTER,
+    end: PAGE_GUTTER,
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  besideHeaderAction: { start: HEADER_ACTION_WIDTH },
+  belowHeader: { marginTop: HEADER_HEIGHT },
+  card: { flexDirection: 'row', minHeight: ROW_HEIGHT, paddingVertical: SPACING.xs },
   message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

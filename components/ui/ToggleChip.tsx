@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
+import { ROW_HEIGHT, SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 50,
+    minHeight: ROW_HEIGHT,
     paddingHorizontal: SPACING.sm,
   },
   label: { flexGrow: 1, marginStart: SPACING.sm },

@@ -2,6 +2,7 @@ import { createPalette, STOOL_SWATCHES } from '@/constants/colors';
 import { ACCENT_NAMES } from '@/domain/settings';
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_GRAPHIC_CONTRAST_RATIO = 3;
 
 const SURFACES = [
   'pageBackground',
@@ -20,6 +21,8 @@ const TOKEN_PAIRS = [
   ...TONES.map((tone) => [tone, `${tone}Tint`]),
   ...TONES.map((tone) => ['foreground', `${tone}Tint`]),
   ['onAccent', 'accent'],
+  ['onAbnormal', 'abnormalMedium'],
+  ['onAbnormal', 'abnormalHigh'],
 ];
 
 const PALETTE_OPTIONS = ['light', 'dark'].flatMap((colorScheme) =>
@@ -55,6 +58,20 @@ test.each(PALETTE_OPTIONS)('every text and surface pair reaches 4.5:1 with %j', 
 
   expect(failingPairs).toEqual([]);
 });
+
+test.each(['light', 'dark'])(
+  'every chart series reaches 3:1 in %s high contrast',
+  (colorScheme) => {
+    const palette = createPalette({ colorScheme, accentName: 'green', isHighContrast: true });
+    const seriesTokens = Object.keys(palette).filter((token) => /^chart(?!Empty)/.test(token));
+
+    const failingTokens = seriesTokens.filter(
+      (token) => computeContrastRatio(palette[token], palette.surface) < MIN_GRAPHIC_CONTRAST_RATIO,
+    );
+
+    expect(failingTokens).toEqual([]);
+  },
+);
 
 test.each(Object.entries(STOOL_SWATCHES))(
   'the checkmark on the %s swatch reaches 4.5:1',

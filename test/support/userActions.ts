@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { DESTRUCTIVE_CONFIRM_DELAY_MS } from '@/components/ui/ConfirmDialog';
+
 const FRAME_DURATION_MS = 17;
 const FLUSH_FRAME_COUNT = 3;
 
@@ -20,8 +22,12 @@ export async function pressControl(role: string, name: string | RegExp, containe
   await flushUpdates();
 }
 
-export function pressButton(name: string | RegExp) {
-  return pressControl('button', name);
+/** Waits out the delay of a destructive confirm button, as a user who reads the dialog does. */
+export async function pressButton(name: string | RegExp) {
+  if (screen.queryByRole('button', { name, disabled: true })) {
+    await advanceTime(DESTRUCTIVE_CONFIRM_DELAY_MS);
+  }
+  await pressControl('button', name);
 }
 
 export function openTab(name: string) {

@@ -1,0 +1,156 @@
+import { BottomSheetView } from '@gorhom/bottom-sheet';
+import { use, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_GUTTER, RADII, ROW_HEIGHT, SPACING } from '@/constants/layout';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+import { OverlayLayoutContext } from './OverlayHost';
+import { OverlayTitle } from './OverlayTitle';
+import { StableHeightView } from './StableHeightView';
+
+export interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  dismissLabel: string;
+  /** Buttons that stay below the scrolling `children` and above the keyboard. */
+  footer?: ReactNode;
+  /** Shown above `footer` without moving any button. */
+  errorMessage?: string | null;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Returns the height that leaves room for the toasts above the sheet. */
+function useMaxSheetHeight(): number | undefined {
+  const { hostHeight, toastHeight } = use(OverlayLayoutContext);
+  const insets = useSafeAreaInsets();
+  // The clearance never shrinks, so a toast's timeout does not move the sheet under a finger.
+  const [clearance, setClearance] = useState(ROW_HEIGHT);
+  if (toastHeight > clearance) {
+    setClearance(toastHeight);
+  }
+  return hostHeight && hostHeight - insets.top - clearance - SPACING.md;
+}
+
+/** The surface of a `Sheet`. The sheet follows its height, which includes the keyboard's. */
+export function SheetContent({
+  title,
+  subtitle,
+  dismissLabel,
+  footer,
+  errorMessage,
+  onDismiss,
+  children,
+}: SheetContentProps) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const maxHeight = useMaxSheetHeight();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  // iOS does not scroll to the focused input when the keyboard shortens its scroll view.
+  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (keyboardHeight > 0 && contentRef.current) {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        contentRef.current,
+        (_x, y, _width, height) =>
+          scrollViewRef.current?.scrollTo({
+            y: Math.max(y + height + SPACING.xxl - layout.height, 0),
+          }),
+      );
+    }
+  }
+
+  const heading = (
+    <View style={styles.heading}>
+      <OverlayTitle>{title}</OverlayTitle>
+      {subtitle !== undefined && (
+        <AppText color="foregroundMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <BottomSheetView>
+      <View
+        style={[
+          styles.surface,
+          { maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+          { backgroundColor: colors.surface },
+        ]}
+      >
+        <View style={[styles.handle, { backgroundColor: colors.divider }]} />
+        <View style={[styles.header, !isLargeText && styles.headerWithHeading]}>
+          {!isLargeText && heading}
+          <Button variant="text" label={dismissLabel} onPress={onDismiss} />
+        </View>
+        <StableHeightView isFrozen={Boolean(errorMessage)}>
+          <ScrollView
+            ref={scrollViewRef}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            onLayout={revealFocusedInput}
+          >
+            <View ref={contentRef} collapsable={false} style={styles.content}>
+              {isLargeText && heading}
+              {children}
+            </View>
+          </ScrollView>
+          {errorMessage ? (
+            <View style={styles.error}>
+              <ErrorNotice message={errorMessage} />
+            </View>
+          ) : null}
+        </StableHeightView>
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
+        ) : null}
+      </View>
+    </BottomSheetView>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingHorizontal: PAGE_GUTTER,
+  },
+  headerWithHeading: {
+    justifyContent: 'space-between',
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  heading: { flexShrink: 1, paddingTop: SPACING.sm },
+  content: { gap: SPACING.lg, paddingHorizontal: PAGE_GUTTER, paddingBottom: SPACING.lg },
+  error: { paddingHorizontal: PAGE_GUTTER, paddingVertical: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: PAGE_GUTTER,
+    paddingVertical: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -72,12 +72,12 @@ test('Undo does not expire while a screen reader is enabled', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
 });
 
-test('opening a form removes the Undo that would cover Save', async () => {
+test('Undo stays when a form opens', async () => {
   await renderApp();
   await pressButton('Normal');
   await pressButton('Skip');
 
   await pressButton('Detailed log');
 
-  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });

@@ -1,13 +1,24 @@
 import './preview.css';
 
-import { useLayoutEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { BackHandler } from 'react-native';
 
-import { applyFontScale } from './fontScale';
+/** Makes the Escape key act as Android's Back, which react-native-web lacks. */
+export function emulateBackButton(): void {
+  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  };
+  window.addEventListener('keydown', (event) => {
+    if (event.key === 'Escape') {
+      [...handlers].reverse().some((handler) => handler(event));
+    }
+  });
+}
 
 /** Shows the app in a phone-sized frame when the window is wide. */
-export function PreviewFrame({ fontScale, children }: { fontScale: number; children: ReactNode }) {
-  useLayoutEffect(() => applyFontScale(fontScale), [fontScale]);
-
+export function PreviewFrame({ children }: { children: ReactNode }) {
   return (
     <div className="preview">
       <main className="preview-phone">{children}</main>
@@ -18,6 +29,7 @@ export function PreviewFrame({ fontScale, children }: { fontScale: number; child
           Load sample diary
         </button>
         <p>It fills an empty diary only.</p>
+        <p>The Escape key is Android’s Back.</p>
       </aside>
     </div>
   );

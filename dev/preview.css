@@ -27,6 +27,29 @@
   outline: none;
 }
 
+/* react-native-web draws a small teal switch. These rules give it the shape of the one on iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    top: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin-left: 2px !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
+}
+
 @media (min-width: 760px) {
   .preview {
     align-items: center;

@@ -1,12 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
 
-/** Handles Android's Back while the component is mounted. The last mounted handler has priority. */
+/** True below a sheet or dialog. */
+export const IsCoveredContext = createContext(false);
+
+/** Handles Android's Back while the component is mounted and no overlay covers it. */
 export function useHardwareBack(onBack: () => void, { isEnabled = true } = {}): void {
+  const isActive = !use(IsCoveredContext) && isEnabled;
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isEnabled) {
+    if (!isActive) {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +18,5 @@ export function useHardwareBack(onBack: () => void, { isEnabled = true } = {}): 
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }

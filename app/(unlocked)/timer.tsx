@@ -7,11 +7,10 @@ import { TimerReminderRow } from '@/components/timer/TimerReminderRow';
 
 export default function TimerRoute() {
   return (
-    <StackScreen header={<StackHeader title="Toilet timer" />}>
+    <StackScreen header={<StackHeader title="Toilet timer" />} footer={<TimerControls />}>
       <TimerCounter />
       <TimerNotice />
       <TimerReminderRow />
-      <TimerControls />
     </StackScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { Sheet } from '@/components/ui/Sheet';
 import { ToggleChip } from '@/components/ui/ToggleChip';
-import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
 import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { DayKey } from '@/domain/days';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DayCard } from '@/components/entry/DayCard';
-import { useTabContentPadding } from '@/components/navigation/TabScrollView';
+import { useTabContentPadding } from '@/components/navigation/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
 import type { DiaryDay } from '@/domain/diaryDay';

@@ -1,6 +1,6 @@
 import { useQuickLog } from '@/components/entry/useQuickLog';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { createNoPoopEntry, createNormalMovement } from '@/domain/entry';
 
 import { QuickLogCard } from './QuickLogCard';

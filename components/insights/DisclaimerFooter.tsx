@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useTabBarInsets } from '@/components/navigation/FloatingTabBar';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/layout';
 import { DISCLAIMER } from '@/domain/insights/disclaimer';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTabBarInsets } from '@/hooks/useTabBarInsets';
+
+/** Keeps the footer, which does not scroll, to two lines. */
+const MAX_FONT_SCALE = 1.5;
 
 export function DisclaimerFooter() {
   const { colors } = useAppTheme();
   const { topEdge } = useTabBarInsets();
-  const isLargeText = useIsLargeText();
   return (
     <View
       style={[
@@ -21,7 +22,8 @@ export function DisclaimerFooter() {
       ]}
     >
       <AppText
-        variant={isLargeText ? 'iconLabel' : 'caption'}
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         color="foregroundMuted"
         align="center"
       >

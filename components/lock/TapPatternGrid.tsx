@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { Touchable } from '@/components/ui/Touchable';
-import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
 import { DOT_INDICES, getDotPosition, type Pattern } from '@/domain/pattern';
 
 import type { PatternGridProps } from './DragPatternGrid';

@@ -1,13 +1,72 @@
 import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { CARD_SHADOW, RADII, SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useTabBarInsets } from '@/hooks/useTabBarInsets';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-import { TabButton } from './TabButton';
-import { TABS } from './tabs';
+interface TabDefinition {
+  routeName: string;
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+const TABS: TabDefinition[] = [
+  { routeName: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
+  { routeName: 'history', label: 'History', icon: 'calendar-outline', activeIcon: 'calendar' },
+  {
+    routeName: 'insights',
+    label: 'Insights',
+    icon: 'stats-chart-outline',
+    activeIcon: 'stats-chart',
+  },
+  { routeName: 'settings', label: 'Settings', icon: 'settings-outline', activeIcon: 'settings' },
+];
+
+/** Returns the distances from the window's bottom edge to the two edges of the tab bar. */
+export function useTabBarInsets(): { bottomEdge: number; topEdge: number } {
+  const bottomEdge = Math.max(useSafeAreaInsets().bottom, SPACING.md) + SPACING.xs;
+  return { bottomEdge, topEdge: bottomEdge + TAB_BAR_HEIGHT };
+}
+
+interface TabButtonProps {
+  tab: TabDefinition;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ tab, isActive, onPress }: TabButtonProps) {
+  const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const color = isActive ? 'accent' : 'foregroundMuted';
+  return (
+    <Touchable
+      // iOS has no accessibility trait for a tab, so VoiceOver would read it as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-label={tab.label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.tab, { backgroundColor: isActive ? colors.accentTint : 'transparent' }]}
+    >
+      <Icon
+        name={isActive ? tab.activeIcon : tab.icon}
+        size={isLargeText ? 28 : 22}
+        color={color}
+      />
+      {!isLargeText && (
+        <AppText variant="iconLabel" color={color}>
+          {tab.label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { colors, colorScheme, isHighContrast } = useAppTheme();
@@ -64,5 +123,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     boxShadow: CARD_SHADOW,
   },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
   blur: { position: 'absolute', inset: 0, borderRadius: TAB_BAR_HEIGHT / 2, overflow: 'hidden' },
 });

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { FormContent } from '@/components/ui/TextField';
 import { CARD_GAP, PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
@@ -17,11 +18,19 @@ interface StackScreenProps {
   footer?: ReactNode;
   /** Shown above `footer` without moving it. */
   errorMessage?: string | null;
+  /** While true, `children` ignore touches and typing. */
+  isSaving?: boolean;
   children: ReactNode;
 }
 
 /** The root view of a screen that is pushed above the tabs. */
-export function StackScreen({ header, footer, errorMessage, children }: StackScreenProps) {
+export function StackScreen({
+  header,
+  footer,
+  errorMessage,
+  isSaving,
+  children,
+}: StackScreenProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -38,7 +47,9 @@ export function StackScreen({ header, footer, errorMessage, children }: StackScr
           { paddingBottom: hasFooter ? SPACING.lg : insets.bottom + SPACING.xl },
         ]}
       >
-        {children}
+        <FormContent isSaving={isSaving} style={styles.form}>
+          {children}
+        </FormContent>
       </KeyboardAwareScrollView>
       {hasFooter && (
         <KeyboardStickyView
@@ -61,7 +72,8 @@ export function StackScreen({ header, footer, errorMessage, children }: StackScr
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, gap: CARD_GAP, paddingTop: SPACING.xs, paddingHorizontal: PAGE_GUTTER },
+  content: { flexGrow: 1, paddingTop: SPACING.xs, paddingHorizontal: PAGE_GUTTER },
+  form: { flexGrow: 1, gap: CARD_GAP },
   footer: {
     gap: SPACING.sm,
     paddingTop: SPACING.md,

@@ -1,6 +1,6 @@
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
 import { ListCard } from '@/components/ui/ListCard';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SwitchRow } from '@/components/ui/ListRow';
 import { parseUtc } from '@/domain/dayjs';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useSettings } from '@/hooks/useSettings';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SwitchRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/layout';
 import { TIMER_THRESHOLDS_MIN } from '@/domain/settings';
 import { useSettings } from '@/hooks/useSettings';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
+import { SwitchRow } from '@/components/ui/ListRow';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { createTrailingRange } from '@/domain/days';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetReportContentsQuery } from '@/store/report/reportApi';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { Spinner } from '@/components/ui/Spinner';
+import { Spinner } from '@/components/ui/QueryPlaceholder';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { readImportFile } from '@/store/transfer/importThunks';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CARD_SHADOW, RADII, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { SectionLabel } from './SectionLabel';
+import { SectionLabel } from './Section';
 
 const CardGradient = memo(function CardGradient() {
   const { colors } = useAppTheme();

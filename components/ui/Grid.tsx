@@ -1,7 +1,8 @@
-import { Children } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
+import { CARD_GAP, SPACING } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface GridProps extends Omit<ViewProps, 'style'> {
   columnCount: number;
@@ -25,6 +26,15 @@ export function Grid({
         <View style={{ width: `${widthPercent}%`, paddingHorizontal: columnGap / 2 }}>{child}</View>
       ))}
     </View>
+  );
+}
+
+/** Uses two columns, or one at large text sizes. */
+export function TwoColumnGrid({ gap = CARD_GAP, children }: { gap?: number; children: ReactNode }) {
+  return (
+    <Grid columnCount={useIsLargeText() ? 1 : 2} columnGap={gap}>
+      {children}
+    </Grid>
   );
 }
 

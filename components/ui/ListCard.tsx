@@ -1,10 +1,15 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { Card } from './Card';
-import { Divider } from './Divider';
+
+export function Divider() {
+  const { colors } = useAppTheme();
+  return <View style={{ height: 1, backgroundColor: colors.divider }} />;
+}
 
 interface ListCardProps {
   label?: string;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SELECTED_BORDER_WIDTH } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Selectable, type SelectableProps } from './Selectable';
+import { Selectable, type SelectableProps } from './Touchable';
 
 /** A bordered option that is tinted when selected. Selection does not change its size. */
 export function OptionTile({ style, ...selectableProps }: SelectableProps) {

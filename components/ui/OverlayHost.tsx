@@ -1,24 +1,39 @@
-import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { PortalHost, PortalProvider } from '@gorhom/portal';
+import { createContext, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Adds or replaces the overlay with `id`. Null `content` removes it. */
-type SetOverlay = (id: string, content: ReactNode) => void;
+import { IsCoveredContext } from '@/hooks/useHardwareBack';
 
-export const OverlayContext = createContext<SetOverlay | null>(null);
+export const OVERLAY_HOST_NAME = 'overlays';
+
+export const SetOverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
 
 interface OverlayLayout {
-  hasOverlay: boolean;
+  /** The open overlays, from the bottom to the top. */
+  overlayIds: string[];
   /** Undefined until the host's first layout. */
   hostHeight?: number;
   toastHeight: number;
   setToastHeight?: (height: number) => void;
 }
 
-/** Lets sheets and toasts keep clear of each other. */
+/** Lets overlays and toasts keep clear of each other. */
 export const OverlayLayoutContext = createContext<OverlayLayout>({
-  hasOverlay: false,
+  overlayIds: [],
   toastHeight: 0,
 });
+
+/** Fills its parent. While `isCovered`, neither screen readers nor Android's Back reach it. */
+export function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
+  // collapsable={false} keeps the native views in place when aria-hidden changes.
+  return (
+    <IsCoveredContext value={isCovered}>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+        {children}
+      </View>
+    </IsCoveredContext>
+  );
+}
 
 interface OverlayHostProps {
   children: ReactNode;
@@ -26,59 +41,31 @@ interface OverlayHostProps {
   toast?: ReactNode;
 }
 
-/**
- * Draws sheets and dialogs above `children` and hides what they cover from screen readers. Unlike a
- * native modal, an overlay is removed together with its host.
- */
+/** Draws sheets and dialogs above `children`. Unlike a native modal, they unmount with the host. */
 export function OverlayHost({ children, toast }: OverlayHostProps) {
-  const [overlaysById, setOverlaysById] = useState<ReadonlyMap<string, ReactNode>>(new Map());
-
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   const [hostHeight, setHostHeight] = useState<number>();
   const [toastHeight, setToastHeight] = useState(0);
 
-  const setOverlay = useCallback<SetOverlay>((id, content) => {
-    setOverlaysById((previous) => {
-      const next = new Map(previous);
-      if (content === null) {
-        next.delete(id);
-      } else {
-        next.set(id, content);
-      }
-      return next;
-    });
-  }, []);
-
-  // collapsable={false} keeps the native views in place when aria-hidden changes.
   return (
-    <OverlayContext value={setOverlay}>
-      <View aria-hidden={overlaysById.size > 0} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-      <OverlayLayoutContext
-        value={{ hasOverlay: overlaysById.size > 0, hostHeight, toastHeight, setToastHeight }}
-      >
+    <PortalProvider shouldAddRootHost={false}>
+      <SetOverlayIdsContext value={setOverlayIds}>
         <View
           onLayout={({ nativeEvent }) => setHostHeight(nativeEvent.layout.height)}
-          style={styles.layer}
+          style={styles.host}
         >
-          {[...overlaysById].map(([id, content], index) => (
-            <View
-              key={id}
-              aria-hidden={index < overlaysById.size - 1}
-              collapsable={false}
-              style={styles.layer}
-            >
-              {content}
-            </View>
-          ))}
-          {toast}
+          <Layer isCovered={overlayIds.length > 0}>{children}</Layer>
+          <OverlayLayoutContext value={{ overlayIds, hostHeight, toastHeight, setToastHeight }}>
+            <PortalHost name={OVERLAY_HOST_NAME} />
+            {toast}
+          </OverlayLayoutContext>
         </View>
-      </OverlayLayoutContext>
-    </OverlayContext>
+      </SetOverlayIdsContext>
+    </PortalProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  host: { flex: 1 },
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
 });

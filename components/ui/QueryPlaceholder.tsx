@@ -1,14 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { Button } from './Button';
 import { MessageCard } from './MessageCard';
-import { Spinner } from './Spinner';
 
 /** Most reads finish sooner, so the spinner does not flash. */
 const SPINNER_DELAY_MS = 300;
+
+/** The native ActivityIndicator ignores `aria-label`, so a wrapping view carries it. */
+export function Spinner({ label, size }: { label: string; size?: 'large' }) {
+  const { colors } = useAppTheme();
+  return (
+    <View accessible role="progressbar" aria-label={label}>
+      <ActivityIndicator aria-hidden size={size} color={colors.accent} />
+    </View>
+  );
+}
 
 interface QueryPlaceholderProps {
   query: { isError: boolean; refetch: () => unknown };

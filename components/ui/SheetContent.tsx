@@ -16,6 +16,7 @@ import { ErrorNotice } from './ErrorNotice';
 import { OverlayLayoutContext } from './OverlayHost';
 import { OverlayTitle } from './OverlayTitle';
 import { StableHeightView } from './StableHeightView';
+import { FormContent } from './TextField';
 
 export interface SheetContentProps {
   title: string;
@@ -25,6 +26,8 @@ export interface SheetContentProps {
   footer?: ReactNode;
   /** Shown above `footer` without moving any button. */
   errorMessage?: string | null;
+  /** While true, `children` ignore touches and typing. */
+  isSaving?: boolean;
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -48,6 +51,7 @@ export function SheetContent({
   dismissLabel,
   footer,
   errorMessage,
+  isSaving,
   onDismiss,
   children,
 }: SheetContentProps) {
@@ -104,10 +108,10 @@ export function SheetContent({
             keyboardShouldPersistTaps="handled"
             onLayout={revealFocusedInput}
           >
-            <View ref={contentRef} collapsable={false} style={styles.content}>
+            <FormContent ref={contentRef} isSaving={isSaving} style={styles.content}>
               {isLargeText && heading}
               {children}
-            </View>
+            </FormContent>
           </ScrollView>
           {errorMessage ? (
             <View style={styles.error}>

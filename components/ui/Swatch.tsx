@@ -1,11 +1,14 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsLargeText, useScaledWidth } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
-import { Selectable } from './Selectable';
+import { Grid } from './Grid';
+import { Selectable } from './Touchable';
 
 interface SwatchProps {
   label: string;
@@ -34,6 +37,25 @@ export function Swatch({ label, fill, checkmark, isSelected, onPress }: SwatchPr
         {label}
       </AppText>
     </Selectable>
+  );
+}
+
+/** Six labelled swatches in one row of a card need this window width divided by the font scale. */
+const MIN_SINGLE_ROW_WIDTH = 360;
+
+export function SwatchGroup({ label, children }: { label: string; children: ReactNode }) {
+  const wrappedColumnCount = useIsLargeText() ? 2 : 3;
+  const columnCount = useScaledWidth() < MIN_SINGLE_ROW_WIDTH ? wrappedColumnCount : 6;
+  return (
+    <Grid
+      role="radiogroup"
+      aria-label={label}
+      columnCount={columnCount}
+      columnGap={0}
+      rowGap={SPACING.sm}
+    >
+      {children}
+    </Grid>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { createContext, use, useState, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
 
 import { RADII, ROW_HEIGHT, SELECTED_BORDER_WIDTH, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/textStyles';
@@ -12,6 +13,21 @@ import { Section } from './Section';
 /** A single-line field shows its counter only this close to the limit. */
 const COUNTER_THRESHOLD = 10;
 const MULTILINE_HEIGHT = 88;
+
+const IsSavingContext = createContext(false);
+
+/** While `isSaving`, ignores touches and typing, which the pending write would not include. */
+export function FormContent({
+  isSaving = false,
+  style,
+  ...viewProps
+}: ViewProps & { isSaving?: boolean; ref?: Ref<View> }) {
+  return (
+    <IsSavingContext value={isSaving}>
+      <View collapsable={false} {...viewProps} style={[style, isSaving && styles.saving]} />
+    </IsSavingContext>
+  );
+}
 
 interface TextFieldProps extends Omit<
   TextInputProps,
@@ -44,15 +60,25 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useAppTheme();
-  const characterCount = countCharacters(value);
+  const isSaving = use(IsSavingContext);
+  // In a sheet, `value` arrives one commit after the keystroke. TextInput would restore the old
+  // text in between and move the caret, so the typed text is shown until `value` changes.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  const characterCount = countCharacters(text);
   const remainingCount = Math.max(maxCharacterCount - characterCount, 0);
   const hasLimit = Number.isFinite(maxCharacterCount);
   const hasCounter = hasLimit && (inputProps.multiline || remainingCount <= COUNTER_THRESHOLD);
 
-  function handleChangeText(text: string) {
+  function handleChangeText(typedText: string) {
     // Replacing a surrogate pair with two letters passes maxLength but adds a character.
-    if (countCharacters(text) <= characterCount + remainingCount) {
-      onChangeText(text);
+    if (countCharacters(typedText) <= characterCount + remainingCount) {
+      setText(typedText);
+      onChangeText(typedText);
     }
   }
 
@@ -63,10 +89,11 @@ export function TextField({
         importantForAutofill="no"
         placeholderTextColor={colors.foregroundMuted}
         {...inputProps}
-        value={value}
+        value={text}
+        editable={!isSaving}
         onChangeText={handleChangeText}
         // maxLength counts UTF-16 code units, whereas the limit counts characters.
-        maxLength={hasLimit ? value.length + remainingCount : undefined}
+        maxLength={hasLimit ? text.length + remainingCount : undefined}
         style={[
           styles.input,
           inputProps.multiline && styles.multilineInput,
@@ -81,6 +108,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  saving: { pointerEvents: 'none' },
   input: {
     // A line height displaces the text of a single-line input on iOS.
     fontFamily: TEXT_STYLES.body.fontFamily,

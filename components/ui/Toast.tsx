@@ -32,11 +32,11 @@ const HEADER_ACTION_WIDTH = 92;
 
 /** Positions its `Toast` children at the top, clear of a stack screen's Back or Cancel. */
 export function ToastStack({ children }: { children: ReactNode }) {
-  const { hasOverlay, setToastHeight } = use(OverlayLayoutContext);
+  const { overlayIds, setToastHeight } = use(OverlayLayoutContext);
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const segments: string[] = useSegments();
-  const hasHeaderAction = !hasOverlay && !segments.includes('(tabs)');
+  const hasHeaderAction = overlayIds.length === 0 && !segments.includes('(tabs)');
   return (
     <View
       onLayout={({ nativeEvent }) => setToastHeight?.(nativeEvent.layout.height)}

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '@/constants/layout';
+import { useServices } from '@/hooks/useServices';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -28,6 +29,23 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
       ]}
     />
   );
+}
+
+export interface SelectableProps extends TouchableProps {
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+}
+
+/** An unstyled control with a checked state and the selection haptic. */
+export function Selectable({ isSelected, onPress, ...touchableProps }: SelectableProps) {
+  const { haptics } = useServices();
+
+  function handlePress() {
+    haptics.playSelection();
+    onPress();
+  }
+
+  return <Touchable {...touchableProps} aria-checked={isSelected} onPress={handlePress} />;
 }
 
 const styles = StyleSheet.create({

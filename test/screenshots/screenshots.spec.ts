@@ -7,6 +7,7 @@ const VARIANTS = {
   light: { colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 1 },
   dark: { colorScheme: 'dark', viewport: { width: 390, height: 844 }, fontScale: 1 },
   'large-text': { colorScheme: 'light', viewport: { width: 320, height: 568 }, fontScale: 2 },
+  'largest-text': { colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 3.57 },
 };
 
 const MAX_FULL_HEIGHT = 4000;

@@ -18,7 +18,13 @@ export async function flushUpdates() {
 }
 
 export async function pressControl(role: string, name: string | RegExp, container = screen) {
-  await userEvent.press(container.getByRole(role, { name }));
+  const control = container.getByRole(role, { name });
+  if (role === 'switch') {
+    // A native switch handles the touch itself and reports its new value.
+    fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+  } else {
+    await userEvent.press(control);
+  }
   await flushUpdates();
 }
 

@@ -2,8 +2,7 @@ import { HistoryCalendar } from '@/components/history/calendar/HistoryCalendar';
 import { HistoryHeader } from '@/components/history/HistoryHeader';
 import { HistoryList } from '@/components/history/HistoryList';
 import { useHistorySelection } from '@/components/history/useHistorySelection';
-import { TabScreen } from '@/components/navigation/TabScreen';
-import { TabScrollView } from '@/components/navigation/TabScrollView';
+import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
 
 export default function HistoryRoute() {
   const { viewMode, setViewMode, selectedDayKey, setSelectedDayKey } = useHistorySelection();

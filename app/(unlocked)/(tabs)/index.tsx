@@ -5,9 +5,8 @@ import { ShortcutCard } from '@/components/home/ShortcutCard';
 import { TimerShortcut } from '@/components/home/TimerShortcut';
 import { LockNowButton } from '@/components/lock/LockNowButton';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { TabScreen } from '@/components/navigation/TabScreen';
-import { TabScrollView } from '@/components/navigation/TabScrollView';
-import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
+import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTodayKey } from '@/hooks/useTodayKey';
 

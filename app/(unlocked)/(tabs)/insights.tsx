@@ -6,8 +6,7 @@ import { DEFAULT_RANGE_DAY_COUNT } from '@/components/insights/RangeSelector';
 import { TrendsView } from '@/components/insights/trends/TrendsView';
 import { ViewSelector, type InsightsView } from '@/components/insights/ViewSelector';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { TabScreen } from '@/components/navigation/TabScreen';
-import { TabScrollView } from '@/components/navigation/TabScrollView';
+import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
 
 export default function InsightsRoute() {
   const [view, setView] = useState<InsightsView>('foods');

@@ -1,6 +1,5 @@
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { TabScreen } from '@/components/navigation/TabScreen';
-import { TabScrollView } from '@/components/navigation/TabScrollView';
+import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
 import { AppSection } from '@/components/settings/AppSection';
 import { DataSection } from '@/components/settings/DataSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';

@@ -18,7 +18,7 @@ export default function AboutRoute() {
         message="A private bowel and diet log. No account, no ads, no cloud."
       />
       {/* A keyboard can scroll this screen only if something on it takes focus. */}
-      <Card label="Not medical advice" tabIndex={0}>
+      <Card label="Not medical advice">
         <AppText>
           Fennel shows trends only. They don’t prove that a food is the cause, and they are not
           medical advice. Talk to a doctor about anything that worries you, and before you cut out a

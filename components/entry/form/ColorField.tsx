@@ -1,6 +1,5 @@
 import { Section } from '@/components/ui/Section';
-import { Swatch } from '@/components/ui/Swatch';
-import { SwatchGroup } from '@/components/ui/SwatchGroup';
+import { Swatch, SwatchGroup } from '@/components/ui/Swatch';
 import { STOOL_SWATCHES } from '@/constants/colors';
 import { STOOL_COLORS, type StoolColor } from '@/domain/entry';
 import { STOOL_COLOR_LABELS } from '@/domain/entryLabels';

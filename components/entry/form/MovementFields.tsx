@@ -1,14 +1,14 @@
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SwitchRow } from '@/components/ui/ListRow';
 import { hasWarningSign } from '@/domain/abnormality';
 import type { MovementEntry } from '@/domain/entry';
 
-import { WarningSignNotice } from '../WarningSignNotice';
 import { BristolField } from './BristolField';
 import { ColorField } from './ColorField';
 import { DurationField } from './DurationField';
 import { SeverityField } from './SeverityField';
+import { WarningSignNotice } from '../WarningSignNotice';
 
 interface MovementFieldsProps {
   movement: MovementEntry;

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { DAY_STATUS_LABELS, DayStatusTile } from '@/components/entry/DayStatusTile';
 import { AppText } from '@/components/ui/AppText';
-import { Selectable } from '@/components/ui/Selectable';
+import { Selectable } from '@/components/ui/Touchable';
 import type { DayStatus } from '@/domain/abnormality';
 import type { DayKey } from '@/domain/days';
 import { getDayOfMonth } from '@/domain/history/calendar';

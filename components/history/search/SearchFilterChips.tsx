@@ -1,5 +1,5 @@
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { ToggleChip } from '@/components/ui/ToggleChip';
-import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
 import { SPACING } from '@/constants/layout';
 import type { SearchFilters } from '@/domain/history/search';
 

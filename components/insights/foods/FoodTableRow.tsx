@@ -9,7 +9,7 @@ import { FOOD_TAG_LABELS } from '@/domain/diet';
 import type { FoodComparison } from '@/domain/insights/foodComparison';
 import { formatAbnormalRate, type DayGroup } from '@/domain/insights/rates';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useScaledWidth } from '@/hooks/useScaledWidth';
+import { useScaledWidth } from '@/hooks/useIsLargeText';
 
 import { DifferenceBadge } from './DifferenceBadge';
 import { FoodTableColumns, GroupColumns } from './FoodTableColumns';

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { Divider } from '@/components/ui/ListCard';
 import type { ColorToken } from '@/constants/colors';
 import { FOOD_LAG_LABELS, formatExposure } from '@/domain/insights/foodLabels';
 import type { FoodSignal } from '@/domain/insights/foodSignal';

@@ -1,4 +1,4 @@
-import { TwoColumnGrid } from '@/components/ui/TwoColumnGrid';
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { formatWeeklyFrequency } from '@/domain/insights/frequency';
 import { formatAbnormalRate, formatAbnormalShare } from '@/domain/insights/rates';
 import { formatCount } from '@/domain/text';

@@ -1,6 +1,5 @@
 import { Card } from '@/components/ui/Card';
-import { Swatch } from '@/components/ui/Swatch';
-import { SwatchGroup } from '@/components/ui/SwatchGroup';
+import { Swatch, SwatchGroup } from '@/components/ui/Swatch';
 import { ACCENTS } from '@/constants/colors';
 import { ACCENT_NAMES, type AccentName } from '@/domain/settings';
 import { useAppTheme } from '@/hooks/useAppTheme';

@@ -1,6 +1,6 @@
 import { ListCard } from '@/components/ui/ListCard';
+import { SwitchRow } from '@/components/ui/ListRow';
 import { RowContent } from '@/components/ui/RowContent';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSettings } from '@/hooks/useSettings';
 

@@ -46,7 +46,10 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
         <RowContent {...content} />
       </Touchable>
       <Switch
-        aria-label={content.title}
+        // The native Switch ignores `aria-*` props.
+        accessible
+        accessibilityLabel={content.title}
+        accessibilityState={{ checked: isOn }}
         value={isOn}
         onValueChange={toggleSwitch}
         trackColor={{ false: colors.outline, true: colors.accent }}

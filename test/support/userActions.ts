@@ -21,7 +21,7 @@ export async function pressControl(role: string, name: string | RegExp, containe
   const control = container.getByRole(role, { name });
   if (role === 'switch') {
     // A native switch handles the touch itself and reports its new value.
-    fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+    fireEvent(control, 'valueChange', !control.props.accessibilityState.checked);
   } else {
     await userEvent.press(control);
   }

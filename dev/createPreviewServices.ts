@@ -1,18 +1,17 @@
 import { createClock } from '@/services/clock';
 import { deviceCrypto } from '@/services/crypto';
-import { deviceHaptics } from '@/services/haptics';
 import { deviceLocale } from '@/services/locale';
+import { deviceHaptics } from '@/services/systemUi';
 import type { Services } from '@/services/types';
 
 import type { PreviewOptions } from './previewOptions';
 import { browserAccessibility } from './standIns/accessibility';
-import { browserAppearance } from './standIns/appearance';
-import { showBanner } from './standIns/banner';
 import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
 import { createPreviewDatabase } from './standIns/database';
 import { browserFiles } from './standIns/files';
+import { browserScreenPrivacy, browserSecureStore } from './standIns/lock';
 import { createBrowserNotifications } from './standIns/notifications';
-import { browserSecureStore } from './standIns/secureStore';
+import { browserAppearance, browserSystemSettings } from './standIns/systemUi';
 
 export function createPreviewServices(options: PreviewOptions): Services {
   return {
@@ -21,12 +20,9 @@ export function createPreviewServices(options: PreviewOptions): Services {
     locale: deviceLocale,
     crypto: deviceCrypto,
     secureStore: browserSecureStore,
-    screenPrivacy: { setProtection: () => undefined },
+    screenPrivacy: browserScreenPrivacy,
     notifications: createBrowserNotifications(options.notificationPermission),
-    systemSettings: {
-      openAppSettings: () => showBanner('On a phone, this opens the system settings.'),
-      openExactAlarmSettings: null,
-    },
+    systemSettings: browserSystemSettings,
     files: browserFiles,
     haptics: deviceHaptics,
     accessibility: browserAccessibility,

@@ -4,6 +4,7 @@ import { memoizeFunction } from './memoize';
 import { convertToUtcDate, getLocalDateTime } from './timestamps';
 
 export interface DeviceLocale {
+  /** Its default calendar is the Gregorian one. */
   languageTag: string;
   uses24HourClock: boolean;
   /** 0 is Sunday and 6 is Saturday. */
@@ -36,11 +37,7 @@ export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): Dat
   // Constructing an Intl.DateTimeFormat is far slower than calling one, so instances are cached.
   const getFormat = memoizeFunction(
     (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(locale.languageTag, {
-        ...options,
-        calendar: 'gregory',
-        timeZone: 'UTC',
-      }),
+      new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC' }),
   );
 
   function formatTime(dateTime: string): string {

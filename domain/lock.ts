@@ -22,19 +22,23 @@ export const lockRecordSchema = v.object({
 
 export type LockRecord = v.InferOutput<typeof lockRecordSchema>;
 
+export type AttemptState = Pick<LockRecord, 'failedAttempts' | 'lockedUntil'>;
+
+export const NO_ATTEMPTS: AttemptState = { failedAttempts: 0, lockedUntil: null };
+
 export function createLockRecord({ patternHash, patternSalt }: PatternDigest): LockRecord {
-  return { patternHash, patternSalt, failedAttempts: 0, lockedUntil: null };
+  return { patternHash, patternSalt, ...NO_ATTEMPTS };
 }
 
-export function startLockout(record: LockRecord, nowMs: number): LockRecord {
-  return { ...record, lockedUntil: nowMs + LOCKOUT_DURATION_SEC * MS_PER_SECOND };
+export function startLockout({ failedAttempts }: AttemptState, nowMs: number): AttemptState {
+  return { failedAttempts, lockedUntil: nowMs + LOCKOUT_DURATION_SEC * MS_PER_SECOND };
 }
 
-export function addFailedAttempt(record: LockRecord, nowMs: number): LockRecord {
-  const updatedRecord = { ...record, failedAttempts: record.failedAttempts + 1, lockedUntil: null };
-  return updatedRecord.failedAttempts % ATTEMPTS_PER_LOCKOUT === 0
-    ? startLockout(updatedRecord, nowMs)
-    : updatedRecord;
+export function addFailedAttempt({ failedAttempts }: AttemptState, nowMs: number): AttemptState {
+  const attempts = { failedAttempts: failedAttempts + 1, lockedUntil: null };
+  return attempts.failedAttempts % ATTEMPTS_PER_LOCKOUT === 0
+    ? startLockout(attempts, nowMs)
+    : attempts;
 }
 
 /** The result exceeds `LOCKOUT_DURATION_SEC` only if the clock was set back. */

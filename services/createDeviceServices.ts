@@ -3,19 +3,16 @@ import { Platform } from 'react-native';
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
 
 import { deviceAccessibility } from './accessibility';
-import { deviceAppearance } from './appearance';
 import { createClock } from './clock';
 import { deviceCrypto } from './crypto';
-import { AndroidDateTimeField } from './dateTimeField/AndroidDateTimeField';
-import { IosDateTimeField } from './dateTimeField/IosDateTimeField';
+import { AndroidDateTimeField, IosDateTimeField } from './dateTimeField';
 import { deviceFiles } from './files';
-import { deviceHaptics } from './haptics';
 import { deviceLocale } from './locale';
 import { createDeviceNotifications } from './notifications';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStore } from './secureStore';
 import { deviceSqliteDriver } from './sqliteDriver';
-import { createSystemSettings } from './systemSettings';
+import { createSystemSettings, deviceAppearance, deviceHaptics } from './systemUi';
 import type { Services } from './types';
 
 export function createDeviceServices(): Services {

@@ -1,12 +1,15 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { FileService, ShareResult } from './types';
+import { MS_PER_MINUTE } from '@/domain/timestamps';
+
+import type { FileService, PickResult, ShareResult } from './types';
 
 const EXPORT_DIRECTORY = 'Exports';
+const EXPORT_LIFETIME_MS = 10 * MS_PER_MINUTE;
 
 /** expo-document-picker and expo-print write to the last two. */
 const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'DocumentPicker', 'Print'];
@@ -49,6 +52,18 @@ function deletePickerInbox(): void {
   }
 }
 
+async function readAsset(asset: DocumentPickerAsset, maxByteCount: number): Promise<PickResult> {
+  const fileName = asset.name;
+  if ((asset.size ?? 0) > maxByteCount) {
+    return { status: 'tooLarge', fileName };
+  }
+  // An Android provider may report no size, so the length is checked again.
+  const bytes = await new File(asset.uri).bytes();
+  return bytes.length > maxByteCount
+    ? { status: 'tooLarge', fileName }
+    : { status: 'picked', fileName, bytes };
+}
+
 export const deviceFiles: FileService = {
   async shareText({ fileName, type, text }) {
     const file = createExportFile(fileName);
@@ -67,20 +82,22 @@ export const deviceFiles: FileService = {
   sharePdf: (uri) => shareFile(uri, 'pdf'),
 
   async pickFile(maxByteCount) {
+    // Android would copy the file on the UI thread, before its size is known.
+    const copyToCacheDirectory = Platform.OS === 'ios';
     // Android providers report inconsistent MIME types for CSV, so a filter would disable files.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory });
     const asset = assets?.[0];
     if (!asset) {
       return { status: 'cancelled' };
     }
-    const cachedCopy = new File(asset.uri);
     try {
-      return cachedCopy.size > maxByteCount
-        ? { status: 'tooLarge', fileName: asset.name }
-        : { status: 'picked', fileName: asset.name, bytes: await cachedCopy.bytes() };
+      return await readAsset(asset, maxByteCount);
     } finally {
-      cachedCopy.delete();
-      deletePickerInbox();
+      // Without a copy, `asset.uri` is the user's own document.
+      if (copyToCacheDirectory) {
+        new File(asset.uri).delete();
+        deletePickerInbox();
+      }
     }
   },
 
@@ -89,5 +106,18 @@ export const deviceFiles: FileService = {
       .filter((directory) => directory.exists)
       .forEach((directory) => directory.delete());
     deletePickerInbox();
+  },
+
+  deleteExpiredExports(nowMs) {
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
+    if (!directory.exists) {
+      return;
+    }
+    // The age is negative if the clock was set back.
+    directory
+      .list()
+      .filter((item) => item instanceof File)
+      .filter((file) => Math.abs(nowMs - (file.lastModified ?? 0)) >= EXPORT_LIFETIME_MS)
+      .forEach((file) => file.delete());
   },
 };

@@ -22,11 +22,20 @@ async function createAndroidChannel(): Promise<void> {
   }
 }
 
+/** The permission stays granted when the user turns off the channel. iOS has no channels. */
+async function isChannelDisabled(): Promise<boolean> {
+  if (Platform.OS !== 'android') {
+    return false;
+  }
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function readPermission(): Promise<NotificationPermission> {
   // Android 13 reports the status "denied" before its first prompt, so the status is not used.
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) {
-    return 'granted';
+    return (await isChannelDisabled()) ? 'denied' : 'granted';
   }
   return canAskAgain ? 'requestable' : 'denied';
 }

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import {
   allowScreenCaptureAsync,
   disableAppSwitcherProtectionAsync,
@@ -9,6 +10,11 @@ import { Platform } from 'react-native';
 import type { ScreenPrivacyService } from './types';
 
 const MAX_BLUR_INTENSITY = 1;
+
+/** Defined in modules/ios-privacy. */
+interface IosPrivacyModule {
+  dismissShareSheet: () => Promise<void>;
+}
 
 /** The library skips a repeated call, but a recreated activity has a new window without the flag. */
 async function setSecureFlag(): Promise<void> {
@@ -25,6 +31,13 @@ export const deviceScreenPrivacy: ScreenPrivacyService = {
       void (isEnabled
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync());
+    }
+  },
+
+  dismissShareSheet() {
+    // Android's chooser is an activity of the system, which closes it when the user leaves.
+    if (Platform.OS === 'ios') {
+      void requireNativeModule<IosPrivacyModule>('IosPrivacy').dismissShareSheet();
     }
   },
 };

@@ -53,6 +53,8 @@ export interface SecureStoreService {
 export interface ScreenPrivacyService {
   /** Hides the app's content in the app switcher while enabled. */
   setProtection: (isEnabled: boolean) => void;
+  /** Closes an open share sheet, which would stay above the lock screen. */
+  dismissShareSheet: () => void;
 }
 
 /** `requestable` means that permission is not granted, but the system would show its prompt. */
@@ -85,7 +87,7 @@ export interface SystemSettingsService {
 /** The share sheet does not report whether the user sent the file or cancelled. */
 export type ShareResult = 'opened' | 'unavailable';
 
-type PickResult =
+export type PickResult =
   | { status: 'picked'; fileName: string; bytes: Uint8Array }
   | { status: 'tooLarge'; fileName: string }
   | { status: 'cancelled' };
@@ -99,10 +101,12 @@ export interface FileService {
   /** Resolves to the URI that `sharePdf` takes. */
   printPdf: (file: { fileName: string; html: string }) => Promise<string>;
   sharePdf: (uri: string) => Promise<ShareResult>;
-  /** A file of more than `maxByteCount` bytes is not read. */
+  /** A file whose reported size exceeds `maxByteCount` is not read. */
   pickFile: (maxByteCount: number) => Promise<PickResult>;
   /** Deletes shared files and the temporary copies of the picker and the printer. */
   deleteCachedFiles: () => void;
+  /** Deletes the shared files that are at least ten minutes old at `nowMs`. */
+  deleteExpiredExports: (nowMs: number) => void;
 }
 
 export interface HapticsService {

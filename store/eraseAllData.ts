@@ -1,6 +1,6 @@
 import { api } from './api';
 import type { AppThunk } from './createAppStore';
-import { setLockedUntil, setLockStatus } from './lock/lockSlice';
+import { disableLock } from './lock/lockSlice';
 import { resetUserState } from './resetUserState';
 import { loadSettings } from './settingsApi';
 import { completeErase } from './startupSlice';
@@ -17,8 +17,7 @@ export function eraseAllData(): AppThunk<Promise<void>> {
     await notifications.cancelAllReminders();
 
     await secureStore.saveLockRecord(null);
-    dispatch(setLockedUntil(null));
-    dispatch(setLockStatus('disabled'));
+    dispatch(disableLock());
 
     dispatch(completeErase());
     dispatch(openToast({ kind: 'success', message: 'All data erased' }));

@@ -6,10 +6,14 @@ import { loadTimerSession } from './timer/timerThunks';
 import { openToast } from './toastSlice';
 
 /** A failure is reported and does not keep the diary from opening. */
-function deleteCachedFiles(): AppThunk {
-  return (dispatch, _getState, { files }) => {
+export function deleteCachedFiles(scope: 'all' | 'expired'): AppThunk {
+  return (dispatch, _getState, { clock, files }) => {
     try {
-      files.deleteCachedFiles();
+      if (scope === 'all') {
+        files.deleteCachedFiles();
+      } else {
+        files.deleteExpiredExports(clock.getEpochMs());
+      }
     } catch {
       dispatch(openToast({ kind: 'error', message: 'Could not clear earlier exports' }));
     }
@@ -19,7 +23,7 @@ function deleteCachedFiles(): AppThunk {
 /** Opens the database and loads the state that the first screen needs. */
 export function startApp(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, secureStore }) => {
-    dispatch(deleteCachedFiles());
+    dispatch(deleteCachedFiles('all'));
     try {
       const openResult = await database.openDatabase();
       if (openResult === 'newerVersion') {

@@ -8,7 +8,7 @@ import { useOpenPendingImport } from '@/components/transfer/useOpenPendingImport
 import { OverlayHost } from '@/components/ui/OverlayHost';
 
 // This boundary is inside the store's provider, so an open form's draft survives a render error.
-export { RenderErrorScreen as ErrorBoundary } from '@/components/startup/RenderErrorScreen';
+export { RenderErrorScreen as ErrorBoundary } from '@/components/startup/ErrorScreens';
 
 /** Puts the tabs below a screen that a link opens directly. */
 export const unstable_settings = { anchor: '(tabs)' };

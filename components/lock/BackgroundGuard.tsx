@@ -3,18 +3,18 @@ import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { shouldRelock } from '@/domain/lock';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useServices } from '@/hooks/useServices';
-import { lockApp } from '@/store/lock/lockSlice';
+import { lockApp, selectHasPattern } from '@/store/lock/lockSlice';
 
 /** The native stack draws a removed screen for a few more frames, which the cover must outlast. */
 const SCREEN_REMOVAL_TIMEOUT_MS = 400;
 
 /** Covers the app while it is not active, and locks it on return from a long absence. */
-export function BackgroundGuard() {
+function BackgroundCover() {
   const dispatch = useAppDispatch();
-  const { clock } = useServices();
+  const { clock, screenPrivacy } = useServices();
   const { colors } = useAppTheme();
   const [coverState, setCoverState] = useState<'hidden' | 'inactive' | 'locking'>(
     AppState.currentState === 'background' ? 'inactive' : 'hidden',
@@ -29,6 +29,7 @@ export function BackgroundGuard() {
       backgroundedAtMs = null;
       if (isLocking) {
         Keyboard.dismiss();
+        screenPrivacy.dismissShareSheet();
         dispatch(lockApp());
       }
       setCoverState(isLocking ? 'locking' : 'hidden');
@@ -45,7 +46,7 @@ export function BackgroundGuard() {
       setCoverState('inactive');
     });
     return () => subscription.remove();
-  }, [clock, dispatch]);
+  }, [clock, dispatch, screenPrivacy]);
 
   useEffect(() => {
     if (coverState !== 'locking') {
@@ -68,6 +69,18 @@ export function BackgroundGuard() {
       <IconTile icon="leaf-outline" size="large" />
     </View>
   );
+}
+
+/** While a pattern is set, protects the diary in the app switcher and after time away. */
+export function BackgroundGuard() {
+  const { screenPrivacy } = useServices();
+  const hasPattern = useAppSelector(selectHasPattern);
+
+  useEffect(() => {
+    screenPrivacy.setProtection(hasPattern);
+  }, [screenPrivacy, hasPattern]);
+
+  return hasPattern ? <BackgroundCover /> : null;
 }
 
 const styles = StyleSheet.create({

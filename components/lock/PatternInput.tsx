@@ -5,10 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import { MIN_PATTERN_LENGTH, type Pattern } from '@/domain/pattern';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
+import { setTapModeOverride } from '@/store/lock/lockSlice';
 
 import { DragPatternGrid } from './DragPatternGrid';
 import { TapPatternGrid } from './TapPatternGrid';
@@ -28,10 +29,11 @@ export function PatternInput({
   onSubmit,
   failureMessage,
 }: PatternInputProps) {
+  const dispatch = useAppDispatch();
   const { accessibility } = useServices();
   const isLargeText = useIsLargeText();
   const isScreenReaderEnabled = useAppSelector((state) => state.device.isScreenReaderEnabled);
-  const [tapModeOverride, setTapModeOverride] = useState<boolean | null>(null);
+  const tapModeOverride = useAppSelector((state) => state.lock.tapModeOverride);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function showError(message: string | null) {
@@ -83,7 +85,7 @@ export function PatternInput({
       <Button
         variant="text"
         label={isTapMode ? 'Draw the pattern instead' : 'Tap the dots instead'}
-        onPress={() => setTapModeOverride(!isTapMode)}
+        onPress={() => dispatch(setTapModeOverride(!isTapMode))}
       />
     </View>
   );

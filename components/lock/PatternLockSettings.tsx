@@ -27,7 +27,7 @@ export function PatternLockSettings() {
     dispatch(openToast({ kind: 'success', message }));
   }
 
-  const disableLock = useWriteAction(async () => {
+  const removeLock = useWriteAction(async () => {
     await dispatch(removePattern());
     closeWithMessage('Pattern removed');
   });
@@ -67,7 +67,7 @@ export function PatternLockSettings() {
     <LockPanel icon="lock-closed-outline" title="Confirm it’s you">
       <PatternVerification
         instruction="Draw your current pattern"
-        onVerified={step === 'verifyToRemove' ? disableLock : () => setStep('create')}
+        onVerified={step === 'verifyToRemove' ? removeLock : () => setStep('create')}
       />
     </LockPanel>
   );

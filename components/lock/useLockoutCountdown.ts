@@ -8,7 +8,7 @@ import { restartLockout } from '@/store/lock/lockThunks';
 /** Returns the seconds until the next attempt is allowed. */
 export function useLockoutCountdown(): number {
   const dispatch = useAppDispatch();
-  const lockedUntil = useAppSelector((state) => state.lock.lockedUntil);
+  const lockedUntil = useAppSelector((state) => state.lock.attempts.lockedUntil);
   const remainingSec = useClockValue(lockedUntil !== null, (nowMs) =>
     getRemainingLockoutSec(lockedUntil, nowMs),
   );

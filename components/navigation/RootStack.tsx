@@ -1,15 +1,12 @@
 import { Stack } from 'expo-router';
 
 import { BackgroundGuard } from '@/components/lock/BackgroundGuard';
-import { useScreenPrivacy } from '@/components/lock/useScreenPrivacy';
 import { useReminders } from '@/components/reminders/useReminders';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectHasPattern, selectIsLocked } from '@/store/lock/lockSlice';
+import { selectIsLocked } from '@/store/lock/lockSlice';
 
 export function RootStack() {
   const isLocked = useAppSelector(selectIsLocked);
-  const hasPattern = useAppSelector(selectHasPattern);
-  useScreenPrivacy();
   useReminders();
 
   return (
@@ -22,7 +19,7 @@ export function RootStack() {
           <Stack.Screen name="lock" />
         </Stack.Protected>
       </Stack>
-      {hasPattern && <BackgroundGuard />}
+      <BackgroundGuard />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { eraseAllData } from '@/store/eraseAllData';
 
 interface EraseDialogProps {
@@ -15,6 +16,9 @@ export function EraseDialog({ onCancel, onErased }: EraseDialogProps) {
   const dispatch = useAppDispatch();
   const [isFinalStep, setIsFinalStep] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // Whoever picks up the phone later must not find the erase one tap away.
+  useOnForeground(onCancel);
 
   const eraseData = useExclusiveAction(
     async () => {

@@ -1,13 +1,29 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
+import { FONT_FAMILIES } from '@/constants/textStyles';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeviceSync } from '@/hooks/useDeviceSync';
-import { startApp } from '@/store/startApp';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { deleteCachedFiles, startApp } from '@/store/startApp';
 
-import { DatabaseErrorScreen } from './DatabaseErrorScreen';
-import { MessageScreen } from './MessageScreen';
-import { useAreFontsSettled } from './useAreFontsSettled';
+import { DatabaseErrorScreen, NewerVersionScreen } from './ErrorScreens';
+
+/** Loads the bundled fonts. After a load error, text falls back to the system font. */
+function useAreFontsSettled(): boolean {
+  const [isLoaded, error] = useFonts({
+    [FONT_FAMILIES.regular]: Inter_400Regular,
+    [FONT_FAMILIES.semibold]: Inter_600SemiBold,
+    [FONT_FAMILIES.bold]: Inter_700Bold,
+    ...Ionicons.font,
+  });
+  return isLoaded || error !== null;
+}
 
 /** Renders `children` once the fonts and the database are ready, and then hides the splash. */
 export function StartupGate({ children }: { children: ReactNode }) {
@@ -15,6 +31,7 @@ export function StartupGate({ children }: { children: ReactNode }) {
   const status = useAppSelector((state) => state.startup.status);
   const isLoading = !useAreFontsSettled() || status === 'loading';
   useDeviceSync();
+  useOnForeground(() => dispatch(deleteCachedFiles('expired')));
 
   useEffect(() => {
     void dispatch(startApp());
@@ -30,13 +47,7 @@ export function StartupGate({ children }: { children: ReactNode }) {
     return null;
   }
   if (status === 'newerVersion') {
-    return (
-      <MessageScreen
-        icon="arrow-up-circle-outline"
-        title="Update Fennel"
-        message="This diary was saved by a newer Fennel. Update the app to open it."
-      />
-    );
+    return <NewerVersionScreen />;
   }
   return status === 'failed' ? <DatabaseErrorScreen /> : children;
 }

@@ -46,4 +46,7 @@ export const browserFiles: FileService = {
     fileNamesByUrl.forEach((_fileName, url) => URL.revokeObjectURL(url));
     fileNamesByUrl.clear();
   },
+
+  // The files are only in the memory of the page.
+  deleteExpiredExports: () => undefined,
 };

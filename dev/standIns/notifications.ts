@@ -1,9 +1,10 @@
+import dayjs from 'dayjs';
+
 import type { Reminder } from '@/domain/reminders';
 import { MS_PER_SECOND } from '@/domain/timestamps';
 import type { NotificationPermission, NotificationService, ReminderTap } from '@/services/types';
-import dayjs from 'dayjs';
 
-import { showBanner } from './banner';
+import { showBanner } from './systemUi';
 
 function getDelayMs(trigger: Reminder['trigger']): number {
   if (trigger.type === 'delay') {

@@ -1,13 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { NO_ATTEMPTS, type AttemptState } from '@/domain/lock';
+
 interface LockState {
   /** `disabled`: no pattern is set. `unreadable`: the secure store failed, so the app stays locked. */
   status: 'disabled' | 'unlocked' | 'locked' | 'unreadable';
-  /** A copy of the lock record's field, for the countdown. */
-  lockedUntil: number | null;
+  /** Loaded from the lock record. This copy decides, so attempts count even if a write fails. */
+  attempts: AttemptState;
+  /** The user's choice between tapping and drawing, or null if they have made none. */
+  tapModeOverride: boolean | null;
 }
 
-const initialState: LockState = { status: 'locked', lockedUntil: null };
+const initialState: LockState = { status: 'locked', attempts: NO_ATTEMPTS, tapModeOverride: null };
 
 export const lockSlice = createSlice({
   name: 'lock',
@@ -16,11 +20,15 @@ export const lockSlice = createSlice({
     lockApp(state) {
       state.status = 'locked';
     },
-    setLockStatus(state, { payload }: PayloadAction<LockState['status']>) {
+    disableLock: (): LockState => ({ ...initialState, status: 'disabled' }),
+    setLockStatus(state, { payload }: PayloadAction<Exclude<LockState['status'], 'disabled'>>) {
       state.status = payload;
     },
-    setLockedUntil(state, { payload }: PayloadAction<number | null>) {
-      state.lockedUntil = payload;
+    setAttempts(state, { payload }: PayloadAction<AttemptState>) {
+      state.attempts = payload;
+    },
+    setTapModeOverride(state, { payload }: PayloadAction<boolean>) {
+      state.tapModeOverride = payload;
     },
   },
   selectors: {
@@ -29,5 +37,6 @@ export const lockSlice = createSlice({
   },
 });
 
-export const { lockApp, setLockStatus, setLockedUntil } = lockSlice.actions;
+export const { lockApp, disableLock, setLockStatus, setAttempts, setTapModeOverride } =
+  lockSlice.actions;
 export const { selectIsLocked, selectHasPattern } = lockSlice.selectors;

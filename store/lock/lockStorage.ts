@@ -19,6 +19,21 @@ export async function readLockRecord({
   return digest && createLockRecord(digest);
 }
 
+export async function requireLockRecord(services: Services): Promise<LockRecord> {
+  const record = await readLockRecord(services);
+  if (!record) {
+    throw new Error('expected a lock record in the secure store or the database, found none');
+  }
+  return record;
+}
+
+export async function updateLockRecord(
+  services: Services,
+  changes: Partial<LockRecord>,
+): Promise<void> {
+  await services.secureStore.saveLockRecord({ ...(await requireLockRecord(services)), ...changes });
+}
+
 /** Writes the database's copy and then the secure store. If the latter fails, restores the copy. */
 export async function savePatternDigest(
   { secureStore, database }: Services,

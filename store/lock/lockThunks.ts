@@ -1,32 +1,55 @@
 import {
   addFailedAttempt,
-  createLockRecord,
   getRemainingLockoutSec,
+  NO_ATTEMPTS,
   startLockout,
-  type LockRecord,
+  type AttemptState,
 } from '@/domain/lock';
 import type { Pattern } from '@/domain/pattern';
 
+import { disableLock, setAttempts, setLockStatus } from './lockSlice';
+import {
+  hashPattern,
+  readLockRecord,
+  requireLockRecord,
+  savePatternDigest,
+  updateLockRecord,
+} from './lockStorage';
 import type { AppThunk } from '../createAppStore';
-import { setLockedUntil, setLockStatus } from './lockSlice';
-import { hashPattern, readLockRecord, savePatternDigest } from './lockStorage';
 
 export function loadLockState(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     try {
       const record = await readLockRecord(services);
-      dispatch(setLockedUntil(record?.lockedUntil ?? null));
-      dispatch(setLockStatus(record ? 'locked' : 'disabled'));
+      if (!record) {
+        dispatch(disableLock());
+        return;
+      }
+      const { failedAttempts, lockedUntil } = record;
+      dispatch(setAttempts({ failedAttempts, lockedUntil }));
+      dispatch(setLockStatus('locked'));
     } catch {
       dispatch(setLockStatus('unreadable'));
     }
   };
 }
 
-function saveLockRecord(record: LockRecord): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { secureStore }) => {
-    await secureStore.saveLockRecord(record);
-    dispatch(setLockedUntil(record.lockedUntil));
+function saveAttempts(attempts: AttemptState): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    try {
+      await updateLockRecord(services, attempts);
+    } catch {
+      // The lock keeps working on the slice's copy, and the next attempt writes again.
+    }
+    dispatch(setAttempts(attempts));
+  };
+}
+
+function resetAttempts(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (getState().lock.attempts.failedAttempts > 0) {
+      await dispatch(saveAttempts(NO_ATTEMPTS));
+    }
   };
 }
 
@@ -34,39 +57,27 @@ function saveLockRecord(record: LockRecord): AppThunk<Promise<void>> {
 export function verifyPattern(
   pattern: Pattern,
 ): AppThunk<Promise<'match' | 'mismatch' | 'lockout'>> {
-  return async (dispatch, _getState, services) => {
-    const record = await readLockRecord(services);
-    if (!record) {
-      throw new Error('verifyPattern() was called while no lock record is stored');
-    }
+  return async (dispatch, getState, services) => {
+    const { patternHash, patternSalt } = await requireLockRecord(services);
+    const { attempts } = getState().lock;
     const nowMs = services.clock.getEpochMs();
-    if (getRemainingLockoutSec(record.lockedUntil, nowMs) > 0) {
+    if (getRemainingLockoutSec(attempts.lockedUntil, nowMs) > 0) {
       return 'lockout';
     }
-    if ((await hashPattern(services, pattern, record.patternSalt)) !== record.patternHash) {
-      const updatedRecord = addFailedAttempt(record, nowMs);
-      await dispatch(saveLockRecord(updatedRecord));
-      return updatedRecord.lockedUntil === null ? 'mismatch' : 'lockout';
+    if ((await hashPattern(services, pattern, patternSalt)) !== patternHash) {
+      const updatedAttempts = addFailedAttempt(attempts, nowMs);
+      await dispatch(saveAttempts(updatedAttempts));
+      return updatedAttempts.lockedUntil === null ? 'mismatch' : 'lockout';
     }
-    if (record.failedAttempts > 0) {
-      await dispatch(saveLockRecord(createLockRecord(record)));
-    }
+    await dispatch(resetAttempts());
     return 'match';
   };
 }
 
-/** Replaces the stored end of the lockout with one that is measured from the current time. */
+/** Replaces the end of the lockout with one that is measured from the current time. */
 export function restartLockout(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
-    try {
-      const record = await readLockRecord(services);
-      if (record) {
-        await dispatch(saveLockRecord(startLockout(record, services.clock.getEpochMs())));
-      }
-    } catch {
-      dispatch(setLockStatus('unreadable'));
-    }
-  };
+  return (dispatch, getState, { clock }) =>
+    dispatch(saveAttempts(startLockout(getState().lock.attempts, clock.getEpochMs())));
 }
 
 export function savePattern(pattern: Pattern): AppThunk<Promise<void>> {
@@ -81,6 +92,6 @@ export function savePattern(pattern: Pattern): AppThunk<Promise<void>> {
 export function removePattern(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     await savePatternDigest(services, null);
-    dispatch(setLockStatus('disabled'));
+    dispatch(disableLock());
   };
 }

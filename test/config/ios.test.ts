@@ -22,6 +22,13 @@ describe('Info.plist', () => {
     expect(keys).toContain('UILaunchStoryboardName');
   });
 
+  test('adopts the scene life cycle, without which an Xcode 27 build asserts at launch', () => {
+    expect(keys).toContain('UIApplicationSceneManifest');
+    expect(project.readText('Fennel/Info.plist')).toMatch(
+      /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+    );
+  });
+
   test('has no usage description', () => {
     expect(keys.filter((key) => key.includes('UsageDescription'))).toEqual([]);
   });
@@ -37,6 +44,21 @@ describe('Info.plist', () => {
   });
 });
 
+describe('AppDelegate', () => {
+  test('leaves the window to the scene delegate', () => {
+    const source = project.readText('Fennel/AppDelegate.swift');
+
+    expect(source).toContain('AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(source).not.toContain('UIWindow(');
+  });
+
+  test('still passes the launch to its subscribers', () => {
+    expect(project.readText('Fennel/AppDelegate.swift')).toContain(
+      'super.application(application, didFinishLaunchingWithOptions: launchOptions)',
+    );
+  });
+});
+
 describe('ios-privacy module', () => {
   let linkedModule;
 
@@ -45,22 +67,28 @@ describe('ios-privacy module', () => {
     linkedModule = modules.find(({ packageName }) => packageName === 'ios-privacy');
   });
 
-  test('is autolinked with its AppDelegate subscribers, also in release builds', () => {
+  function readSwiftSource(className) {
+    return project.readText(`${linkedModule.pods[0].podspecDir}/${className}.swift`);
+  }
+
+  test('is autolinked with its classes, also in release builds', () => {
     expect(linkedModule).toMatchObject({
       pods: [{ podName: 'IosPrivacy' }],
-      appDelegateSubscribers: [
-        'BackupExclusionAppDelegateSubscriber',
-        'ShareSheetAppDelegateSubscriber',
-      ],
+      modules: [{ class: 'IosPrivacyModule' }],
+      appDelegateSubscribers: ['BackupExclusionAppDelegateSubscriber'],
       debugOnly: false,
     });
   });
 
-  test('defines each subscriber class that it registers', () => {
-    for (const className of linkedModule.appDelegateSubscribers) {
-      const source = project.readText(`${linkedModule.pods[0].podspecDir}/${className}.swift`);
+  test('defines the subscriber class that it registers', () => {
+    expect(readSwiftSource('BackupExclusionAppDelegateSubscriber')).toContain(
+      'public class BackupExclusionAppDelegateSubscriber: ExpoAppDelegateSubscriber',
+    );
+  });
 
-      expect(source).toContain(`public class ${className}: ExpoAppDelegateSubscriber`);
-    }
+  test('defines the module and the function that the screen privacy service calls', () => {
+    expect(readSwiftSource('IosPrivacyModule')).toMatch(
+      /class IosPrivacyModule: Module.*Name\("IosPrivacy"\).*AsyncFunction\("dismissShareSheet"\)/s,
+    );
   });
 });

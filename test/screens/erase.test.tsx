@@ -109,3 +109,25 @@ test('the pattern stays if the cached files cannot be deleted', async () => {
   expect(screen.getByText('Could not erase everything, try again')).toBeVisible();
   expect(secureStore.record).not.toBeNull();
 });
+
+test('a return to the foreground deletes the expired exports', async () => {
+  const { files } = await renderApp();
+
+  await suspendApp(600_000);
+
+  expect(files.deleteExpiredExports.mock.calls).toEqual([[Date.now()]]);
+});
+
+test.each([
+  ['in Settings without a pattern', () => renderApp('/settings'), 'Erase all data'],
+  ['on the lock screen', () => renderLockedApp(), 'Forgot pattern?'],
+])('the final erase step closes after time away %s', async (_location, openScreen, buttonName) => {
+  await openScreen();
+  await pressButton(buttonName);
+  await pressButton('Continue');
+  expect(screen.getByText('Erase for good?')).toBeVisible();
+
+  await suspendApp(600_000);
+
+  expect(screen.queryByText('Erase for good?')).toBeNull();
+});

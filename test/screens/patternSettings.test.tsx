@@ -96,3 +96,12 @@ test('a removed pattern is not asked for after a restart', async () => {
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
+
+test('tap mode carries over from the current pattern to the new one', async () => {
+  await openPatternAction('Change pattern');
+
+  await enterPattern(CORRECT_PATTERN);
+
+  expect(screen.getByRole('heading', { name: 'New pattern' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Draw the pattern instead' })).toBeVisible();
+});

@@ -78,6 +78,17 @@ test('Lock now locks', async () => {
   expect(screen.getByText(LOCK_PROMPT)).toBeVisible();
 });
 
+test.each([
+  [59_000, 0],
+  [60_000, 1],
+])('an absence of %i ms dismisses the share sheet %i times', async (durationMs, expectedCount) => {
+  const { screenPrivacy } = await renderUnlockedApp();
+
+  await suspendApp(durationMs);
+
+  expect(screenPrivacy.dismissShareSheet).toHaveBeenCalledTimes(expectedCount);
+});
+
 test('an inactive app is covered', async () => {
   await renderUnlockedApp();
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeDateTimeField } from '../fakes/FakeDateTimeField';
-import { createFakeServices } from '../fakes/services';
+import { createFakeServices, FakeDateTimeField } from '../fakes/services';
 import { renderApp } from '../support/renderApp';
 import { pressButton, pressControl, typeText } from '../support/userActions';
 

@@ -122,6 +122,27 @@ describe('the secure store', () => {
     expect(screen.getByText('Draw your pattern to unlock')).toBeVisible();
   });
 
+  test('the correct pattern unlocks although the attempt counter cannot be reset', async () => {
+    const services = createServicesWithPattern({ failedAttempts: 2 });
+    services.secureStore.saveLockRecord.mockRejectedValue(new Error('write failed'));
+    await renderApp('/', { services });
+
+    await enterPattern(CORRECT_PATTERN);
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+  });
+
+  test('wrong patterns start the lockout although they cannot be stored', async () => {
+    const services = createServicesWithPattern({ failedAttempts: 3 });
+    services.secureStore.saveLockRecord.mockRejectedValue(new Error('write failed'));
+    await renderApp('/', { services });
+
+    await enterPattern(WRONG_PATTERN);
+    await enterPattern(WRONG_PATTERN);
+
+    expect(screen.getByText('Too many tries. Try again in 30 s')).toBeVisible();
+  });
+
   test('a dropped value still requires the pattern', async () => {
     const services = createServicesWithPattern();
     services.secureStore.record = null;

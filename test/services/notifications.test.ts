@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createDeviceNotifications } from '@/services/notifications';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 'high' },
+  AndroidImportance: { HIGH: 'high', NONE: 'none' },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval', DAILY: 'daily' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -67,6 +68,17 @@ test.each([
   await createDeviceNotifications().requestPermission();
 
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
+});
+
+test.each([
+  [null, 'granted'],
+  [{ importance: 'high' }, 'granted'],
+  [{ importance: 'none' }, Platform.select({ ios: 'granted', android: 'denied' })],
+])('a granted permission with the channel %j reads as %s', async (channel, expected) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+  Notifications.getNotificationChannelAsync.mockResolvedValue(channel);
+
+  expect(await createDeviceNotifications().readPermission()).toBe(expected);
 });
 
 test('the prompt creates a high-importance channel on Android only', async () => {

@@ -1,11 +1,12 @@
+import { TextInput } from 'react-native';
+
 import { createClock, createTimeZone } from '@/services/clock';
-import type { Services } from '@/services/types';
+import type { DateTimeFieldProps, Services } from '@/services/types';
 
 import { createFakeCrypto } from './crypto';
 import { createFakeDatabase } from './database';
-import { FakeDateTimeField } from './FakeDateTimeField';
+import { createFakeSecureStore } from './lock';
 import { createFakeNotifications } from './notifications';
-import { createFakeSecureStore } from './secureStore';
 
 /** Reads the time from Jest's fake timers, in a zone that a test can change. */
 function createFakeClock() {
@@ -16,6 +17,16 @@ function createFakeClock() {
       timeZone = createTimeZone(timeZoneName);
     },
   };
+}
+
+/** A test picks a time by changing the text of the input to a `LocalDateTime`. */
+export function FakeDateTimeField({ label, value, onChange, renderTrigger }: DateTimeFieldProps) {
+  return (
+    <>
+      {renderTrigger(jest.fn())}
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    </>
+  );
 }
 
 export function createFakeServices() {
@@ -31,7 +42,7 @@ export function createFakeServices() {
     },
     crypto: createFakeCrypto(),
     secureStore: createFakeSecureStore(),
-    screenPrivacy: { setProtection: jest.fn() },
+    screenPrivacy: { setProtection: jest.fn(), dismissShareSheet: jest.fn() },
     notifications: createFakeNotifications(),
     systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },
     files: {
@@ -40,6 +51,7 @@ export function createFakeServices() {
       sharePdf: jest.fn(async () => 'opened'),
       pickFile: jest.fn(async () => ({ status: 'cancelled' })),
       deleteCachedFiles: jest.fn(),
+      deleteExpiredExports: jest.fn(),
     },
     haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
     accessibility: {

@@ -47,8 +47,6 @@ export function EraseDialog({ onCancel, onErased }: EraseDialogProps) {
       message="This can’t be undone. Only a backup that you saved elsewhere can bring your diary back."
       confirmLabel="Erase everything"
       isDestructive
-      // The second tap of a double tap on Continue must not land on this confirm button.
-      isCancelFirst
       errorMessage={errorMessage}
       onConfirm={eraseData}
       onCancel={onCancel}

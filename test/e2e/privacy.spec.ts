@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { clickButton, getControl, openTab } from './pageActions';
 import { drawPattern, setPattern, TEST_PATTERN } from './patternActions';
+import { waitForTransitions } from '../screenStates/stateActions';
 
 test('a drawn pattern unlocks the app after a reload', async ({ page }) => {
   await page.goto('/');
@@ -48,12 +49,24 @@ test('an erase from the lock screen is permanent', async ({ page }) => {
   await expect(page.getByText('Welcome to Fennel')).toBeVisible();
 });
 
-test('a double tap on Continue does not confirm the erase', async ({ page }) => {
-  await page.goto('/settings?sampleDayCount=30');
-  await clickButton(page, 'Erase all data');
+for (const fontScale of [1, 2]) {
+  test(`the second tap of a double tap does not erase at font scale ${fontScale}`, async ({
+    page,
+  }) => {
+    await page.clock.install({ time: '2027-01-09T12:00:00Z' });
+    await page.goto(`/settings?sampleDayCount=30&fontScale=${fontScale}`);
+    await clickButton(page, 'Erase all data');
+    await getControl(page, 'button', 'Continue').click({ trial: true });
 
-  await getControl(page, 'button', 'Continue').dblclick({ delay: 60 });
-  await page.goto('/');
+    // With the clock paused, the second tap is immediate however slow the machine is.
+    await page.clock.pauseAt('2027-01-09T12:05:00Z');
+    await clickButton(page, 'Continue');
+    await getControl(page, 'button', 'Erase everything').click({ force: true });
+    await page.clock.resume();
+    await waitForTransitions(page);
 
-  await expect(page.getByText(/^\d+ movements/)).toBeVisible();
-});
+    await clickButton(page, 'Cancel');
+    await openTab(page, 'Home');
+    await expect(page.getByText(/^\d+ movements/)).toBeVisible();
+  });
+}

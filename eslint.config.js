@@ -4,7 +4,16 @@ const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
 /** A layer may import only the layers after it. */
-const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'database', 'domain'];
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'store',
+  'usecases',
+  'services',
+  'database',
+  'domain',
+];
 const PRODUCT_DIRECTORIES = [...LAYERS, 'constants'];
 const PRODUCT_FILES = ['index.tsx', ...PRODUCT_DIRECTORIES.map((name) => `${name}/**/*.{ts,tsx}`)];
 
@@ -20,7 +29,7 @@ const IMPORT_ZONES = [
     message: 'constants/ imports only domain/ types.',
   },
   {
-    target: ['app', 'components', 'hooks', 'store'],
+    target: ['app', 'components', 'hooks', 'store', 'usecases'],
     from: ['services', 'database'],
     except: ['./types.ts'],
     message: 'Above services/, import only the service and repo interfaces.',
@@ -67,6 +76,7 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.recommendedTypeChecked],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unnecessary-condition': 'error',
       '@typescript-eslint/no-deprecated': 'error',

@@ -10,11 +10,18 @@ const sharedConfig = {
   clearMocks: true,
 };
 
+const BABEL_PATTERN = '\\.[jt]sx?$';
+
 function createPlatformProject(platform) {
+  const [, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[BABEL_PATTERN];
   return {
     ...sharedConfig,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/test/{screens,services}/**/*.test?(.${platform}).{ts,tsx}`],
+    // Metro sets this flag from `experiments.reactCompiler`.
+    transform: {
+      [BABEL_PATTERN]: ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
     // The Redux packages resolve to ES modules under the react-native export condition.
     transformIgnorePatterns: [
@@ -31,7 +38,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{domain,database,store,config}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{domain,database,usecases,config}/**/*.test.ts'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -1,4 +1,4 @@
-import type { DayConflict } from '@/domain/dayConflict';
+import type { DayConflict } from '@/domain/entry';
 
 export const SAVE_ERROR_MESSAGE = 'Could not save, try again';
 export const FILE_ERROR_MESSAGE = 'Could not create the file, try again';
@@ -6,7 +6,7 @@ export const SHARING_UNAVAILABLE_MESSAGE = 'Sharing isn’t available on this ph
 
 /** Each message follows the name of the day, such as "Today". */
 export const DAY_CONFLICT_MESSAGES: Record<DayConflict['reason'], string> = {
-  duplicateMark: 'is already marked as a no-poop day',
-  markOnMovementDay: 'already has a movement, so it can’t be a no-poop day',
-  movementOnMarkedDay: 'is marked as a no-poop day',
+  duplicateNoPoop: 'is already marked as a no-poop day',
+  noPoopOnMovementDay: 'already has a movement, so it can’t be a no-poop day',
+  movementOnNoPoopDay: 'is marked as a no-poop day',
 };

@@ -1,10 +1,5 @@
 type SqlValue = string | number | null;
 
-/** `Model` as SQLite returns it, with each boolean as 0 or 1. */
-export type SqliteRow<Model> = {
-  [Key in keyof Model]: Model[Key] extends boolean ? 0 | 1 : Model[Key];
-};
-
 /** The subset of expo-sqlite's `SQLiteDatabase` that the repos use. */
 export interface SqliteConnection {
   execAsync: (sql: string) => Promise<void>;

@@ -1,9 +1,11 @@
 import { runInTransaction, type SqliteConnection } from './connection';
 import { CREATE_DIARY } from './migrations/001-create-diary';
+import { ADD_DAY_RECORDS } from './migrations/002-add-day-records';
+import { refreshSearchColumns } from './recordRepos';
 import type { OpenResult } from './types';
 
 /** The migration at index N upgrades schema version N to N + 1. A released one is never edited. */
-const MIGRATIONS = [CREATE_DIARY];
+const MIGRATIONS = [CREATE_DIARY, ADD_DAY_RECORDS];
 
 async function readSchemaVersion(connection: SqliteConnection): Promise<number> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
@@ -24,6 +26,7 @@ export async function migrateSchema(connection: SqliteConnection): Promise<OpenR
       for (const migration of MIGRATIONS.slice(schemaVersion)) {
         await connection.execAsync(migration);
       }
+      await refreshSearchColumns(connection);
       await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
   }

@@ -1,54 +1,86 @@
 import type { PatternDigest } from '@/domain/lock';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings';
 import type { TimerSession } from '@/domain/timer';
 
-import type { SqliteConnection, SqliteRow } from './connection';
-import { upsertRows, type Table } from './statements';
+import type { SqliteConnection } from './connection';
+import { selectRecords, upsertRecords, type Table } from './table';
 import type { SettingsRepo } from './types';
 
-/** Both tables hold at most one row, which has this id. */
+/** These tables hold at most one row, which has this id. */
 const SINGLETON_ROW_ID = 1;
 
-const SETTINGS_COLUMNS = Object.keys(DEFAULT_SETTINGS);
-const TIMER_COLUMNS: (keyof TimerSession)[] = [
-  'startedAt',
-  'running',
-  'stoppedAt',
-  'notificationId',
-];
-
-const SETTINGS_TABLE: Table = {
+const SETTINGS_TABLE: Table<Settings & { id: number }> = {
   name: 'settings',
   primaryKey: 'id',
-  columns: ['id', ...SETTINGS_COLUMNS],
+  columns: {
+    id: 'plain',
+    timerThresholdMin: 'plain',
+    remindersOn: 'boolean',
+    dailyReminderOn: 'boolean',
+    dailyReminderTime: 'plain',
+    themeMode: 'plain',
+    accentName: 'plain',
+    highContrastOn: 'boolean',
+    foodPromptMode: 'plain',
+    nudgeDismissedOn: 'plain',
+    lastBackupAt: 'plain',
+    backupDayCount: 'plain',
+  },
 };
-const TIMER_TABLE: Table = {
+
+const TIMER_TABLE: Table<TimerSession & { id: number }> = {
   name: 'timerSession',
   primaryKey: 'id',
-  columns: ['id', ...TIMER_COLUMNS],
+  columns: {
+    id: 'plain',
+    startedAt: 'plain',
+    running: 'boolean',
+    stoppedAt: 'plain',
+    notificationId: 'plain',
+  },
+};
+
+const DRAFTS_TABLE: Table<{ id: number; json: string }> = {
+  name: 'drafts',
+  primaryKey: 'id',
+  columns: { id: 'plain', json: 'plain' },
 };
 
 export function createSettingsRepo(connection: SqliteConnection): SettingsRepo {
-  async function readSettings(): Promise<Settings> {
-    const sql = `SELECT ${SETTINGS_COLUMNS.join(', ')} FROM settings`;
-    const [row] = await connection.getAllAsync<SqliteRow<Settings>>(sql, []);
+  async function readRow<Item extends { id: number }>(
+    table: Table<Item>,
+  ): Promise<Omit<Item, 'id'> | null> {
+    const [row] = await selectRecords(connection, table);
     if (!row) {
+      return null;
+    }
+    const { id: _id, ...fields } = row;
+    return fields;
+  }
+
+  /** Null deletes the row. */
+  function saveRow<Fields>(
+    table: Table<Fields & { id: number }>,
+    fields: Fields | null,
+  ): Promise<void> {
+    return fields
+      ? upsertRecords(connection, table, [{ ...fields, id: SINGLETON_ROW_ID }])
+      : connection.execAsync(`DELETE FROM ${table.name}`);
+  }
+
+  async function readSettings(): Promise<Settings> {
+    const settings = await readRow(SETTINGS_TABLE);
+    if (!settings) {
       throw new Error(`settings table has no row with id ${SINGLETON_ROW_ID}`);
     }
-    return {
-      ...row,
-      remindersOn: row.remindersOn === 1,
-      dailyReminderOn: row.dailyReminderOn === 1,
-      highContrastOn: row.highContrastOn === 1,
-    };
+    return settings;
   }
 
   return {
     readSettings,
 
     async updateSettings(changes) {
-      const settings = { ...(await readSettings()), ...changes };
-      await upsertRows(connection, SETTINGS_TABLE, [{ ...settings, id: SINGLETON_ROW_ID }]);
+      await saveRow(SETTINGS_TABLE, { ...(await readSettings()), ...changes });
     },
 
     async readPatternDigest() {
@@ -62,18 +94,9 @@ export function createSettingsRepo(connection: SqliteConnection): SettingsRepo {
       await connection.runAsync(sql, [digest?.patternHash ?? null, digest?.patternSalt ?? null]);
     },
 
-    async readTimerSession() {
-      const sql = `SELECT ${TIMER_COLUMNS.join(', ')} FROM timerSession`;
-      const [row] = await connection.getAllAsync<SqliteRow<TimerSession>>(sql, []);
-      return row ? { ...row, running: row.running === 1 } : null;
-    },
-
-    async saveTimerSession(session) {
-      if (session) {
-        await upsertRows(connection, TIMER_TABLE, [{ ...session, id: SINGLETON_ROW_ID }]);
-      } else {
-        await connection.execAsync('DELETE FROM timerSession');
-      }
-    },
+    readTimerSession: () => readRow(TIMER_TABLE),
+    saveTimerSession: (session) => saveRow(TIMER_TABLE, session),
+    readDrafts: async () => (await readRow(DRAFTS_TABLE))?.json ?? null,
+    saveDrafts: (json) => saveRow(DRAFTS_TABLE, json === null ? null : { json }),
   };
 }

@@ -1,9 +1,9 @@
 import { createTaskQueue } from '@/domain/taskQueue';
 
-import { createCheckinRepo } from './checkinRepo';
 import { runInTransaction, type SqliteConnection, type SqliteDriver } from './connection';
-import { createEntryRepo } from './entryRepo';
+import { createIndexRepo } from './indexRepo';
 import { migrateSchema } from './migrate';
+import { createRecordRepos } from './recordRepos';
 import { createSettingsRepo } from './settingsRepo';
 import type { DiaryDatabase, OpenResult, RepoTask } from './types';
 
@@ -44,14 +44,17 @@ export function createSqliteDatabase(driver: SqliteDriver): DiaryDatabase {
 
   async function recreateFile(): Promise<void> {
     await closeConnection();
-    await driver.deleteFiles();
-    await openConnection();
+    try {
+      await driver.deleteFiles();
+    } finally {
+      await openConnection();
+    }
   }
 
   function runWithRepos<Result>(task: RepoTask<Result>): Promise<Result> {
     return task({
-      entryRepo: createEntryRepo(getConnection()),
-      checkinRepo: createCheckinRepo(getConnection()),
+      ...createRecordRepos(getConnection()),
+      indexRepo: createIndexRepo(getConnection()),
       settingsRepo: createSettingsRepo(getConnection()),
     });
   }

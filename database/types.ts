@@ -1,6 +1,9 @@
+import type { DayRecord } from '@/domain/dayRecord';
 import type { DayKey, DayRange } from '@/domain/days';
+import type { DiaryRecords, RecordName } from '@/domain/diary';
 import type { DietCheckin } from '@/domain/diet';
 import type { Entry } from '@/domain/entry';
+import type { SearchCriteria } from '@/domain/history/search';
 import type { PatternDigest } from '@/domain/lock';
 import type { Settings } from '@/domain/settings';
 import type { TimerSession } from '@/domain/timer';
@@ -11,28 +14,61 @@ export interface DayKeyQuery {
   limit: number;
 }
 
-export interface EntryFilter {
-  requiresNotes: boolean;
+/** Lists are in unspecified order, unless a method states one. */
+export interface RecordRepo<Item> {
+  listAll: () => Promise<Item[]>;
+  listByKeys: (keys: readonly string[]) => Promise<Item[]>;
+  /** Inserts or updates by key. */
+  saveAll: (records: readonly Item[]) => Promise<void>;
+  deleteByKeys: (keys: readonly string[]) => Promise<void>;
 }
 
-export interface EntryRepo {
-  findById: (id: string) => Promise<Entry | null>;
-  /** Returns the entries in unspecified order. */
-  listInRange: (range: DayRange, filter?: EntryFilter) => Promise<Entry[]>;
-  /** Returns the days that have an entry, newest first. */
+export interface DayRepo<Item> extends RecordRepo<Item> {
+  listInRange: (range: DayRange) => Promise<Item[]>;
+  /** Returns the days that have a record, newest first. */
   listDayKeys: (query: DayKeyQuery) => Promise<DayKey[]>;
-  /** Inserts or updates by `id`. Rejects a second no-poop entry on one day. */
-  saveAll: (entries: readonly Entry[]) => Promise<void>;
-  deleteByIds: (ids: readonly string[]) => Promise<void>;
 }
 
-export interface CheckinRepo {
-  /** Returns the check-ins in unspecified order. */
-  listInRange: (range: DayRange) => Promise<DietCheckin[]>;
-  /** Returns the days that have a check-in, newest first. */
-  listDayKeys: (query: DayKeyQuery) => Promise<DayKey[]>;
-  /** Inserts or updates by `dayKey`. */
-  saveAll: (checkins: readonly DietCheckin[]) => Promise<void>;
+/** `saveAll` rejects a second no-poop entry on one day. */
+export interface EntryRepo extends DayRepo<Entry> {
+  findFirstDayKey: () => Promise<DayKey | null>;
+  findLastMovementDayKey: (beforeDayKey: DayKey) => Promise<DayKey | null>;
+}
+
+export type CheckinRepo = DayRepo<DietCheckin>;
+
+type BasicRepos = { [Name in RecordName]: RecordRepo<DiaryRecords[Name]> };
+
+export interface RecordRepos extends BasicRepos {
+  entries: EntryRepo;
+  checkins: CheckinRepo;
+  dayRecords: DayRepo<DayRecord>;
+}
+
+/** Returns the repo of `name` with a type that generic code can use. */
+export function getRecordRepo<Name extends RecordName>(
+  repos: BasicRepos,
+  name: Name,
+): RecordRepo<DiaryRecords[Name]> {
+  return repos[name];
+}
+
+export interface SearchMatch {
+  recordName: RecordName;
+  key: string;
+}
+
+/** Queries across entries, check-ins and day records. */
+export interface IndexRepo {
+  countDiaryDays: () => Promise<number>;
+  /**
+   * Returns the records that contain every term, newest day first. A check-in or a day record
+   * passes the filters if an entry of its day does. Bleeding also passes the blood filter.
+   */
+  searchRecords: (
+    criteria: SearchCriteria,
+    page: { limit: number; offset: number },
+  ) => Promise<{ matches: SearchMatch[]; totalCount: number }>;
 }
 
 export interface SettingsRepo {
@@ -43,11 +79,13 @@ export interface SettingsRepo {
   savePatternDigest: (digest: PatternDigest | null) => Promise<void>;
   readTimerSession: () => Promise<TimerSession | null>;
   saveTimerSession: (session: TimerSession | null) => Promise<void>;
+  /** Returns the JSON text of the forms and sheets that were open in the background. */
+  readDrafts: () => Promise<string | null>;
+  saveDrafts: (json: string | null) => Promise<void>;
 }
 
-export interface Repos {
-  entryRepo: EntryRepo;
-  checkinRepo: CheckinRepo;
+export interface Repos extends RecordRepos {
+  indexRepo: IndexRepo;
   settingsRepo: SettingsRepo;
 }
 

@@ -1,6 +1,6 @@
 import type { NotificationPermission } from '@/services/types';
 
-import type { SampleDiaryOptions } from './sampleDiary';
+import { SAMPLE_PROFILES, type SampleDiaryOptions } from './sampleDiary';
 
 export interface PreviewOptions {
   sampleDiary: SampleDiaryOptions;
@@ -20,6 +20,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
 
   return {
     sampleDiary: {
+      profile: SAMPLE_PROFILES.find((name) => name === params.get('sampleProfile')) ?? 'healthy',
       dayCount: readNumber('sampleDayCount', 0),
       entriesPerDay: readNumber('sampleEntriesPerDay', 1.25),
       seed: readNumber('sampleSeed', 1),

@@ -1,4 +1,5 @@
 import { createTrailingRange, listCalendarDayKeys } from '@/domain/days';
+import type { Diary } from '@/domain/diary';
 import { FOOD_TAG_IDS, type DietCheckin } from '@/domain/diet';
 import {
   createNoPoopEntry,
@@ -15,11 +16,17 @@ import {
   type TimeZone,
 } from '@/domain/timestamps';
 
+import { createIllDiary } from './illDiaries';
 import { createRandom } from './random';
 
+export const SAMPLE_PROFILES = ['healthy', 'flare', 'constipated'] as const;
+
+type SampleProfile = (typeof SAMPLE_PROFILES)[number];
+
 export interface SampleDiaryOptions {
+  profile: SampleProfile;
   dayCount: number;
-  /** The mean number of movements per calendar day. */
+  /** The healthy profile's mean number of movements per calendar day. */
   entriesPerDay: number;
   seed: number;
 }
@@ -57,11 +64,11 @@ const ABNORMAL_VARIANTS: Partial<MovementEntry>[] = [
 
 const WAKING_DURATION_MS = 14 * 60 * 60 * 1000;
 
-export function createSampleDiary(
+function createHealthyDiary(
   { dayCount, entriesPerDay, seed }: SampleDiaryOptions,
   now: Timestamp,
   timeZone: TimeZone,
-): { entries: Entry[]; checkins: DietCheckin[] } {
+): Partial<Diary> {
   const getRandom = createRandom(seed);
   const entries: Entry[] = [];
   const checkins: DietCheckin[] = [];
@@ -102,4 +109,14 @@ export function createSampleDiary(
     }
   }
   return { entries, checkins };
+}
+
+export function createSampleDiary(
+  options: SampleDiaryOptions,
+  now: Timestamp,
+  timeZone: TimeZone,
+): Partial<Diary> {
+  return options.profile === 'healthy'
+    ? createHealthyDiary(options, now, timeZone)
+    : createIllDiary(options.profile, options, now, timeZone);
 }

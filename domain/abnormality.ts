@@ -8,7 +8,7 @@ import {
 
 export type DayStatus = 'normal' | 'abnormal' | 'noPoop' | 'unlogged';
 
-const ABNORMAL_COLORS: readonly (StoolColor | null)[] = ['black', 'red', 'pale'];
+export const ABNORMAL_COLORS: readonly StoolColor[] = ['black', 'red', 'pale'];
 const MODERATE_PAIN = 2;
 const SEVERE_PAIN = 3;
 
@@ -20,8 +20,8 @@ export function isLooseType(bristol: BristolType): boolean {
   return bristol >= 6;
 }
 
-function hasAbnormalColor(entry: Entry): boolean {
-  return ABNORMAL_COLORS.includes(entry.color);
+export function hasAbnormalColor({ color }: Entry): boolean {
+  return color !== null && ABNORMAL_COLORS.includes(color);
 }
 
 export function isAbnormalMovement(movement: MovementEntry): boolean {

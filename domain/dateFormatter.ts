@@ -27,6 +27,8 @@ export interface DateFormatter {
   formatDate: (dayKey: DayKey, style: keyof typeof DATE_STYLES) => string;
   /** Returns "Today", "Yesterday" or the date, with the year if it is not the current one. */
   formatRelativeDate: (dayKey: DayKey, style: 'full' | 'short') => string;
+  /** Returns `message`, followed by the date unless `dayKey` is today. */
+  formatDayMessage: (message: string, dayKey: DayKey) => string;
 }
 
 export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): DateFormatter {
@@ -60,5 +62,9 @@ export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): Dat
     return formatDate(dayKey, isCurrentYear ? style : `${style}WithYear`);
   }
 
-  return { formatTime, formatDate, formatRelativeDate };
+  function formatDayMessage(message: string, dayKey: DayKey): string {
+    return dayKey === todayKey ? message : `${message} · ${formatRelativeDate(dayKey, 'short')}`;
+  }
+
+  return { formatTime, formatDate, formatRelativeDate, formatDayMessage };
 }

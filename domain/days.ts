@@ -18,7 +18,8 @@ export function isValidDayKey(text: string): boolean {
 }
 
 export function shiftDayKey(dayKey: DayKey, dayCount: number): DayKey {
-  return parseUtc(dayKey).add(dayCount, 'day').format(DAY_KEY_FORMAT);
+  const date = new Date((getEpochDay(dayKey) + dayCount) * MS_PER_DAY);
+  return date.toISOString().slice(0, DAY_KEY_FORMAT.length);
 }
 
 /**
@@ -39,8 +40,21 @@ export function createTrailingRange(lastDayKey: DayKey, dayCount: number): DayRa
   return { firstDayKey: shiftDayKey(lastDayKey, 1 - dayCount), lastDayKey };
 }
 
+export function countRangeDays({ firstDayKey, lastDayKey }: DayRange): number {
+  return countDaysBetween(firstDayKey, lastDayKey) + 1;
+}
+
+export function isInRange(dayKey: DayKey, { firstDayKey, lastDayKey }: DayRange): boolean {
+  return dayKey >= firstDayKey && dayKey <= lastDayKey;
+}
+
 /** Returns every day of the range in ascending order. */
-export function listCalendarDayKeys({ firstDayKey, lastDayKey }: DayRange): DayKey[] {
-  const dayCount = countDaysBetween(firstDayKey, lastDayKey) + 1;
-  return Array.from({ length: dayCount }, (_, index) => shiftDayKey(firstDayKey, index));
+export function listCalendarDayKeys(range: DayRange): DayKey[] {
+  return Array.from({ length: countRangeDays(range) }, (_, index) =>
+    shiftDayKey(range.firstDayKey, index),
+  );
+}
+
+export function createDayRange(dayKey: DayKey): DayRange {
+  return { firstDayKey: dayKey, lastDayKey: dayKey };
 }

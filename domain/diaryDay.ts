@@ -1,32 +1,43 @@
+import type { DayRecord } from './dayRecord';
 import type { DayKey } from './days';
+import type { Diary } from './diary';
 import type { DietCheckin } from './diet';
-import type { Entry } from './entry';
-import { sortEntries } from './sortEntries';
+import { isMovement, sortEntries, type Entry, type MovementEntry } from './entry';
 
 export interface DiaryDay {
   dayKey: DayKey;
   /** Newest first. */
   entries: Entry[];
   checkin: DietCheckin | null;
+  dayRecord: DayRecord | null;
 }
 
 function createEmptyDay(dayKey: DayKey): DiaryDay {
-  return { dayKey, entries: [], checkin: null };
+  return { dayKey, entries: [], checkin: null, dayRecord: null };
 }
 
-/** Returns the days that have an entry or a check-in, newest first. */
-export function groupByDay(
-  entries: readonly Entry[],
-  checkins: readonly DietCheckin[],
-): DiaryDay[] {
+/** Returns the days that have an entry, a check-in or a day record, newest first. */
+export function groupByDay({
+  entries = [],
+  checkins = [],
+  dayRecords = [],
+}: Partial<Diary>): DiaryDay[] {
   const daysByKey = new Map<DayKey, DiaryDay>();
-  for (const checkin of checkins) {
-    daysByKey.set(checkin.dayKey, { ...createEmptyDay(checkin.dayKey), checkin });
+
+  function getOrCreateDay(dayKey: DayKey): DiaryDay {
+    const day = daysByKey.get(dayKey) ?? createEmptyDay(dayKey);
+    daysByKey.set(dayKey, day);
+    return day;
   }
+
   for (const entry of entries) {
-    const day = daysByKey.get(entry.dayKey) ?? createEmptyDay(entry.dayKey);
-    day.entries.push(entry);
-    daysByKey.set(entry.dayKey, day);
+    getOrCreateDay(entry.dayKey).entries.push(entry);
+  }
+  for (const checkin of checkins) {
+    getOrCreateDay(checkin.dayKey).checkin = checkin;
+  }
+  for (const dayRecord of dayRecords) {
+    getOrCreateDay(dayRecord.dayKey).dayRecord = dayRecord;
   }
 
   const days = [...daysByKey.values()];
@@ -39,4 +50,12 @@ export function groupByDay(
 /** Returns the day of `days` with `dayKey`, or an empty day if there is none. */
 export function getDay(days: readonly DiaryDay[], dayKey: DayKey): DiaryDay {
   return days.find((day) => day.dayKey === dayKey) ?? createEmptyDay(dayKey);
+}
+
+export function isLoggedDay(day: DiaryDay): boolean {
+  return day.entries.length > 0;
+}
+
+export function listMovements(days: readonly DiaryDay[]): MovementEntry[] {
+  return days.flatMap((day) => day.entries.filter(isMovement));
 }

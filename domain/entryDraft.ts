@@ -2,9 +2,8 @@ import type { Entry } from './entry';
 import {
   compareTimestamps,
   getDayKey,
+  getTimestampForDay,
   replaceLocalDateTime,
-  resolveDayKey,
-  resolveLocalDateTime,
   type LocalDateTime,
   type Timestamp,
   type TimeZone,
@@ -24,7 +23,7 @@ export function createEntryDraft(source: EntryDraft['source'], entry: Entry): En
 
 /** Converts a value from the date-time picker to the `occurredAt` of the draft's entry. */
 export function resolvePickedTime(
-  { source, initialEntry }: EntryDraft,
+  { initialEntry }: EntryDraft,
   pickedTime: LocalDateTime,
   now: Timestamp,
   timeZone: TimeZone,
@@ -33,11 +32,9 @@ export function resolvePickedTime(
     const dayKey = getDayKey(pickedTime);
     return dayKey === initialEntry.dayKey
       ? initialEntry.occurredAt
-      : resolveDayKey(dayKey, now, timeZone);
+      : getTimestampForDay(dayKey, now, timeZone);
   }
-  return source === 'existing'
-    ? replaceLocalDateTime(initialEntry.occurredAt, pickedTime)
-    : resolveLocalDateTime(pickedTime, timeZone);
+  return replaceLocalDateTime(initialEntry.occurredAt, pickedTime, now, timeZone);
 }
 
 function isTimeNewOrEdited({ source, initialEntry, entry }: EntryDraft): boolean {

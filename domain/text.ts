@@ -9,3 +9,21 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+
+/**
+ * Returns a form of `text` that is independent of letter case and accents. Lowercasing and then
+ * uppercasing unifies ẞ/ß/ss, ς/σ and ı/i, which neither conversion does alone.
+ */
+export function foldText(text: string): string {
+  return (
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .toUpperCase()
+      .replace(COMBINING_DIACRITICS, '')
+      // Recomposition keeps a term from matching part of a Hangul syllable or a voiced kana.
+      .normalize('NFC')
+  );
+}

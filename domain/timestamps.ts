@@ -48,16 +48,35 @@ export function resolveLocalDateTime(localDateTime: LocalDateTime, timeZone: Tim
 }
 
 /** Returns `now` if `dayKey` is the current day, and local noon of `dayKey` otherwise. */
-export function resolveDayKey(dayKey: DayKey, now: Timestamp, timeZone: TimeZone): Timestamp {
+export function getTimestampForDay(dayKey: DayKey, now: Timestamp, timeZone: TimeZone): Timestamp {
   return dayKey === getDayKey(now) ? now : resolveLocalDateTime(`${dayKey}T12:00:00`, timeZone);
 }
 
-/** Changes the wall-clock time of `timestamp` and keeps its UTC offset. */
+function hasOffsetOfZone(timestamp: Timestamp, timeZone: TimeZone): boolean {
+  return createTimestamp(getEpochMs(timestamp), timeZone) === timestamp;
+}
+
+/**
+ * Changes the wall-clock time of `timestamp`. The result has the offset that `timeZone` has at that
+ * time, unless `timestamp` is from another zone, in which case it keeps its own.
+ */
 export function replaceLocalDateTime(
   timestamp: Timestamp,
   localDateTime: LocalDateTime,
+  now: Timestamp,
+  timeZone: TimeZone,
 ): Timestamp {
-  return localDateTime + timestamp.slice(LOCAL_DATE_TIME_FORMAT.length);
+  const withOwnOffset = localDateTime + timestamp.slice(LOCAL_DATE_TIME_FORMAT.length);
+  // The second comparison recognizes a time in the hour that a daylight-saving change skips.
+  const isFromZone =
+    hasOffsetOfZone(timestamp, timeZone) ||
+    resolveLocalDateTime(getLocalDateTime(timestamp), timeZone) === timestamp;
+  // In the hour that a daylight-saving change repeats, two offsets are valid.
+  const isOwnOffsetValid =
+    hasOffsetOfZone(withOwnOffset, timeZone) && compareTimestamps(withOwnOffset, now) <= 0;
+  return !isFromZone || isOwnOffsetValid
+    ? withOwnOffset
+    : resolveLocalDateTime(localDateTime, timeZone);
 }
 
 export function getLocalDateTime(timestamp: Timestamp): LocalDateTime {

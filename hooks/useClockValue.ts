@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { MS_PER_SECOND } from '@/domain/timestamps';
 
@@ -14,10 +14,7 @@ export function useClockValue<Value extends string | number | boolean>(
   computeValue: (nowMs: number) => Value,
 ): Value {
   const { clock } = useServices();
-  const subscribe = useCallback(
-    (onTick: () => void) =>
-      isTicking ? subscribeToClockTicks(clock, MS_PER_SECOND, onTick) : () => undefined,
-    [clock, isTicking],
-  );
+  const subscribe = (onTick: () => void) =>
+    isTicking ? subscribeToClockTicks(clock, MS_PER_SECOND, onTick) : () => undefined;
   return useSyncExternalStore(subscribe, () => computeValue(clock.getEpochMs()));
 }

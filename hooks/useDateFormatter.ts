@@ -5,7 +5,7 @@ import type { RootState } from '@/store/createAppStore';
 
 import { useAppSelector } from './useAppStore';
 
-const selectDateFormatter = createSelector(
+export const selectDateFormatter = createSelector(
   [(state: RootState) => state.device.locale, (state: RootState) => state.device.todayKey],
   createDateFormatter,
 );

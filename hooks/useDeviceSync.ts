@@ -1,13 +1,19 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { MS_PER_MINUTE } from '@/domain/timestamps';
-import { readDeviceState, setAccessibilityPreferences, setDeviceState } from '@/store/deviceSlice';
+import {
+  readDeviceState,
+  setAccessibilityPreferences,
+  setDeviceState,
+  setIsForeground,
+} from '@/store/deviceSlice';
 
 import { subscribeToClockTicks } from './subscribeToClockTicks';
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Keeps the `device` slice equal to the phone's date, locale and accessibility settings. */
+/** Keeps the `device` slice equal to the phone's date, locale, app state and accessibility settings. */
 export function useDeviceSync(): void {
   const dispatch = useAppDispatch();
   const services = useServices();
@@ -20,6 +26,13 @@ export function useDeviceSync(): void {
       ),
     [dispatch, services],
   );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      dispatch(setIsForeground(appState === 'active')),
+    );
+    return () => subscription.remove();
+  }, [dispatch]);
 
   useEffect(() => {
     async function syncPreferences() {

@@ -7,17 +7,17 @@ import type { Services } from '@/services/types';
 /** Caches database reads. Each feature injects its endpoints. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<SerializedError>(),
-  tagTypes: ['Diary', 'Settings'],
+  tagTypes: ['Diary', 'Settings', 'Timer'],
   endpoints: () => ({}),
 });
 
 /** Adapts `operation` to a `queryFn`; a rejection becomes the endpoint's `error`. */
 export function createQueryFn<Result, Argument>(
-  operation: (argument: Argument, services: Services, signal: AbortSignal) => Promise<Result>,
+  operation: (argument: Argument, services: Services) => Promise<Result>,
 ) {
-  return async (argument: Argument, { extra, signal }: BaseQueryApi) => {
+  return async (argument: Argument, { extra }: BaseQueryApi) => {
     try {
-      return { data: await operation(argument, extra as Services, signal) };
+      return { data: await operation(argument, extra as Services) };
     } catch (error) {
       return { error: miniSerializeError(error) };
     }
@@ -43,6 +43,18 @@ export function defineDiaryQuery<Result, Argument>(
       database.runQuery((repos) => readResult(repos, argument)),
     ),
     providesTags: ['Diary'] as const,
+  };
+}
+
+/** Defines a mutation that runs `write` in one transaction. Visible diary queries then read again. */
+export function defineDiaryMutation<Result, Argument>(
+  write: (repos: Repos, argument: Argument) => Promise<Result>,
+) {
+  return {
+    queryFn: createQueryFn((argument: Argument, { database }) =>
+      database.runTransaction((repos) => write(repos, argument)),
+    ),
+    invalidatesTags: ['Diary'] as const,
   };
 }
 

@@ -1,8 +1,11 @@
 import {
   combineSlices,
   configureStore,
+  createListenerMiddleware,
   type Reducer,
   type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
@@ -10,26 +13,24 @@ import type { Services } from '@/services/types';
 
 import { api } from './api';
 import { deviceSlice, readDeviceState } from './deviceSlice';
-import { dietSheetSlice } from './diary/dietSheetSlice';
-import { entryDraftSlice } from './diary/entryDraftSlice';
+import { draftSlice } from './draftSlice';
+import { startDraftStorage } from './draftStorage';
 import { lockSlice } from './lock/lockSlice';
-import { notificationSlice } from './reminders/notificationSlice';
-import { resetUserState } from './resetUserState';
-import { startupSlice } from './startupSlice';
-import { timerSlice } from './timer/timerSlice';
+import { pendingRouteSlice } from './pendingRouteSlice';
+import { notificationSlice, startReminderSync } from './reminders';
+import { resetUserState, startupSlice } from './startupSlice';
 import { toastSlice } from './toastSlice';
 import { importSlice } from './transfer/importSlice';
 
 const combinedReducer = combineSlices(
   api,
   deviceSlice,
-  dietSheetSlice,
-  entryDraftSlice,
+  draftSlice,
   importSlice,
   lockSlice,
   notificationSlice,
+  pendingRouteSlice,
   startupSlice,
-  timerSlice,
   toastSlice,
 );
 
@@ -45,6 +46,12 @@ const rootReducer: Reducer<RootState, UnknownAction, Partial<RootState>> = (stat
 export function createAppStore(services: Services) {
   // The development checks would traverse thousands of cached or imported rows after every action.
   const ignoredPaths = [api.reducerPath, importSlice.reducerPath];
+  const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+  });
+  startReminderSync(listenerMiddleware.startListening);
+  startDraftStorage(listenerMiddleware.startListening);
+
   return configureStore({
     reducer: rootReducer,
     preloadedState: { device: { ...deviceSlice.getInitialState(), ...readDeviceState(services) } },
@@ -53,7 +60,9 @@ export function createAppStore(services: Services) {
         thunk: { extraArgument: services },
         immutableCheck: { ignoredPaths },
         serializableCheck: { ignoredPaths, ignoreActions: true },
-      }).concat(api.middleware),
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(api.middleware),
     // The default notifies subscribers in the next animation frame, which delays every read.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: false,
@@ -63,3 +72,6 @@ export function createAppStore(services: Services) {
 export type RootState = ReturnType<typeof combinedReducer>;
 export type AppStore = ReturnType<typeof createAppStore>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+
+type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type StartAppListening = TypedStartListening<RootState, AppDispatch, Services>;

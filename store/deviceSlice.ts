@@ -12,11 +12,12 @@ interface DateAndLocale {
 }
 
 /** `createAppStore` replaces `todayKey` and `locale` before the first render. */
-const initialState: DateAndLocale & AccessibilityPreferences = {
+const initialState: DateAndLocale & AccessibilityPreferences & { isForeground: boolean } = {
   todayKey: '1970-01-01',
   locale: { languageTag: 'en-US', uses24HourClock: false, firstWeekdayIndex: 0 },
   isHighContrast: false,
   isScreenReaderEnabled: false,
+  isForeground: true,
 };
 
 export function readDeviceState({ clock, locale }: Services): DateAndLocale {
@@ -34,10 +35,13 @@ export const deviceSlice = createSlice({
         state.locale = payload.locale;
       }
     },
+    setIsForeground(state, { payload }: PayloadAction<boolean>) {
+      state.isForeground = payload;
+    },
     setAccessibilityPreferences(state, { payload }: PayloadAction<AccessibilityPreferences>) {
       Object.assign(state, payload);
     },
   },
 });
 
-export const { setDeviceState, setAccessibilityPreferences } = deviceSlice.actions;
+export const { setDeviceState, setIsForeground, setAccessibilityPreferences } = deviceSlice.actions;

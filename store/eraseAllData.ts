@@ -1,9 +1,9 @@
 import { api } from './api';
 import type { AppThunk } from './createAppStore';
 import { disableLock } from './lock/lockSlice';
-import { resetUserState } from './resetUserState';
 import { loadSettings } from './settingsApi';
-import { completeErase } from './startupSlice';
+import { completeErase, resetUserState } from './startupSlice';
+import { loadTimerSession } from './timerApi';
 import { openToast } from './toastSlice';
 
 /** The pattern is deleted last, so an erase that fails halfway leaves the remainder locked. */
@@ -13,6 +13,7 @@ export function eraseAllData(): AppThunk<Promise<void>> {
     dispatch(resetUserState());
     dispatch(api.util.resetApiState());
     await dispatch(loadSettings());
+    await dispatch(loadTimerSession());
     files.deleteCachedFiles();
     await notifications.cancelAllReminders();
 

@@ -18,10 +18,22 @@ const settingsApi = api.injectEndpoints({
       ),
       invalidatesTags: ['Settings'],
     }),
+    /** Restarts the count of the backup prompt, after a confirmed backup or a dismissal. */
+    resetBackupPrompt: build.mutation<null, { isBackupSaved: boolean }>({
+      queryFn: createVoidQueryFn(({ isBackupSaved }, { database, clock }) =>
+        database.runTransaction(async ({ indexRepo, settingsRepo }) =>
+          settingsRepo.updateSettings({
+            backupDayCount: await indexRepo.countDiaryDays(),
+            ...(isBackupSaved && { lastBackupAt: clock.getTimestamp() }),
+          }),
+        ),
+      ),
+      invalidatesTags: ['Settings'],
+    }),
   }),
 });
 
-export const { useUpdateSettingsMutation } = settingsApi;
+export const { useUpdateSettingsMutation, useResetBackupPromptMutation } = settingsApi;
 
 /** Reads the settings and leaves the subscription open, which keeps `selectSettings` current. */
 export function loadSettings(): AppThunk<Promise<Settings>> {
@@ -35,4 +47,8 @@ const selectSettingsQuery = settingsApi.endpoints.getSettings.select();
 
 export function selectSettings(state: RootState): Settings {
   return selectSettingsQuery(state).data ?? DEFAULT_SETTINGS;
+}
+
+export function selectAreSettingsLoaded(state: RootState): boolean {
+  return selectSettingsQuery(state).data !== undefined;
 }

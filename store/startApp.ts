@@ -1,8 +1,9 @@
 import type { AppThunk } from './createAppStore';
+import { loadDrafts } from './draftStorage';
 import { loadLockState } from './lock/lockThunks';
 import { loadSettings } from './settingsApi';
 import { setStartupStatus } from './startupSlice';
-import { loadTimerSession } from './timer/timerThunks';
+import { loadTimerSession } from './timerApi';
 import { openToast } from './toastSlice';
 
 /** A failure is reported and does not keep the diary from opening. */
@@ -36,6 +37,7 @@ export function startApp(): AppThunk<Promise<void>> {
       }
       await dispatch(loadSettings());
       await dispatch(loadTimerSession());
+      await dispatch(loadDrafts());
       await dispatch(loadLockState());
       dispatch(setStartupStatus('ready'));
     } catch {

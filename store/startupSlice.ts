@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface StartupState {
@@ -23,3 +24,6 @@ export const startupSlice = createSlice({
 });
 
 export const { setStartupStatus, completeErase } = startupSlice.actions;
+
+/** Returns every slice that can hold diary content to its initial state. */
+export const resetUserState = createAction('app/resetUserState');

@@ -1,23 +1,40 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { EntryChange } from './diary/entryWrites';
+import type { DiaryChange } from '@/domain/diary';
+
 import { lockApp } from './lock/lockSlice';
 
 export interface ToastContent {
   kind: 'success' | 'info' | 'error';
   message: string;
   /** If present, the toast offers Undo, which reverts this change. */
-  undoableChange?: EntryChange;
+  undoableChange?: DiaryChange;
 }
 
-const initialState: { content: ToastContent | null } = { content: null };
+/** A toast replaces only the one in its own slot, so no message removes an Undo. */
+export const TOAST_SLOTS = ['failedUndo', 'undo', 'message'] as const;
+
+export type ToastSlot = (typeof TOAST_SLOTS)[number];
+
+function getToastSlot({ kind, undoableChange }: ToastContent): ToastSlot {
+  if (!undoableChange) {
+    return 'message';
+  }
+  return kind === 'error' ? 'failedUndo' : 'undo';
+}
+
+const initialState: Partial<Record<ToastSlot, ToastContent>> = {};
 
 export const toastSlice = createSlice({
   name: 'toast',
   initialState,
   reducers: {
-    openToast: (_state, { payload }: PayloadAction<ToastContent>) => ({ content: payload }),
-    closeToast: () => initialState,
+    openToast(state, { payload }: PayloadAction<ToastContent>) {
+      state[getToastSlot(payload)] = payload;
+    },
+    closeToast(state, { payload: slot }: PayloadAction<ToastSlot>) {
+      delete state[slot];
+    },
   },
   extraReducers: (builder) => builder.addCase(lockApp, () => initialState),
 });

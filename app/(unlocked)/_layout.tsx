@@ -1,10 +1,8 @@
 import { Stack } from 'expo-router';
 
-import { DietSheetContainer } from '@/components/diet/DietSheetContainer';
-import { useReopenEntryForm } from '@/components/entry/form/useReopenEntryForm';
+import { DietSheetContainer } from '@/components/diet/DietSheet';
+import { PendingRoute } from '@/components/navigation/PendingRoute';
 import { ToastContainer } from '@/components/navigation/ToastContainer';
-import { useOpenRequestedTimer } from '@/components/timer/useOpenRequestedTimer';
-import { useOpenPendingImport } from '@/components/transfer/useOpenPendingImport';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 
 // This boundary is inside the store's provider, so an open form's draft survives a render error.
@@ -17,9 +15,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export default function UnlockedLayout() {
-  useReopenEntryForm();
-  useOpenPendingImport();
-  useOpenRequestedTimer();
   return (
     <OverlayHost toast={<ToastContainer />}>
       <Stack screenOptions={{ headerShown: false }}>
@@ -30,6 +25,7 @@ export default function UnlockedLayout() {
         <Stack.Screen name="settings/pattern-lock" options={{ gestureEnabled: false }} />
       </Stack>
       <DietSheetContainer />
+      <PendingRoute />
     </OverlayHost>
   );
 }

@@ -1,19 +1,22 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { TwoColumnGrid } from '@/components/ui/Grid';
+import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { Sheet } from '@/components/ui/Sheet';
 import { ToggleChip } from '@/components/ui/ToggleChip';
 import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { DayKey } from '@/domain/days';
-import { FOOD_TAG_IDS, FOOD_TAG_LABELS, type FoodTagId } from '@/domain/diet';
+import { FOOD_TAG_IDS, FOOD_TAG_LABELS, toggleTag, type FoodTagId } from '@/domain/diet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useSaveCheckinMutation } from '@/store/diary/diaryApi';
-import { toggleDraftTag } from '@/store/diary/dietSheetSlice';
+import { useGetCheckinQuery, useWriteRecordsMutation } from '@/store/diaryApi';
+import { closeSheet, setSheetDraft } from '@/store/draftSlice';
 import { openToast } from '@/store/toastSlice';
 
 import { FOOD_ICONS } from './foodIcons';
@@ -24,19 +27,21 @@ interface DietSheetProps {
   onClose: () => void;
 }
 
-export function DietSheet({ dayKey, savedTags, onClose }: DietSheetProps) {
+function DietSheet({ dayKey, savedTags, onClose }: DietSheetProps) {
   const dispatch = useAppDispatch();
-  const { haptics } = useServices();
-  const { formatDate, formatRelativeDate } = useDateFormatter();
+  const { clock, haptics } = useServices();
+  const { formatDate, formatRelativeDate, formatDayMessage } = useDateFormatter();
   const isToday = useTodayKey() === dayKey;
-  const selectedTags = useAppSelector((state) => state.dietSheet.draftTags) ?? savedTags;
-  const [saveCheckin, { isError }] = useSaveCheckinMutation();
+  const selectedTags = useAppSelector((state) => state.drafts.sheets.dietSheet?.tags) ?? savedTags;
+  const [writeRecords, { isError }] = useWriteRecordsMutation();
 
   const saveTags = useExclusiveAction(async (tags: FoodTagId[]) => {
-    const { error } = await saveCheckin({ dayKey, tags });
+    const { error } = await writeRecords({
+      saved: { checkins: [{ dayKey, tags, updatedAt: clock.getTimestamp() }] },
+    });
     if (!error) {
       haptics.playImpact();
-      dispatch(openToast({ kind: 'success', message: 'Foods saved' }));
+      dispatch(openToast({ kind: 'success', message: formatDayMessage('Foods saved', dayKey) }));
       onClose();
     }
   });
@@ -56,7 +61,11 @@ export function DietSheet({ dayKey, savedTags, onClose }: DietSheetProps) {
             icon={FOOD_ICONS[tagId]}
             label={FOOD_TAG_LABELS[tagId]}
             isSelected={selectedTags.includes(tagId)}
-            onPress={() => dispatch(toggleDraftTag({ tagId, savedTags }))}
+            onPress={() =>
+              dispatch(
+                setSheetDraft({ dietSheet: { dayKey, tags: toggleTag(selectedTags, tagId) } }),
+              )
+            }
           />
         ))}
       </TwoColumnGrid>
@@ -67,4 +76,31 @@ export function DietSheet({ dayKey, savedTags, onClose }: DietSheetProps) {
       </TwoColumnGrid>
     </Sheet>
   );
+}
+
+/** Shows the diet sheet while it has a draft, once that day's check-in is loaded. */
+export function DietSheetContainer() {
+  const dispatch = useAppDispatch();
+  const dayKey = useAppSelector((state) => state.drafts.sheets.dietSheet?.dayKey);
+  const query = useGetCheckinQuery(dayKey ?? skipToken);
+  const closeDietSheet = () => dispatch(closeSheet('dietSheet'));
+
+  if (dayKey !== undefined && query.currentData !== undefined) {
+    return (
+      <DietSheet
+        key={dayKey}
+        dayKey={dayKey}
+        savedTags={query.currentData?.tags ?? []}
+        onClose={closeDietSheet}
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <Sheet title="Foods" dismissLabel="Skip" onDismiss={closeDietSheet}>
+        <QueryPlaceholder query={query} />
+      </Sheet>
+    );
+  }
+  return null;
 }

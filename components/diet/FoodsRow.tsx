@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,14 +10,14 @@ import { FOOD_TAG_LABELS } from '@/domain/diet';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { openDietSheet } from '@/store/diary/dietSheetSlice';
+import { openDietSheet } from '@/store/draftSlice';
 
 import { FOOD_ICONS } from './foodIcons';
 
 const EMPTY_CHECKIN_LABEL = 'None of the listed foods';
 
 /** Shows a day's tags and opens its diet sheet. */
-export const FoodsRow = memo(function FoodsRow({ dayKey, checkin }: Omit<DiaryDay, 'entries'>) {
+export function FoodsRow({ dayKey, checkin }: Pick<DiaryDay, 'dayKey' | 'checkin'>) {
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
   const date = useDateFormatter().formatRelativeDate(dayKey, 'full');
@@ -58,7 +57,7 @@ export const FoodsRow = memo(function FoodsRow({ dayKey, checkin }: Omit<DiaryDa
       </AppText>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   addButton: { justifyContent: 'flex-start', minHeight: 52 },

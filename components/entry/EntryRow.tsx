@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -32,15 +30,7 @@ interface EntryRowProps {
   notesContent?: ReactNode;
 }
 
-/** A refetch creates new entry objects, so they are compared by their fields. */
-function arePropsEqual(
-  { entry: previousEntry, ...previousProps }: EntryRowProps,
-  { entry, ...props }: EntryRowProps,
-): boolean {
-  return shallowEqual(previousEntry, entry) && shallowEqual(previousProps, props);
-}
-
-export const EntryRow = memo(function EntryRow({ entry, notesContent }: EntryRowProps) {
+export function EntryRow({ entry, notesContent }: EntryRowProps) {
   const { formatTime } = useDateFormatter();
   const isLargeText = useIsLargeText();
   const title = formatEntryTitle(entry);
@@ -77,7 +67,7 @@ export const EntryRow = memo(function EntryRow({ entry, notesContent }: EntryRow
       <Icon name="chevron-forward" size={18} color="foregroundMuted" />
     </Touchable>
   );
-}, arePropsEqual);
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },

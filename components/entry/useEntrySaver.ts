@@ -1,62 +1,129 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { ConfirmDialogProps } from '@/components/ui/ConfirmDialog';
 import { DAY_CONFLICT_MESSAGES, SAVE_ERROR_MESSAGE } from '@/constants/messages';
-import type { Entry } from '@/domain/entry';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { DateFormatter } from '@/domain/dateFormatter';
+import type { DayKey } from '@/domain/days';
+import type { DiaryChange } from '@/domain/diary';
+import { isMovement, type Entry, type NewEntryParams } from '@/domain/entry';
+import { useAppDispatch, useAppStore } from '@/hooks/useAppStore';
+import { selectDateFormatter, useDateFormatter } from '@/hooks/useDateFormatter';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useServices } from '@/hooks/useServices';
-import { diaryApi } from '@/store/diary/diaryApi';
-import type { EntryChange } from '@/store/diary/entryWrites';
+import { createNewEntryParams, useServices } from '@/hooks/useServices';
+import { readDeviceState, setDeviceState } from '@/store/deviceSlice';
+import { diaryApi } from '@/store/diaryApi';
+import { openDietSheet, selectHasOpenSheet } from '@/store/draftSlice';
+import { selectSettings } from '@/store/settingsApi';
+import { openToast, type ToastContent } from '@/store/toastSlice';
+import type { SavedEntry, SaveEntryRequest } from '@/usecases/entryWrites';
 
-interface EntrySaverCallbacks {
-  onSuccess: (entry: Entry, change: EntryChange) => void | Promise<void>;
-  onFailure: (failure: { kind: 'info' | 'error'; message: string }) => void;
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+
+interface EntrySaverOptions {
+  /** Whether a saved entry opens the diet sheet of its day, as far as the setting allows. */
+  asksAboutFoods: (entry: Entry) => boolean;
+  onSaved?: () => void;
+  onFailure: (failure: ToastContent) => void;
 }
 
-interface EntrySaver {
-  saveEntry: (entry: Entry) => void;
-  /** Non-null while the user must confirm that a movement replaces the day's no-poop mark. */
-  replaceMarkDialog: ConfirmDialogProps | null;
-}
-
-export function useEntrySaver({ onSuccess, onFailure }: EntrySaverCallbacks): EntrySaver {
+/** Saves an entry, offers Undo and opens the diet sheet. Every screen saves entries through this. */
+export function useEntrySaver({ asksAboutFoods, onSaved, onFailure }: EntrySaverOptions) {
   const dispatch = useAppDispatch();
-  const { haptics } = useServices();
+  const store = useAppStore();
+  const services = useServices();
   const { formatRelativeDate } = useDateFormatter();
-  const [unconfirmedEntry, setUnconfirmedEntry] = useState<Entry | null>(null);
+  const [unconfirmedRequest, setUnconfirmedRequest] = useState<SaveEntryRequest | null>(null);
 
-  const writeEntry = useExclusiveAction(async (entry: Entry, shouldReplaceMark: boolean) => {
+  function completeSave(entry: Entry, { change, isFirstOfDay }: SavedEntry) {
+    services.haptics.playImpact();
+    onSaved?.();
+    // The day or the time zone can have changed since the last clock tick.
+    dispatch(setDeviceState(readDeviceState(services)));
+    const state = store.getState();
+    const message = formatSavedMessage(entry, change, selectDateFormatter(state));
+    dispatch(openToast({ kind: 'success', message, undoableChange: change }));
+    if (
+      asksAboutFoods(entry) &&
+      (isFirstOfDay || selectSettings(state).foodPromptMode === 'everyLog')
+    ) {
+      dispatch(openDietSheet(entry.dayKey));
+    }
+  }
+
+  async function saveEntry(request: SaveEntryRequest): Promise<void> {
     const { data: result } = await dispatch(
-      diaryApi.endpoints.saveEntry.initiate({ entry, shouldReplaceMark }, { track: false }),
+      diaryApi.endpoints.saveEntry.initiate(request, { track: false }),
     );
-    setUnconfirmedEntry(null);
-
+    setUnconfirmedRequest(null);
     if (!result) {
       onFailure({ kind: 'error', message: SAVE_ERROR_MESSAGE });
     } else if (result.status === 'saved') {
-      haptics.playImpact();
-      await onSuccess(entry, result.change);
-    } else if (result.conflict.reason === 'movementOnMarkedDay') {
-      setUnconfirmedEntry(entry);
+      completeSave(request.entry, result);
+    } else if (result.conflict.reason === 'movementOnNoPoopDay') {
+      setUnconfirmedRequest(request);
     } else {
-      const date = formatRelativeDate(entry.dayKey, 'full');
+      const date = formatRelativeDate(request.entry.dayKey, 'full');
       onFailure({
         kind: 'info',
         message: `${date} ${DAY_CONFLICT_MESSAGES[result.conflict.reason]}`,
       });
     }
+  }
+
+  const confirmReplacement = useExclusiveAction(saveEntry);
+  const replacementDialog: ConfirmDialogProps | null = unconfirmedRequest && {
+    title: 'Remove the no-poop mark?',
+    message: `${formatRelativeDate(unconfirmedRequest.entry.dayKey, 'full')} ${DAY_CONFLICT_MESSAGES.movementOnNoPoopDay}. Saving this movement removes the mark. A note on it moves to the day’s note.`,
+    confirmLabel: 'Remove and save',
+    onConfirm: () => confirmReplacement({ ...unconfirmedRequest, shouldReplaceNoPoopEntry: true }),
+    onCancel: () => setUnconfirmedRequest(null),
+  };
+
+  return { saveEntry, replacementDialog };
+}
+
+function formatSavedMessage(
+  entry: Entry,
+  { before }: DiaryChange,
+  { formatTime, formatDayMessage }: DateFormatter,
+): string {
+  if (before.entries?.some(({ id }) => id === entry.id)) {
+    return formatDayMessage('Changes saved', entry.dayKey);
+  }
+  return formatDayMessage(
+    isMovement(entry) ? `Logged at ${formatTime(entry.occurredAt)}` : 'Marked as a no-poop day',
+    entry.dayKey,
+  );
+}
+
+/** Saves an entry without a form. Only an entry of the current day opens the diet sheet. */
+export function useQuickLog() {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const services = useServices();
+  const lastTapMsRef = useRef(0);
+  const { saveEntry, replacementDialog } = useEntrySaver({
+    asksAboutFoods: (entry) => entry.dayKey === store.getState().device.todayKey,
+    onFailure: (failure) => dispatch(openToast(failure)),
   });
 
-  return {
-    saveEntry: (entry) => writeEntry(entry, false),
-    replaceMarkDialog: unconfirmedEntry && {
-      title: 'Remove the no-poop mark?',
-      message: `${formatRelativeDate(unconfirmedEntry.dayKey, 'full')} ${DAY_CONFLICT_MESSAGES.movementOnMarkedDay}. Saving this movement removes the mark and any notes on it.`,
-      confirmLabel: 'Remove and save',
-      onConfirm: () => writeEntry(unconfirmedEntry, true),
-      onCancel: () => setUnconfirmedEntry(null),
+  /** `dayKey` defaults to the current day. */
+  const logEntry = useExclusiveAction(
+    async (createEntry: (params: NewEntryParams) => Entry, dayKey?: DayKey) => {
+      // The write can finish between the taps of a double tap. The open sheet then blocks the
+      // second tap, or a timeout does if no sheet opened.
+      const tapMs = services.clock.getEpochMs();
+      if (
+        Math.abs(tapMs - lastTapMsRef.current) < DOUBLE_TAP_TIMEOUT_MS ||
+        selectHasOpenSheet(store.getState())
+      ) {
+        return;
+      }
+
+      await saveEntry({ entry: createEntry(createNewEntryParams(services, dayKey)) });
+      lastTapMsRef.current = selectHasOpenSheet(store.getState()) ? 0 : tapMs;
     },
-  };
+  );
+
+  return { logEntry, replacementDialog };
 }

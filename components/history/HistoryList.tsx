@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
 import type { DiaryDay } from '@/domain/diaryDay';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
-import { useGetHistoryInfiniteQuery } from '@/store/history/historyApi';
+import { useGetHistoryInfiniteQuery } from '@/store/historyApi';
 
 import { DayHeader } from './DayHeader';
 import { DaySummary } from './DaySummary';
@@ -33,7 +33,7 @@ export function HistoryList({ header }: { header: ReactElement }) {
 
   return (
     <PagedDayList
-      pages={history?.pages}
+      days={history?.pages.flatMap((page) => page.days)}
       query={query}
       header={header}
       renderDay={renderDay}

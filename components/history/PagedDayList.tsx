@@ -1,16 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { SPACING } from '@/constants/layout';
 import type { DiaryDay } from '@/domain/diaryDay';
-import type { DayPage } from '@/store/diary/dayReads';
 
 interface PagedDayListProps extends Pick<FlashListProps<DiaryDay>, 'contentContainerStyle'> {
   /** Undefined until the first page is loaded. */
-  pages: DayPage[] | undefined;
+  days: DiaryDay[] | undefined;
   query: {
     isError: boolean;
     hasNextPage: boolean;
@@ -24,15 +23,14 @@ interface PagedDayListProps extends Pick<FlashListProps<DiaryDay>, 'contentConta
 
 /** A virtualized list of days that loads the next page of `query` near its end. */
 export function PagedDayList({
-  pages,
+  days,
   query,
   header,
   emptyState,
   renderDay,
   contentContainerStyle,
 }: PagedDayListProps) {
-  const days = useMemo(() => pages?.flatMap((page) => page.days) ?? [], [pages]);
-  const isLoaded = pages !== undefined;
+  const isLoaded = days !== undefined;
   const listRef = useRef<FlashListRef<DiaryDay>>(null);
   useScrollToTop(listRef);
 
@@ -42,11 +40,6 @@ export function PagedDayList({
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [isLoaded]);
-
-  const renderItem = useCallback(
-    ({ item }: { item: DiaryDay }) => <View style={styles.item}>{renderDay(item)}</View>,
-    [renderDay],
-  );
 
   function loadNextPage() {
     if (query.hasNextPage) {
@@ -59,12 +52,12 @@ export function PagedDayList({
       ref={listRef}
       data={days}
       keyExtractor={(day) => day.dayKey}
-      renderItem={renderItem}
+      renderItem={({ item }) => <View style={styles.item}>{renderDay(item)}</View>}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={contentContainerStyle}
       ListHeaderComponent={header}
       ListFooterComponent={

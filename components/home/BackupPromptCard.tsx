@@ -5,21 +5,26 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { RowContent } from '@/components/ui/RowContent';
 import { SPACING } from '@/constants/layout';
-import { BACKUP_PROMPT_DAY_COUNT, isBackupPromptDue } from '@/domain/transfer/backup/backupPrompt';
+import { isBackupPromptDue } from '@/domain/settings';
+import { formatCount } from '@/domain/text';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
-import { useSettings } from '@/hooks/useSettings';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useWriteAction } from '@/hooks/useWriteAction';
 import { selectDataOnly } from '@/store/api';
-import { useGetRecentDayKeysQuery } from '@/store/transfer/backupStatus';
+import { useGetDiaryDayCountQuery } from '@/store/diaryApi';
+import { selectSettings, useResetBackupPromptMutation } from '@/store/settingsApi';
 
 export function BackupPromptCard() {
-  const todayKey = useTodayKey();
-  const [settings, updateSettings] = useSettings();
-  const { data: dayKeys } = useGetRecentDayKeysQuery(undefined, {
+  const settings = useAppSelector(selectSettings);
+  const [resetBackupPrompt] = useResetBackupPromptMutation();
+  const dismissPrompt = useWriteAction(async () => {
+    await resetBackupPrompt({ isBackupSaved: false }).unwrap();
+  });
+  const { data: dayCount } = useGetDiaryDayCountQuery(undefined, {
     skip: !useIsActiveTab(),
     selectFromResult: selectDataOnly,
   });
-  if (!dayKeys || !isBackupPromptDue(dayKeys, settings)) {
+  if (dayCount === undefined || !isBackupPromptDue(dayCount, settings)) {
     return null;
   }
   return (
@@ -27,16 +32,14 @@ export function BackupPromptCard() {
       <RowContent
         icon="archive-outline"
         title="Time for a backup?"
-        description={`At least ${BACKUP_PROMPT_DAY_COUNT} days of your diary are only on this phone.`}
+        description={`Your diary has grown by ${formatCount(dayCount - settings.backupDayCount, 'day')}. A backup keeps them if you lose this phone.`}
       />
       <View style={styles.actions}>
         <Button
           variant="text"
           label="Not now"
           accessibilityHint="Hides the backup reminder"
-          onPress={() =>
-            updateSettings({ backupPromptDismissedOn: todayKey, backfilledDayCount: 0 })
-          }
+          onPress={dismissPrompt}
         />
         <Button
           variant="text"

@@ -12,8 +12,8 @@ import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useSettings } from '@/hooks/useSettings';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { selectDataOnly } from '@/store/api';
-import { openDietSheet } from '@/store/diary/dietSheetSlice';
-import { useGetNudgeQuery } from '@/store/insights/insightsApi';
+import { openDietSheet } from '@/store/draftSlice';
+import { useGetNudgeQuery } from '@/store/insightsApi';
 
 export function CompletenessNudge() {
   const dispatch = useAppDispatch();

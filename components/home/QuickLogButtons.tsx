@@ -1,4 +1,4 @@
-import { useQuickLog } from '@/components/entry/useQuickLog';
+import { useQuickLog } from '@/components/entry/useEntrySaver';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { TwoColumnGrid } from '@/components/ui/Grid';
 import { createNoPoopEntry, createNormalMovement } from '@/domain/entry';
@@ -6,7 +6,7 @@ import { createNoPoopEntry, createNormalMovement } from '@/domain/entry';
 import { QuickLogCard } from './QuickLogCard';
 
 export function QuickLogButtons() {
-  const { logEntry, replaceMarkDialog } = useQuickLog();
+  const { logEntry, replacementDialog } = useQuickLog();
   return (
     <>
       <TwoColumnGrid>
@@ -24,7 +24,7 @@ export function QuickLogButtons() {
           onPress={() => logEntry(createNoPoopEntry)}
         />
       </TwoColumnGrid>
-      {replaceMarkDialog && <ConfirmDialog {...replaceMarkDialog} />}
+      {replacementDialog && <ConfirmDialog {...replacementDialog} />}
     </>
   );
 }

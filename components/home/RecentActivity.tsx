@@ -4,7 +4,7 @@ import { hasWarningSign } from '@/domain/abnormality';
 import { getDay } from '@/domain/diaryDay';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useGetWeekOverviewQuery } from '@/store/diary/weekOverviewApi';
+import { useGetWeekOverviewQuery } from '@/store/diaryApi';
 
 import { CompletenessNudge } from './CompletenessNudge';
 import { TodayCard } from './TodayCard';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DAY_STATUS_LABELS, DayStatusTile } from '@/components/entry/DayStatusTile';
@@ -26,7 +25,7 @@ interface WeekStripDayProps {
   isToday: boolean;
 }
 
-const WeekStripDay = memo(function WeekStripDay({ dayKey, status, isToday }: WeekStripDayProps) {
+function WeekStripDay({ dayKey, status, isToday }: WeekStripDayProps) {
   const { formatDate, formatRelativeDate } = useDateFormatter();
   const isLargeText = useIsLargeText();
   const weekday = isToday ? 'Today' : formatDate(dayKey, 'weekday');
@@ -46,7 +45,7 @@ const WeekStripDay = memo(function WeekStripDay({ dayKey, status, isToday }: Wee
       </AppText>
     </Touchable>
   );
-});
+}
 
 export function WeekCard({ days }: { days: DiaryDay[] }) {
   const todayKey = useTodayKey();

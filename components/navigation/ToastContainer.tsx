@@ -1,48 +1,89 @@
 import { useEffect } from 'react';
 
-import { useUndoEntryChange } from '@/components/entry/useUndoEntryChange';
 import { Toast, ToastStack } from '@/components/ui/Toast';
+import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
+import type { DiaryChange } from '@/domain/diary';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
-import { closeToast } from '@/store/toastSlice';
+import { useRevertChangeMutation } from '@/store/diaryApi';
+import { closeSheet } from '@/store/draftSlice';
+import {
+  closeToast,
+  openToast,
+  TOAST_SLOTS,
+  type ToastContent,
+  type ToastSlot,
+} from '@/store/toastSlice';
 
-const MESSAGE_TIMEOUT_MS = 4000;
-const UNDO_TIMEOUT_MS = 8000;
+/** Null keeps the toast until it is used or dismissed. */
+const TIMEOUTS_MS: Record<ToastSlot, number | null> = {
+  message: 4000,
+  undo: 8000,
+  failedUndo: null,
+};
 
-/** Shows, announces and times out the toast in the store. */
-export function ToastContainer() {
+function useUndo(slot: ToastSlot): (change: DiaryChange) => void {
+  const dispatch = useAppDispatch();
+  const [revertChange] = useRevertChangeMutation();
+
+  return useExclusiveAction(async (change: DiaryChange) => {
+    const { data: result } = await revertChange(change);
+    dispatch(closeToast(slot));
+    if (result === undefined) {
+      dispatch(openToast({ kind: 'error', message: SAVE_ERROR_MESSAGE, undoableChange: change }));
+    } else if (result === 'outdated') {
+      dispatch(
+        openToast({ kind: 'info', message: 'That has changed since, so it stays as it is' }),
+      );
+    } else {
+      // The diet sheet belongs to the entry that opened it.
+      if (change.after.entries?.length) {
+        dispatch(closeSheet('dietSheet'));
+      }
+      dispatch(openToast({ kind: 'success', message: 'Undone' }));
+    }
+  });
+}
+
+function TimedToast({ slot, content }: { slot: ToastSlot; content: ToastContent }) {
   const dispatch = useAppDispatch();
   const { accessibility } = useServices();
-  const content = useAppSelector((state) => state.toast.content);
   const isScreenReaderEnabled = useAppSelector((state) => state.device.isScreenReaderEnabled);
-  const undoEntryChange = useUndoEntryChange();
+  const undoChange = useUndo(slot);
+  const { kind, message, undoableChange } = content;
+  // Reaching Undo with a screen reader takes many swipes, so it has no timeout there.
+  const timeoutMs = undoableChange && isScreenReaderEnabled ? null : TIMEOUTS_MS[slot];
 
   useEffect(() => {
-    if (content) {
-      accessibility.announceMessage(content.message);
-    }
+    accessibility.announceMessage(content.message);
   }, [accessibility, content]);
 
   useEffect(() => {
-    // Reaching Undo with a screen reader takes many swipes, so it has no timeout there.
-    if (!content || (content.undoableChange && isScreenReaderEnabled)) {
+    if (timeoutMs === null) {
       return;
     }
-    const timeoutMs = content.undoableChange ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
-    const timeoutId = setTimeout(() => dispatch(closeToast()), timeoutMs);
+    const timeoutId = setTimeout(() => dispatch(closeToast(slot)), timeoutMs);
     return () => clearTimeout(timeoutId);
-  }, [content, dispatch, isScreenReaderEnabled]);
+  }, [content, dispatch, slot, timeoutMs]);
 
-  const undoableChange = content?.undoableChange;
+  return (
+    <Toast
+      kind={kind}
+      message={message}
+      onUndo={undoableChange && (() => undoChange(undoableChange))}
+      onDismiss={() => dispatch(closeToast(slot))}
+    />
+  );
+}
+
+/** Shows, announces and times out the toasts in the store. */
+export function ToastContainer() {
+  const toasts = useAppSelector((state) => state.toast);
   return (
     <ToastStack>
-      {content && (
-        <Toast
-          kind={content.kind}
-          message={content.message}
-          onUndo={undoableChange && (() => undoEntryChange(undoableChange))}
-          onDismiss={() => dispatch(closeToast())}
-        />
+      {TOAST_SLOTS.map(
+        (slot) => toasts[slot] && <TimedToast key={slot} slot={slot} content={toasts[slot]} />,
       )}
     </ToastStack>
   );

@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { syncReminders } from '@/store/reminders/syncReminders';
+import { requestNotificationPermission } from '@/store/reminders';
 
 /** Renders nothing unless notification permission is known to be missing. */
 export function PermissionNotice() {
@@ -23,7 +23,7 @@ export function PermissionNotice() {
         <Button
           variant="pill"
           label="Allow notifications"
-          onPress={() => void dispatch(syncReminders({ shouldRequestPermission: true }))}
+          onPress={() => dispatch(requestNotificationPermission())}
         />
       ) : (
         <Button

@@ -3,7 +3,7 @@ import { RowContent } from '@/components/ui/RowContent';
 import { formatRange } from '@/domain/report/rangeLabel';
 import { formatCount } from '@/domain/text';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import type { ReportContents } from '@/store/report/reportApi';
+import type { ReportContents } from '@/store/reportApi';
 
 interface ReportContentsCardProps {
   contents: ReportContents;

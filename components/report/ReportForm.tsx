@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/ui/ListRow';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { createTrailingRange } from '@/domain/days';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useGetReportContentsQuery } from '@/store/report/reportApi';
+import { useGetReportContentsQuery } from '@/store/reportApi';
 
 import { EmptyRangeCard } from './EmptyRangeCard';
 import { ReportContentsCard } from './ReportContentsCard';

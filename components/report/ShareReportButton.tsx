@@ -6,7 +6,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { FILE_ERROR_MESSAGE, SHARING_UNAVAILABLE_MESSAGE } from '@/constants/messages';
 import type { DayRange } from '@/domain/days';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { shareReport } from '@/store/report/shareReport';
+import { shareReport } from '@/store/reportApi';
 
 interface ShareReportButtonProps {
   range: DayRange;

@@ -6,10 +6,7 @@ import type { TimerSession } from '@/domain/timer';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { useWriteAction } from '@/hooks/useWriteAction';
-import { syncReminders } from '@/store/reminders/syncReminders';
-import { selectSettings } from '@/store/settingsApi';
-import { selectTimerSession } from '@/store/timer/timerSlice';
-import { clearTimer, startTimer, stopTimer, storeTimerDraft } from '@/store/timer/timerThunks';
+import { clearTimer, selectTimerSession, startTimer, stopTimer } from '@/store/timerApi';
 
 import { useTimerPhase } from './useTimer';
 
@@ -17,7 +14,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export function TimerControls() {
   const dispatch = useAppDispatch();
-  const { remindersOn } = useAppSelector(selectSettings);
+
   const session = useAppSelector(selectTimerSession);
   const phase = useTimerPhase();
   const { clock } = useServices();
@@ -26,9 +23,6 @@ export function TimerControls() {
   const handleStart = useWriteAction(async () => {
     startTapTimeRef.current = clock.getEpochMs();
     await dispatch(startTimer());
-    if (remindersOn) {
-      void dispatch(syncReminders({ shouldRequestPermission: true }));
-    }
   });
   const handleStop = useWriteAction(async (runningSession: TimerSession) => {
     // Stop takes the position of Start, so it receives the second tap of a double tap.
@@ -37,11 +31,6 @@ export function TimerControls() {
     }
   });
   const handleDiscard = useWriteAction(() => dispatch(clearTimer()));
-
-  function handleSaveAsLog(stoppedSession: TimerSession) {
-    dispatch(storeTimerDraft(stoppedSession));
-    router.replace('/entry/new');
-  }
 
   if (!session) {
     return <Button icon="play" label="Start" onPress={handleStart} />;
@@ -53,7 +42,7 @@ export function TimerControls() {
   return (
     <>
       <Button variant="secondary" label="Discard" onPress={handleDiscard} />
-      <Button label="Save as log" onPress={() => handleSaveAsLog(session)} />
+      <Button label="Save as log" onPress={() => router.replace('/entry/new?source=timer')} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { selectSettings } from '@/store/settingsApi';
-import { selectTimerSession } from '@/store/timer/timerSlice';
+import { selectTimerSession } from '@/store/timerApi';
 
 import { useElapsedSec } from './useTimer';
 

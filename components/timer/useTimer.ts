@@ -2,7 +2,7 @@ import { getElapsedSec, getTimerPhase, type TimerPhase } from '@/domain/timer';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useClockValue } from '@/hooks/useClockValue';
 import { selectSettings } from '@/store/settingsApi';
-import { selectTimerSession } from '@/store/timer/timerSlice';
+import { selectTimerSession } from '@/store/timerApi';
 
 /** Renders the component every second while the timer runs. */
 export function useElapsedSec(): number {

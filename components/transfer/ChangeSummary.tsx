@@ -1,7 +1,8 @@
 import { ListCard } from '@/components/ui/ListCard';
 import { RowContent } from '@/components/ui/RowContent';
+import { RECORD_NAMES, RECORD_TYPES } from '@/domain/recordTypes';
 import { formatCount } from '@/domain/text';
-import type { ChangeCounts, MergeSummary } from '@/domain/transfer/merge/summarizePlan';
+import type { ChangeCounts, MergeSummary } from '@/domain/transfer/merge/planMerge';
 
 const CHANGE_ROWS = [
   { countName: 'addedCount', icon: 'add', planned: 'To add', applied: 'Added' },
@@ -70,18 +71,15 @@ function CountsCard({ label, counts, phase, formatValue }: CountsCardProps) {
 export function ChangeSummary({ summary, phase }: { summary: MergeSummary; phase: MergePhase }) {
   return (
     <>
-      <CountsCard
-        label="Entries"
-        counts={summary.entries}
-        phase={phase}
-        formatValue={(count) => formatCount(count, 'entry', 'entries')}
-      />
-      <CountsCard
-        label="Foods"
-        counts={summary.checkins}
-        phase={phase}
-        formatValue={(count) => formatCount(count, 'day')}
-      />
+      {RECORD_NAMES.map((name) => (
+        <CountsCard
+          key={name}
+          label={RECORD_TYPES[name].label}
+          counts={summary[name]}
+          phase={phase}
+          formatValue={(count) => formatCount(count, ...RECORD_TYPES[name].countNouns)}
+        />
+      ))}
       {summary.restoresPreferences && (
         <ListCard>
           <RowContent

@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/Button';
-import { hasChanges, type MergeSummary } from '@/domain/transfer/merge/summarizePlan';
+import { hasChanges, type MergeSummary } from '@/domain/transfer/merge/planMerge';
 import type { IgnoredContent } from '@/domain/transfer/types';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 

@@ -1,8 +1,10 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
 import type { DiaryDatabase, Repos } from '@/database/types';
 import { createClock } from '@/services/clock';
-import { isDiaryEmpty } from '@/store/diary/dayReads';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { isDiaryEmpty } from '@/usecases/dayReads';
+import { applyChange } from '@/usecases/diaryRecords';
 
 import type { PreviewOptions } from '../previewOptions';
 import { createSampleDiary, type SampleDiaryOptions } from '../sampleDiary';
@@ -12,13 +14,8 @@ const DATABASE_NAME = 'fennel.db';
 async function seedEmptyDiary(repos: Repos, options: SampleDiaryOptions): Promise<void> {
   if (await isDiaryEmpty(repos)) {
     const clock = createClock();
-    const { entries, checkins } = createSampleDiary(
-      options,
-      clock.getTimestamp(),
-      clock.getTimeZone(),
-    );
-    await repos.entryRepo.saveAll(entries);
-    await repos.checkinRepo.saveAll(checkins);
+    const diary = createSampleDiary(options, clock.getTimestamp(), clock.getTimeZone());
+    await applyChange(repos, { before: {}, after: diary });
   }
 }
 

@@ -1,5 +1,4 @@
-import { isMovement, type Entry, type MovementEntry } from '../entry';
-import { sortEntries } from '../sortEntries';
+import { isMovement, sortEntries, type Entry, type MovementEntry } from '../entry';
 import { compareTimestamps, type Timestamp } from '../timestamps';
 
 /** Returns the latest movement of `entries` that occurred at or before `timestamp`. */
@@ -15,6 +14,17 @@ export function findPreviousMovement(
 
 /** Returns `target` with the type, color and symptoms of `source`. */
 export function copyObservations(source: MovementEntry, target: MovementEntry): MovementEntry {
-  const { bristol, color, pain, strain, urgency, blood, mucus } = source;
-  return { ...target, bristol, color, pain, strain, urgency, blood, mucus };
+  const { bristol, color, pain, strain, urgency, blood, bloodAmount, mucus, incomplete } = source;
+  return {
+    ...target,
+    bristol,
+    color,
+    pain,
+    strain,
+    urgency,
+    blood,
+    bloodAmount,
+    mucus,
+    incomplete,
+  };
 }

@@ -1,5 +1,10 @@
-import { isAbnormalMovement } from '../abnormality';
-import { isMovement, type Entry } from '../entry';
+import type { DayRecord } from '@/domain/dayRecord';
+import { FOOD_TAG_LABELS, type DietCheckin } from '@/domain/diet';
+import type { Entry } from '@/domain/entry';
+import { formatEntryTitle, listDayRecordLabels, listObservationLabels } from '@/domain/entryLabels';
+import { foldText } from '@/domain/text';
+
+export const MAX_SEARCH_LENGTH = 100;
 
 export interface SearchFilters {
   isAbnormalOnly: boolean;
@@ -7,7 +12,7 @@ export interface SearchFilters {
 }
 
 export interface SearchCriteria extends SearchFilters {
-  /** The output of `parseSearchTerms`. */
+  /** The output of `parseSearchTerms`. A record matches if its search text contains them all. */
   terms: string[];
 }
 
@@ -16,60 +21,39 @@ interface NoteSegment {
   isMatch: boolean;
 }
 
-const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
-const TYPOGRAPHIC_APOSTROPHES = /[‘’‚ʼ]/g;
-const TYPOGRAPHIC_QUOTES = /[“”„«»]/g;
+/** The modifier letter apostrophe is typed as punctuation, though Unicode counts it as a letter. */
+const PUNCTUATION = /[\p{P}ʼ]/gu;
 
-/**
- * Returns a form of `text` that is independent of letter case, accents and quote style. Lowercasing
- * and then uppercasing unifies ẞ/ß/ss, ς/σ and ı/i, which neither conversion does alone.
- */
-function foldText(text: string): string {
-  return (
-    text
-      .normalize('NFKD')
-      .toLowerCase()
-      .toUpperCase()
-      .replace(COMBINING_DIACRITICS, '')
-      .replace(TYPOGRAPHIC_APOSTROPHES, "'")
-      .replace(TYPOGRAPHIC_QUOTES, '"')
-      // Recomposition keeps a term from matching part of a Hangul syllable or a voiced kana.
-      .normalize('NFC')
-  );
+/** The result is stored, so a change to it needs a migration. */
+export function createSearchText(...texts: string[]): string {
+  return foldText(texts.join(' ')).replace(PUNCTUATION, '');
 }
 
-/** Returns the folded words of `searchText`. */
-export function parseSearchTerms(searchText: string): string[] {
-  return foldText(searchText).match(/\S+/g) ?? [];
+export function createEntrySearchText(entry: Entry): string {
+  return createSearchText(formatEntryTitle(entry), ...listObservationLabels(entry), entry.notes);
+}
+
+export function createCheckinSearchText({ tags }: DietCheckin): string {
+  return createSearchText(...tags.map((tagId) => FOOD_TAG_LABELS[tagId]));
+}
+
+export function createDayRecordSearchText(record: DayRecord): string {
+  return createSearchText(...listDayRecordLabels(record), record.note);
+}
+
+/** Punctuation separates terms, so "high-fibre" matches both "high-fibre" and "high fibre". */
+export function parseSearchTerms(input: string): string[] {
+  return foldText(input).replace(PUNCTUATION, ' ').match(/\S+/g) ?? [];
 }
 
 export function hasActiveFilter({ isAbnormalOnly, isBloodOnly }: SearchFilters): boolean {
   return isAbnormalOnly || isBloodOnly;
 }
 
-function containsAllTerms(notes: string, terms: readonly string[]): boolean {
-  const foldedNotes = foldText(notes);
-  return terms.every((term) => foldedNotes.includes(term));
-}
-
-/** An entry matches if it passes each active filter and its notes contain every term. */
-export function matchesCriteria(
-  entry: Entry,
-  { terms, isAbnormalOnly, isBloodOnly }: SearchCriteria,
-): boolean {
-  if (isBloodOnly && !entry.blood) {
-    return false;
-  }
-  if (isAbnormalOnly && !(isMovement(entry) && isAbnormalMovement(entry))) {
-    return false;
-  }
-  return terms.length === 0 || (entry.notes !== '' && containsAllTerms(entry.notes, terms));
-}
-
 /** Splits `notes` into words and whitespace, and flags each word that contains a term. */
 export function segmentNotes(notes: string, terms: readonly string[]): NoteSegment[] {
   return notes.split(/(\s+)/).map((text) => {
-    const foldedText = foldText(text);
-    return { text, isMatch: terms.some((term) => foldedText.includes(term)) };
+    const searchText = createSearchText(text);
+    return { text, isMatch: terms.some((term) => searchText.includes(term)) };
   });
 }

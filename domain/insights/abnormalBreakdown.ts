@@ -3,11 +3,15 @@ import type { FoodTagId } from '../diet';
 import { isMovement } from '../entry';
 import type { Observation } from './observations';
 
-export const ABNORMAL_CATEGORIES = ['hardOrNone', 'loose', 'otherSymptoms'] as const;
+export const ABNORMAL_CATEGORIES = [
+  'hardOrNoneDayCount',
+  'looseDayCount',
+  'otherSymptomDayCount',
+] as const;
 
 export type AbnormalCategory = (typeof ABNORMAL_CATEGORIES)[number];
 
-/** Day counts. A day with hard and loose stool is in both; `otherSymptoms` days have neither. */
+/** Day counts. A day with hard and loose stool is in both; `otherSymptomDayCount` days have neither. */
 export type AbnormalBreakdown = Record<AbnormalCategory, number>;
 
 /** Categorizes the abnormal outcome days of the check-ins that include `tagId`. */
@@ -22,8 +26,9 @@ export function computeAbnormalBreakdown(
       isLoose: entries.some((entry) => isMovement(entry) && isLooseType(entry.bristol)),
     }));
   return {
-    hardOrNone: outcomes.filter((outcome) => outcome.isHardOrNone).length,
-    loose: outcomes.filter((outcome) => outcome.isLoose).length,
-    otherSymptoms: outcomes.filter((outcome) => !outcome.isHardOrNone && !outcome.isLoose).length,
+    hardOrNoneDayCount: outcomes.filter((outcome) => outcome.isHardOrNone).length,
+    looseDayCount: outcomes.filter((outcome) => outcome.isLoose).length,
+    otherSymptomDayCount: outcomes.filter((outcome) => !outcome.isHardOrNone && !outcome.isLoose)
+      .length,
   };
 }

@@ -1,7 +1,6 @@
 import type { DayKey } from '../days';
-import type { DiaryDay } from '../diaryDay';
+import { isLoggedDay, type DiaryDay } from '../diaryDay';
 import { formatCount } from '../text';
-import { isLoggedDay } from './rates';
 
 export const NUDGE_DAY_COUNT = 30;
 

@@ -1,9 +1,8 @@
 import { isAbnormalDay } from '../abnormality';
 import { getEpochDay } from '../days';
-import type { DiaryDay } from '../diaryDay';
+import { isLoggedDay, type DiaryDay } from '../diaryDay';
 import type { DietCheckin } from '../diet';
 import type { Entry } from '../entry';
-import { isLoggedDay } from './rates';
 
 export const FOOD_LAGS = ['sameDay', 'nextDay'] as const;
 

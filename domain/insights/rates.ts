@@ -1,10 +1,19 @@
 import { isAbnormalDay } from '../abnormality';
-import type { DiaryDay } from '../diaryDay';
+import { isLoggedDay, type DiaryDay } from '../diaryDay';
 import { formatCount } from '../text';
 
 export interface DayGroup {
   dayCount: number;
   abnormalCount: number;
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns null if `values` is empty. */
+export function computeMean(values: readonly number[]): number | null {
+  return values.length === 0 ? null : sumValues(values) / values.length;
 }
 
 /** Returns a whole percentage, or null if `totalCount` is 0. */
@@ -29,11 +38,7 @@ export function formatAbnormalShare({ abnormalCount, dayCount }: DayGroup, noun 
   return `${abnormalCount} of ${formatCount(dayCount, noun)}`;
 }
 
-export function isLoggedDay(day: DiaryDay): boolean {
-  return day.entries.length > 0;
-}
-
-export function countLoggedDays(days: readonly DiaryDay[]): DayGroup {
+export function summarizeLoggedDays(days: readonly DiaryDay[]): DayGroup {
   return {
     dayCount: days.filter(isLoggedDay).length,
     abnormalCount: days.filter((day) => isAbnormalDay(day.entries)).length,

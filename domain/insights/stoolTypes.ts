@@ -1,9 +1,8 @@
+import { computePercent } from './rates';
 import { isHardType, isLooseType } from '../abnormality';
 import { countDaysBetween, type DayKey } from '../days';
-import type { DiaryDay } from '../diaryDay';
+import { listMovements, type DiaryDay } from '../diaryDay';
 import { BRISTOL_TYPES, type BristolType } from '../entry';
-import { listMovements } from './frequency';
-import { computePercent } from './rates';
 
 export interface StoolTypeCount {
   bristol: BristolType;

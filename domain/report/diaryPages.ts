@@ -1,11 +1,10 @@
+import { html, type Html } from './html';
+import type { Report } from './types';
 import { hasWarningSign } from '../abnormality';
-import type { DiaryDay } from '../diaryDay';
+import { isLoggedDay, type DiaryDay } from '../diaryDay';
 import { FOOD_TAG_LABELS, type DietCheckin } from '../diet';
 import { isMovement, type Entry } from '../entry';
 import { formatEntryTitle, listEntryDetails } from '../entryLabels';
-import { html, type Html } from './html';
-import type { Report } from './types';
-import { isLoggedDay } from '../insights/rates';
 
 /** One day, or consecutive days that have neither an entry nor a check-in. */
 interface DayRun {

@@ -1,12 +1,12 @@
-import type { DateFormatter } from '../dateFormatter';
-import type { DiaryDay } from '../diaryDay';
-import { SEVERITIES, type Severity } from '../entry';
-import { SEVERITY_LABELS } from '../entryLabels';
-import { listMovements } from '../insights/frequency';
-import { formatCount } from '../text';
-import { FINDINGS, hasFinding, type Finding } from './findings';
+import { SYMPTOMS, type Symptom } from '@/domain/symptoms';
+
 import { html, type Html } from './html';
 import type { Report } from './types';
+import type { DateFormatter } from '../dateFormatter';
+import type { DiaryDay } from '../diaryDay';
+import { SEVERITIES } from '../entry';
+import { SEVERITY_LABELS } from '../entryLabels';
+import { formatCount } from '../text';
 
 /** In characters. It limits a row to two lines; the timeline marks every date. */
 const MAX_DATE_LIST_LENGTH = 112;
@@ -25,25 +25,24 @@ function formatLatestDates(days: readonly DiaryDay[], { formatDate }: DateFormat
 }
 
 /** Returns a phrase such as "4 mild, 1 severe". */
-function formatSeverityCounts(severities: readonly Severity[]): string {
+function formatSeverityCounts(severities: readonly number[]): string {
   return SEVERITIES.flatMap((level) => {
     const count = severities.filter((severity) => severity === level).length;
     return count === 0 ? [] : [`${count} ${SEVERITY_LABELS[level].toLowerCase()}`];
   }).join(', ');
 }
 
-function renderRow(finding: Finding, { days, dateFormatter }: Report): Html {
-  const { label, isPresent, getSeverity } = finding;
-  const matchingDays = days.filter((day) => hasFinding(day, finding));
-  const movements = listMovements(matchingDays).filter(isPresent);
-  const isAbsent = movements.length === 0;
+function renderRow(symptom: Symptom, { days, dateFormatter }: Report): Html {
+  const { label, isGraded, listLevels } = symptom;
+  const matchingDays = days.filter((day) => listLevels(day).length > 0);
+  const levels = matchingDays.flatMap(listLevels);
+  const isAbsent = levels.length === 0;
   return html`
     <tr class="${isAbsent && 'muted'}">
       <th scope="row">
-        ${label}
-        ${getSeverity !== undefined && html`<p class="caption">${formatSeverityCounts(movements.map(getSeverity))}</p>`}
+        ${label} ${isGraded && html`<p class="caption">${formatSeverityCounts(levels)}</p>`}
       </th>
-      <td>${movements.length}</td>
+      <td>${levels.length}</td>
       <td>${matchingDays.length}</td>
       <td class="dates">
         ${isAbsent ? 'None recorded' : formatLatestDates(matchingDays, dateFormatter)}
@@ -54,7 +53,7 @@ function renderRow(finding: Finding, { days, dateFormatter }: Report): Html {
 
 export function renderFindingsSection(report: Report): Html {
   return html`
-    <h2>Blood, stool color, pain and urgency</h2>
+    <h2>Symptoms</h2>
     <table class="findings">
       <thead>
         <tr>
@@ -65,7 +64,7 @@ export function renderFindingsSection(report: Report): Html {
         </tr>
       </thead>
       <tbody>
-        ${FINDINGS.map((finding) => renderRow(finding, report))}
+        ${SYMPTOMS.map((symptom) => renderRow(symptom, report))}
       </tbody>
     </table>
   `;

@@ -7,7 +7,7 @@ import { FOOD_LAG_LABELS, formatDifference, MIN_DAYS_MESSAGE } from '../insights
 import { buildFoodTable } from '../insights/foodTable';
 import { FOOD_LAGS, listObservations } from '../insights/observations';
 import {
-  countLoggedDays,
+  summarizeLoggedDays,
   formatAbnormalRate,
   formatAbnormalShare,
   type DayGroup,
@@ -37,7 +37,7 @@ function renderRow(sameDay: FoodComparison, nextDay: FoodComparison): Html {
 }
 
 export function renderFoodSection(days: readonly DiaryDay[]): Html {
-  const abnormalShare = formatAbnormalShare(countLoggedDays(days), 'logged day');
+  const abnormalShare = formatAbnormalShare(summarizeLoggedDays(days), 'logged day');
   const heading = html`
     <h2>
       Abnormal days with and without each food

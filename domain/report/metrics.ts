@@ -1,15 +1,12 @@
-import { isHardType, isLooseType } from '../abnormality';
-import type { DiaryDay } from '../diaryDay';
-import type { BristolType } from '../entry';
-import {
-  computeWeeklyFrequency,
-  formatWeeklyFrequency,
-  listMovements,
-  summarizeNoPoopDays,
-} from '../insights/frequency';
-import { computePercent, countLoggedDays, formatPercent } from '../insights/rates';
-import { formatCount } from '../text';
+import { listMovements } from '@/domain/diaryDay';
+import { formatRate, formatRateBase } from '@/domain/insights/frequency';
+
 import { html, type Html } from './html';
+import type { Report } from './types';
+import { isHardType, isLooseType } from '../abnormality';
+import type { BristolType } from '../entry';
+import { computePercent, formatPercent, summarizeLoggedDays } from '../insights/rates';
+import { formatCount } from '../text';
 
 function renderMetric(label: string, value: string | number, caption: string): Html {
   return html`
@@ -21,10 +18,8 @@ function renderMetric(label: string, value: string | number, caption: string): H
   `;
 }
 
-export function renderMetrics(days: readonly DiaryDay[]): Html {
+export function renderMetrics({ days, frequency, longestGap }: Report): Html {
   const movements = listMovements(days);
-  const maxDailyCount = Math.max(...days.map((day) => listMovements([day]).length));
-  const noPoopSummary = summarizeNoPoopDays(days);
 
   function renderTypeShare(label: string, isMatchingType: (bristol: BristolType) => boolean): Html {
     const count = movements.filter((movement) => isMatchingType(movement.bristol)).length;
@@ -35,21 +30,19 @@ export function renderMetrics(days: readonly DiaryDay[]): Html {
   const metrics = [
     renderMetric(
       'Days logged',
-      `${countLoggedDays(days).dayCount} of ${days.length}`,
+      `${summarizeLoggedDays(days).dayCount} of ${days.length}`,
       formatCount(movements.length, 'movement'),
     ),
-    renderMetric(
-      'Movements a week',
-      formatWeeklyFrequency(computeWeeklyFrequency(days)),
-      `Most in one day: ${maxDailyCount}`,
-    ),
+    frequency !== null &&
+      renderMetric('Movements', formatRate(frequency), formatRateBase(frequency)),
     renderTypeShare('Hard (types 1–2)', isHardType),
     renderTypeShare('Loose (types 6–7)', isLooseType),
-    renderMetric(
-      'No-poop days',
-      noPoopSummary.dayCount,
-      `Most in a row: ${noPoopSummary.longestRunLength}`,
-    ),
+    longestGap !== null &&
+      renderMetric(
+        'Longest gap',
+        formatCount(longestGap.dayCount, 'day'),
+        `${longestGap.noPoopDayCount} marked no poop`,
+      ),
   ];
   return html`<dl class="metrics">${metrics}</dl>`;
 }

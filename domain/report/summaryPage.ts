@@ -20,7 +20,7 @@ export function renderSummaryPage(report: Report): Html {
         <p class="name-field caption">Name</p>
       </header>
       ${[
-        renderMetrics(days),
+        renderMetrics(report),
         renderTimelineSection(report),
         renderFindingsSection(report),
         renderFoodSection(days),

@@ -1,10 +1,11 @@
+import { SYMPTOMS } from '@/domain/symptoms';
+
+import { html, type Html } from './html';
+import type { Report } from './types';
 import { getDayStatus } from '../abnormality';
 import type { DiaryDay } from '../diaryDay';
 import { BRISTOL_TYPES } from '../entry';
 import { formatBristolType } from '../entryLabels';
-import { FINDINGS, hasFinding } from './findings';
-import { html, type Html } from './html';
-import type { Report } from './types';
 import { createDotRadiusScale, isNormalType, listStoolTypePoints } from '../insights/stoolTypes';
 
 const CROSS = html`<path
@@ -43,8 +44,8 @@ export function listEventRows({ days }: Report): TimelineRow[] {
     return { label, marks };
   }
 
-  const findingRows = FINDINGS.map((finding) =>
-    createRow(finding.label, BAR, (day) => hasFinding(day, finding)),
+  const findingRows = SYMPTOMS.map(({ label, listLevels }) =>
+    createRow(label, BAR, (day) => listLevels(day).length > 0),
   );
   return [
     createRow('No poop', CROSS, (day) => getDayStatus(day.entries) === 'noPoop'),

@@ -1,7 +1,8 @@
+import { isLoggedDay } from '@/domain/diaryDay';
+
 import { html, type Html } from './html';
 import { listEventRows, listStoolTypeRows, type TimelineRow } from './timelineRows';
 import type { Report } from './types';
-import { isLoggedDay } from '../insights/rates';
 
 /** Lengths are in SVG user units. */
 const WIDTH = 675;

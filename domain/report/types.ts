@@ -1,3 +1,5 @@
+import type { Period } from '@/domain/insights/frequency';
+
 import type { DateFormatter } from '../dateFormatter';
 import type { DayRange } from '../days';
 import type { DiaryDay } from '../diaryDay';
@@ -8,7 +10,7 @@ export interface ReportOptions {
   dateFormatter: DateFormatter;
 }
 
-export interface Report extends ReportOptions {
+export interface Report extends ReportOptions, Pick<Period, 'frequency' | 'longestGap'> {
   /** Every calendar day of `range`, logged or not, oldest first. */
   days: DiaryDay[];
 }

@@ -2,11 +2,11 @@ import * as v from 'valibot';
 
 import { countDaysBetween, type DayKey } from '@/domain/days';
 import {
+  BLOOD_AMOUNTS,
   BRISTOL_TYPES,
   createNoPoopEntry,
   isMovement,
   MAX_NOTES_LENGTH,
-  SEVERITIES,
   STOOL_COLORS,
   type Entry,
   type NoPoopEntry,
@@ -15,35 +15,26 @@ import { listEntryDetails } from '@/domain/entryLabels';
 import { countCharacters } from '@/domain/text';
 import { getDayKey, type Timestamp, type TimeZone } from '@/domain/timestamps';
 
-import { createDateSchemas } from './dateSchemas';
+import {
+  booleanSchema,
+  createDateSchemas,
+  idSchema,
+  severitySchema,
+  textSchema,
+} from './fieldSchemas';
 import { InvalidValueError, validateRecord } from './invalidFile';
 import { createDuplicateIdCheck } from './recordVersions';
-import type { Imported } from './types';
-
-/** `location` names the record in an error message, as "Row 3". */
-type ValidateEntry = (input: unknown, location: string) => Imported<Entry>;
+import type { RecordValidator } from './types';
 
 const REQUIRED_MESSAGE = 'Every entry needs it.';
-const ID_MESSAGE = 'It must be up to 100 letters, digits and hyphens.';
+
 const BRISTOL_MESSAGE = 'A movement needs a stool type from 1 to 7.';
 const DURATION_MESSAGE = 'It must be a whole number of seconds, 0 or more.';
-
-const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
-
-const severitySchema = v.picklist(SEVERITIES, 'It must be 0, 1, 2 or 3.');
-const booleanSchema = v.boolean('It must be true or false.');
-
-/** iOS's SQLite binding truncates text at NUL, and a lone surrogate has no UTF-8 encoding. */
-function sanitizeText(text: string): string {
-  return text
-    .replaceAll('\0', '')
-    .replace(SURROGATE_PATTERN, (match) => (match.length === 1 ? '\ufffd' : match));
-}
 
 function createEntrySchema(timeZone: TimeZone) {
   const { dayKeySchema, timestampSchema } = createDateSchemas(timeZone);
   const fields = {
-    id: v.pipe(v.string(ID_MESSAGE), v.regex(/^\w[\w-]{0,99}$/, ID_MESSAGE)),
+    id: idSchema,
     occurredAt: timestampSchema,
     dayKey: dayKeySchema,
     color: v.nullable(v.picklist(STOOL_COLORS, `It must be one of ${STOOL_COLORS.join(', ')}.`)),
@@ -52,7 +43,16 @@ function createEntrySchema(timeZone: TimeZone) {
     urgency: severitySchema,
     blood: booleanSchema,
     mucus: booleanSchema,
-    notes: v.pipe(v.string('It must be text.'), v.transform(sanitizeText)),
+    notes: textSchema,
+    // Version 1 files lack the next five fields.
+    nocturnal: v.optional(booleanSchema, false),
+    incomplete: v.optional(booleanSchema, false),
+    accident: v.optional(booleanSchema, false),
+    bloodAmount: v.nullish(
+      v.picklist(BLOOD_AMOUNTS, `It must be one of ${BLOOD_AMOUNTS.join(', ')}.`),
+      null,
+    ),
+    timeUnknown: v.optional(booleanSchema, false),
     durationSec: v.nullable(
       v.message(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), DURATION_MESSAGE),
     ),
@@ -77,11 +77,19 @@ function createEntrySchema(timeZone: TimeZone) {
   );
 }
 
-/** The app shows and edits only the notes of a mark, so its symptoms are kept as text. */
-function moveDetailsToNotes(mark: NoPoopEntry): NoPoopEntry {
-  const { id, occurredAt, dayKey, createdAt, updatedAt } = mark;
-  const notes = [mark.notes, listEntryDetails(mark).join(', ')].filter(Boolean).join('\n');
-  return { ...createNoPoopEntry({ id, occurredAt, now: createdAt }), dayKey, notes, updatedAt };
+/** The app shows and edits only the notes of a no-poop entry, so its symptoms are kept as text. */
+function moveDetailsToNotes(noPoopEntry: NoPoopEntry): NoPoopEntry {
+  const { id, occurredAt, timeUnknown, dayKey, createdAt, updatedAt } = noPoopEntry;
+  const notes = [noPoopEntry.notes, listEntryDetails(noPoopEntry).join(', ')]
+    .filter(Boolean)
+    .join('\n');
+  return {
+    ...createNoPoopEntry({ id, occurredAt, now: createdAt }),
+    timeUnknown,
+    dayKey,
+    notes,
+    updatedAt,
+  };
 }
 
 /** The two can differ by one day, if `occurredAt` was converted to another UTC offset. */
@@ -91,7 +99,7 @@ export function isConsistentDayKey(dayKey: DayKey, occurredAt: Timestamp): boole
 }
 
 /** Returns the validator of one file. What it accepts satisfies the `entries` table's checks. */
-export function createEntryValidator(timeZone: TimeZone): ValidateEntry {
+export function createEntryValidator(timeZone: TimeZone): RecordValidator<Entry> {
   const entrySchema = createEntrySchema(timeZone);
   const checkDuplicateId = createDuplicateIdCheck();
 
@@ -104,6 +112,14 @@ export function createEntryValidator(timeZone: TimeZone): ValidateEntry {
     if (!isConsistentDayKey(entry.dayKey, entry.occurredAt)) {
       const cause = `It must be the day of occurredAt, ${getDayKey(entry.occurredAt)}.`;
       throw new InvalidValueError(location, 'dayKey', entry.dayKey, cause);
+    }
+    if (entry.bloodAmount !== null && !entry.blood) {
+      throw new InvalidValueError(
+        location,
+        'bloodAmount',
+        entry.bloodAmount,
+        'An amount needs blood to be true.',
+      );
     }
     if (entry.notes.length > MAX_NOTES_LENGTH && countCharacters(entry.notes) > MAX_NOTES_LENGTH) {
       const cause = `It has ${countCharacters(entry.notes)} characters, and the limit is ${MAX_NOTES_LENGTH}.`;

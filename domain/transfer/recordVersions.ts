@@ -4,7 +4,7 @@ import { compareTimestamps, type Timestamp } from '@/domain/timestamps';
 import { InvalidValueError } from './invalidFile';
 import type { Imported } from './types';
 
-const CONTENT_FIELDS = [
+export const ENTRY_CONTENT_FIELDS = [
   'occurredAt',
   'dayKey',
   'bristol',
@@ -16,10 +16,23 @@ const CONTENT_FIELDS = [
   'mucus',
   'notes',
   'durationSec',
+  'nocturnal',
+  'incomplete',
+  'accident',
+  'bloodAmount',
+  'timeUnknown',
 ] satisfies (keyof Entry)[];
 
-export function hasSameContent(left: Entry, right: Entry): boolean {
-  return left === right || CONTENT_FIELDS.every((field) => left[field] === right[field]);
+/** Each of `fields` holds a primitive or an array of primitives. */
+export function hasEqualFields<Item>(
+  left: Item,
+  right: Item,
+  fields: readonly (keyof Item)[],
+): boolean {
+  return fields.every(
+    (field) =>
+      left[field] === right[field] || JSON.stringify(left[field]) === JSON.stringify(right[field]),
+  );
 }
 
 export function isNewerVersion<Item extends { updatedAt: Timestamp }>(
@@ -56,7 +69,7 @@ export function createDuplicateIdCheck(): (entry: Imported<Entry>, location: str
     const { record } = entry;
     const previous = entriesById.get(record.id);
     entriesById.set(record.id, { entry, location });
-    if (!previous || hasSameContent(record, previous.entry.record)) {
+    if (!previous || hasEqualFields(record, previous.entry.record, ENTRY_CONTENT_FIELDS)) {
       return;
     }
     const isOrderKnown =

@@ -1,14 +1,8 @@
 import type { DayKey } from '@/domain/days';
-import type { DietCheckin } from '@/domain/diet';
-import type { Entry } from '@/domain/entry';
+import type { DiaryRecords, RecordName } from '@/domain/diary';
 import type { Timestamp, TimeZone } from '@/domain/timestamps';
 
 import type { Preferences } from './backup/backupFormat';
-
-export interface Diary {
-  entries: Entry[];
-  checkins: DietCheckin[];
-}
 
 export interface TextFile {
   name: string;
@@ -21,14 +15,15 @@ export interface Imported<Item> {
   canOverwrite: boolean;
 }
 
+export type ImportedRecords = { [Name in RecordName]: Imported<DiaryRecords[Name]>[] };
+
 /** The validated content of a backup or a CSV file. */
-export interface ImportedDiary {
-  entries: Imported<Entry>[];
-  checkins: Imported<DietCheckin>[];
+export interface ImportedDiary extends ImportedRecords {
   preferences: Preferences | null;
-  /** Null for a CSV file, and for a backup without a valid `createdAt`. */
-  backupCreatedAt: Timestamp | null;
 }
+
+/** `location` names the record in an error message, as "Row 3". */
+export type RecordValidator<Item> = (input: unknown, location: string) => Imported<Item>;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

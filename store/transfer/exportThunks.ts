@@ -1,11 +1,10 @@
 import { exceedsFileSizeLimit } from '@/domain/transfer/parseDiaryFile';
 import type { TextFile } from '@/domain/transfer/types';
 import type { ShareResult } from '@/services/types';
+import { isDiaryEmpty } from '@/usecases/dayReads';
+import { exportBackup, exportCsv } from '@/usecases/diaryTransfer';
 
-import { api } from '../api';
 import type { AppThunk } from '../createAppStore';
-import { exportBackup, exportCsv } from './diaryExport';
-import { isDiaryEmpty } from '../diary/dayReads';
 import { selectIsLocked } from '../lock/lockSlice';
 
 export type ExportResult = ShareResult | 'emptyDiary' | 'tooLarge' | 'locked';
@@ -23,8 +22,8 @@ function shareFile({ name, content }: TextFile, type: 'csv' | 'json'): ExportThu
 
 export function shareCsv({ allowsEmptyFile = false } = {}): ExportThunk {
   return async (dispatch, _getState, { clock, database }) => {
-    const dayKeys = await database.runQuery(({ entryRepo }) =>
-      entryRepo.listDayKeys({ beforeDayKey: null, limit: 1 }),
+    const dayKeys = await database.runQuery(({ entries }) =>
+      entries.listDayKeys({ beforeDayKey: null, limit: 1 }),
     );
     if (dayKeys.length === 0 && !allowsEmptyFile) {
       return 'emptyDiary';
@@ -34,7 +33,6 @@ export function shareCsv({ allowsEmptyFile = false } = {}): ExportThunk {
   };
 }
 
-/** Sets `lastBackupAt` only for a restorable file that reached the share sheet. */
 export function shareBackup(): ExportThunk {
   return async (dispatch, _getState, { clock, database }) => {
     if (await database.runQuery(isDiaryEmpty)) {
@@ -45,13 +43,6 @@ export function shareBackup(): ExportThunk {
     if (exceedsFileSizeLimit(file.content)) {
       return 'tooLarge';
     }
-    const result = await dispatch(shareFile(file, 'json'));
-    if (result === 'opened') {
-      await database.runTransaction(({ settingsRepo }) =>
-        settingsRepo.updateSettings({ lastBackupAt: now, backfilledDayCount: 0 }),
-      );
-      dispatch(api.util.invalidateTags(['Settings']));
-    }
-    return result;
+    return dispatch(shareFile(file, 'json'));
   };
 }

@@ -1,6 +1,6 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { MergeSummary } from '@/domain/transfer/merge/summarizePlan';
+import type { MergeSummary } from '@/domain/transfer/merge/planMerge';
 import type {
   AmbiguousDate,
   DateOrder,

@@ -5,14 +5,16 @@ import {
 } from '@/domain/transfer/parseDiaryFile';
 import type { DateOrder } from '@/domain/transfer/types';
 import type { Services } from '@/services/types';
+import { applyImport, previewImport } from '@/usecases/diaryTransfer';
 
+import { selectImportStep, setImportStep, startImport, type ImportStep } from './importSlice';
 import { api } from '../api';
 import type { AppThunk } from '../createAppStore';
-import { syncReminders } from '../reminders/syncReminders';
-import { waitForPaint } from '../waitForPaint';
-import { recordRestoredBackup } from './backupStatusWrites';
-import { applyImport, previewImport } from './diaryImport';
-import { selectImportStep, setImportStep, startImport, type ImportStep } from './importSlice';
+
+/** Resolves once the current state is on screen. A frame callback runs before its frame is drawn. */
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
 
 const READ_FAILED_STEP: ImportStep = {
   status: 'invalid',
@@ -48,7 +50,7 @@ async function inspectFile(
     return { ...result, bytes };
   }
   const { diary, ...ignored } = result;
-  const summary = await database.runQuery((repos) => previewImport(repos, diary));
+  const summary = await database.runQuery((repos) => previewImport(repos, diary, options.now));
   return { status: 'preview', diary, ignored, summary };
 }
 
@@ -90,16 +92,10 @@ export function writeImportFile(): AppThunk<Promise<void>> {
     setProgress(0);
     await waitForPaint();
     try {
-      const summary = await database.runTransaction(async (repos) => {
-        if (diary.backupCreatedAt !== null) {
-          await recordRestoredBackup(repos, diary.backupCreatedAt, clock.getTimestamp());
-        }
-        return applyImport(repos, diary, setProgress);
-      });
+      const summary = await database.runTransaction((repos) =>
+        applyImport(repos, diary, clock.getTimestamp(), setProgress),
+      );
       dispatch(setImportStep({ status: 'complete', summary }));
-      if (summary.restoresPreferences && diary.preferences?.dailyReminderOn) {
-        void dispatch(syncReminders({ shouldRequestPermission: true }));
-      }
     } catch {
       dispatch(setImportStep({ status: 'writeFailed', diary }));
       return;

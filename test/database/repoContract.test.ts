@@ -1,8 +1,18 @@
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
+import { parseSearchTerms } from '@/domain/history/search';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { writeRecords } from '@/usecases/diaryRecords';
 
 import { createFakeDatabase } from '../fakes/database';
-import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factories';
+import { readSortedDiary } from '../support/diaryDatabase';
+import {
+  buildCheckin,
+  buildDayRecord,
+  buildMedicine,
+  buildMovement,
+  buildNoPoopEntry,
+} from '../support/factories';
+import { VERSION_2_DIARY } from '../support/fixtureDiary';
 import { createNodeSqliteDriver } from '../support/nodeSqliteDriver';
 
 const JANUARY = { firstDayKey: '2027-01-01', lastDayKey: '2027-01-31' };
@@ -19,13 +29,12 @@ describe.each([
   });
 
   const writeEntries = (...entries) =>
-    database.runTransaction(({ entryRepo }) => entryRepo.saveAll(entries));
+    database.runTransaction((repos) => repos.entries.saveAll(entries));
   const listEntries = (range = JANUARY) =>
-    database.runQuery(({ entryRepo }) => entryRepo.listInRange(range));
+    database.runQuery((repos) => repos.entries.listInRange(range));
   const writeCheckins = (...checkins) =>
-    database.runTransaction(({ checkinRepo }) => checkinRepo.saveAll(checkins));
-  const listCheckins = () =>
-    database.runQuery(({ checkinRepo }) => checkinRepo.listInRange(JANUARY));
+    database.runTransaction((repos) => repos.checkins.saveAll(checkins));
+  const listCheckins = () => database.runQuery((repos) => repos.checkins.listInRange(JANUARY));
   const callSettingsRepo = (task) =>
     database.runTransaction(({ settingsRepo }) => task(settingsRepo));
 
@@ -45,13 +54,9 @@ describe.each([
 
       await writeEntries(entry);
 
-      expect(await database.runQuery(({ entryRepo }) => entryRepo.findById(entry.id))).toEqual(
-        entry,
-      );
-    });
-
-    test('returns null for an unknown id', async () => {
-      expect(await database.runQuery(({ entryRepo }) => entryRepo.findById('unknown'))).toBeNull();
+      expect(
+        await database.runQuery((repos) => repos.entries.listByKeys([entry.id, 'unknown'])),
+      ).toEqual([entry]);
     });
 
     test.each(["'); DROP TABLE entries; --", '{"a": 1}', '007', 'null', '辛い 🌶️\r\n"x"\\'])(
@@ -86,17 +91,25 @@ describe.each([
       expect(entries.map((entry) => entry.dayKey).sort()).toEqual(['2027-01-02', '2027-01-03']);
     });
 
-    test('omits entries without notes on request', async () => {
+    test('finds the first day with an entry', async () => {
+      await writeEntries(buildMovement('2027-01-09'), buildNoPoopEntry('2027-01-03'));
+
+      expect(await database.runQuery((repos) => repos.entries.findFirstDayKey())).toBe(
+        '2027-01-03',
+      );
+    });
+
+    test('finds the last day with a movement before a day', async () => {
       await writeEntries(
-        buildMovement('2027-01-09'),
-        buildMovement('2027-01-09', { notes: 'Note' }),
+        buildMovement('2027-01-01'),
+        buildMovement('2027-01-02'),
+        buildNoPoopEntry('2027-01-03'),
+        buildMovement('2027-01-04'),
       );
 
-      const entries = await database.runQuery(({ entryRepo }) =>
-        entryRepo.listInRange(JANUARY, { requiresNotes: true }),
-      );
-
-      expect(entries).toMatchObject([{ notes: 'Note' }]);
+      expect(
+        await database.runQuery((repos) => repos.entries.findLastMovementDayKey('2027-01-04')),
+      ).toBe('2027-01-02');
     });
 
     test('lists distinct days before the cursor, newest first', async () => {
@@ -104,8 +117,8 @@ describe.each([
         ...['01', '02', '03', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)),
       );
 
-      const dayKeys = await database.runQuery(({ entryRepo }) =>
-        entryRepo.listDayKeys({ beforeDayKey: '2027-01-04', limit: 2 }),
+      const dayKeys = await database.runQuery((repos) =>
+        repos.entries.listDayKeys({ beforeDayKey: '2027-01-04', limit: 2 }),
       );
 
       expect(dayKeys).toEqual(['2027-01-03', '2027-01-02']);
@@ -118,7 +131,7 @@ describe.each([
       ];
       await writeEntries(deletedEntry, retainedEntry);
 
-      await database.runTransaction(({ entryRepo }) => entryRepo.deleteByIds([deletedEntry.id]));
+      await database.runTransaction((repos) => repos.entries.deleteByKeys([deletedEntry.id]));
 
       expect(await listEntries()).toEqual([retainedEntry]);
     });
@@ -148,11 +161,81 @@ describe.each([
     test('starts at the newest day when the cursor is null', async () => {
       await writeCheckins(buildCheckin('2027-01-08'), buildCheckin('2027-01-09'));
 
-      const dayKeys = await database.runQuery(({ checkinRepo }) =>
-        checkinRepo.listDayKeys({ beforeDayKey: null, limit: 1 }),
+      const dayKeys = await database.runQuery((repos) =>
+        repos.checkins.listDayKeys({ beforeDayKey: null, limit: 1 }),
       );
 
       expect(dayKeys).toEqual(['2027-01-09']);
+    });
+  });
+
+  test('returns every field of every record type', async () => {
+    await database.runTransaction((repos) => writeRecords(repos, { saved: VERSION_2_DIARY }));
+
+    expect(await readSortedDiary(database)).toEqual(VERSION_2_DIARY);
+  });
+
+  describe('IndexRepo', () => {
+    const records = {
+      entries: [
+        buildMovement('2027-01-04', {
+          id: 'bloody',
+          blood: true,
+          notes: 'Cramps, after 100% dinner',
+        }),
+        buildMovement('2027-01-03', { id: 'normal' }),
+        buildNoPoopEntry('2027-01-02', { id: 'noPoop' }),
+      ],
+      checkins: [buildCheckin('2027-01-04', ['dairy']), buildCheckin('2027-01-03', ['dairy'])],
+      dayRecords: [
+        buildDayRecord('2027-01-01', {
+          bloating: 2,
+          factors: ['bleeding'],
+          medicineIds: ['medicine-Macrogol'],
+          note: 'Train ride',
+        }),
+      ],
+      medicines: [buildMedicine('Macrogol')],
+    };
+
+    beforeEach(() => database.runTransaction((repos) => writeRecords(repos, { saved: records })));
+
+    function searchRecords(input, filters = {}, page = { limit: 10, offset: 0 }) {
+      const criteria = {
+        terms: parseSearchTerms(input),
+        isAbnormalOnly: false,
+        isBloodOnly: false,
+        ...filters,
+      };
+      return database.runQuery(({ indexRepo }) => indexRepo.searchRecords(criteria, page));
+    }
+
+    test('counts each day with an entry, a check-in or a day record once', async () => {
+      expect(await database.runQuery(({ indexRepo }) => indexRepo.countDiaryDays())).toBe(4);
+    });
+
+    test.each([
+      ['din cramp', {}, ['bloody']],
+      ['cramps lunch', {}, []],
+      ["'; DROP TABLE entries; --", {}, []],
+      ['blood', {}, ['bloody']],
+      ['dairy', {}, ['2027-01-04', '2027-01-03']],
+      ['train bloating', {}, ['2027-01-01']],
+      ['macrogol', {}, ['2027-01-01']],
+      ['', { isAbnormalOnly: true }, ['bloody', 'noPoop']],
+      ['', { isBloodOnly: true }, ['bloody', '2027-01-01']],
+      ['dairy', { isAbnormalOnly: true }, ['2027-01-04']],
+    ])('a search for %j with filters %j finds %j', async (input, filters, expectedKeys) => {
+      const { matches } = await searchRecords(input, filters);
+
+      expect(matches.map(({ key }) => key)).toEqual(expectedKeys);
+    });
+
+    test('a page of a search has the total count', async () => {
+      expect(await searchRecords('dairy', {}, { limit: 1, offset: 1 })).toEqual({
+        matches: [{ recordName: 'checkins', key: '2027-01-03' }],
+        totalCount: 2,
+      });
     });
   });
 
@@ -202,6 +285,12 @@ describe.each([
       expect(await callSettingsRepo((repo) => repo.readTimerSession())).toEqual(session);
     });
 
+    test('returns the saved drafts', async () => {
+      await callSettingsRepo((repo) => repo.saveDrafts('{"forms":{}}'));
+
+      expect(await callSettingsRepo((repo) => repo.readDrafts())).toBe('{"forms":{}}');
+    });
+
     test('clears the timer session', async () => {
       await callSettingsRepo((repo) => repo.saveTimerSession(session));
 
@@ -213,8 +302,8 @@ describe.each([
 
   describe('DiaryDatabase', () => {
     function runFailingTransaction() {
-      return database.runTransaction(async ({ entryRepo }) => {
-        await entryRepo.saveAll([buildMovement('2027-01-08')]);
+      return database.runTransaction(async (repos) => {
+        await repos.entries.saveAll([buildMovement('2027-01-08')]);
         throw new Error('task failed');
       });
     }

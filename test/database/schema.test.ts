@@ -7,8 +7,8 @@ import { createNodeSqliteDriver } from '../support/nodeSqliteDriver';
 async function saveMovement(overrides) {
   const database = createSqliteDatabase(createNodeSqliteDriver());
   await database.openDatabase();
-  await database.runTransaction(({ entryRepo }) =>
-    entryRepo.saveAll([buildMovement('2027-01-09', overrides)]),
+  await database.runTransaction((repos) =>
+    repos.entries.saveAll([buildMovement('2027-01-09', overrides)]),
   );
 }
 
@@ -30,6 +30,8 @@ test.each([
   { kind: 'meal' },
   { color: 'blue' },
   { pain: 4 },
+  { bloodAmount: 'streaks' },
+  { blood: true, bloodAmount: 'some' },
   { strain: -1 },
   { urgency: 4 },
   { durationSec: -1 },

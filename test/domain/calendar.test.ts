@@ -49,7 +49,7 @@ test.each([
   ['2027-01-10', 'normal'],
   ['2027-01-11', null],
 ])('with one entry dated tomorrow, the status of %s is %s', (dayKey, expectedStatus) => {
-  const days = groupByDay([buildMovement('2027-01-10')], []);
+  const days = groupByDay({ entries: [buildMovement('2027-01-10')] });
 
   expect(getCalendarStatus(days, dayKey, '2027-01-09')).toBe(expectedStatus);
 });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import {
   createTimestamp,
   getEpochMs,
-  resolveDayKey,
+  getTimestampForDay,
   resolveLocalDateTime,
 } from '@/domain/timestamps';
 import { createTimeZone } from '@/services/clock';
@@ -39,7 +39,7 @@ test.each([
 });
 
 test('a past day resolves to local noon', () => {
-  const timestamp = resolveDayKey(
+  const timestamp = getTimestampForDay(
     '2026-07-01',
     '2027-01-09T07:00:00-08:00',
     createTimeZone('America/Los_Angeles'),

@@ -1,22 +1,26 @@
 import type { DayKeyQuery, DiaryDatabase, Repos } from '@/database/types';
-import type { DayRange } from '@/domain/days';
-import type { DietCheckin } from '@/domain/diet';
-import { isNoPoopEntry, type Entry } from '@/domain/entry';
+import { isAbnormalDay } from '@/domain/abnormality';
+import { isInRange } from '@/domain/days';
+import { groupByDay } from '@/domain/diaryDay';
+import { isMovement, isNoPoopEntry, type Entry } from '@/domain/entry';
+import {
+  createCheckinSearchText,
+  createDayRecordSearchText,
+  createEntrySearchText,
+  createSearchText,
+} from '@/domain/history/search';
+import { createEmptyDiary, mapRecordNames, RECORD_TYPES } from '@/domain/recordTypes';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createTaskQueue } from '@/domain/taskQueue';
 
 function createEmptyTables() {
   return {
-    entries: [] as Entry[],
-    checkins: [] as DietCheckin[],
+    ...createEmptyDiary(),
+    drafts: null,
     settings: DEFAULT_SETTINGS,
     patternDigest: null,
     timerSession: null,
   };
-}
-
-function filterByRange(rows, { firstDayKey, lastDayKey }: DayRange) {
-  return rows.filter(({ dayKey }) => dayKey >= firstDayKey && dayKey <= lastDayKey);
 }
 
 function listDayKeys(rows, { beforeDayKey, limit }: DayKeyQuery) {
@@ -27,11 +31,39 @@ function listDayKeys(rows, { beforeDayKey, limit }: DayKeyQuery) {
     .slice(0, limit);
 }
 
-function upsertRows(storedRows, newRows, primaryKey: string) {
-  return [...new Map([...storedRows, ...newRows].map((row) => [row[primaryKey], row])).values()];
+function searchRecords(tables, { terms, isAbnormalOnly, isBloodOnly }, { limit, offset }) {
+  const containsTerms = (text) => terms.every((term) => text.includes(term));
+  const passesFilters = (entry) =>
+    (!isAbnormalOnly || isAbnormalDay([entry])) && (!isBloodOnly || entry.blood);
+  const getDayText = (record) =>
+    createSearchText(
+      createDayRecordSearchText(record),
+      ...tables.medicines
+        .filter(({ id }) => record.medicineIds.includes(id))
+        .map(({ name }) => name),
+    );
+
+  const matches = groupByDay(tables).flatMap(({ dayKey, entries, checkin, dayRecord }) => {
+    const isDayMatch =
+      terms.length > 0 && ((!isAbnormalOnly && !isBloodOnly) || entries.some(passesFilters));
+    const isBleedingMatch =
+      isBloodOnly && !isAbnormalOnly && dayRecord?.factors.includes('bleeding');
+    return [
+      ...entries
+        .filter((entry) => passesFilters(entry) && containsTerms(createEntrySearchText(entry)))
+        .map(({ id }) => ({ recordName: 'entries', key: id })),
+      checkin &&
+        isDayMatch &&
+        containsTerms(createCheckinSearchText(checkin)) && { recordName: 'checkins', key: dayKey },
+      dayRecord &&
+        (isDayMatch || isBleedingMatch) &&
+        containsTerms(getDayText(dayRecord)) && { recordName: 'dayRecords', key: dayKey },
+    ].filter(Boolean);
+  });
+  return { matches: matches.slice(offset, offset + limit), totalCount: matches.length };
 }
 
-function assertOneMarkPerDay(entries: Entry[]) {
+function assertOneNoPoopEntryPerDay(entries: Entry[]) {
   const dayKeys = entries.filter(isNoPoopEntry).map((entry) => entry.dayKey);
   if (new Set(dayKeys).size < dayKeys.length) {
     throw new Error('UNIQUE constraint failed: entries.dayKey');
@@ -50,29 +82,46 @@ export function createFakeDatabase() {
       throw new Error('write rejected by failNextWrite()');
     }
     Object.assign(tables, changes);
-    assertOneMarkPerDay(tables.entries);
+    assertOneNoPoopEntryPerDay(tables.entries);
+  }
+
+  function createRepo(name) {
+    const { getKey } = RECORD_TYPES[name];
+    return {
+      listAll: async () => tables[name],
+      listByKeys: async (keys) => tables[name].filter((row) => keys.includes(getKey(row))),
+      listInRange: async (range) => tables[name].filter((row) => isInRange(row.dayKey, range)),
+      listDayKeys: async (query) => listDayKeys(tables[name], query),
+      saveAll: async (rows) =>
+        writeTables({
+          [name]: [
+            ...new Map([...tables[name], ...rows].map((row) => [getKey(row), row])).values(),
+          ],
+        }),
+      deleteByKeys: async (keys) =>
+        writeTables({ [name]: tables[name].filter((row) => !keys.includes(getKey(row))) }),
+    };
   }
 
   const repos: Repos = {
-    entryRepo: {
-      findById: async (id) => tables.entries.find((entry) => entry.id === id) ?? null,
-      listInRange: async (range, filter) =>
-        filterByRange(tables.entries, range).filter(
-          ({ notes }) => !filter?.requiresNotes || notes !== '',
-        ),
-      listDayKeys: async (query) => listDayKeys(tables.entries, query),
-      saveAll: async (entries) =>
-        writeTables({ entries: upsertRows(tables.entries, entries, 'id') }),
-      deleteByIds: async (ids) =>
-        writeTables({ entries: tables.entries.filter(({ id }) => !ids.includes(id)) }),
+    ...mapRecordNames(createRepo),
+    entries: {
+      ...createRepo('entries'),
+      findFirstDayKey: async () => tables.entries.map(({ dayKey }) => dayKey).sort()[0] ?? null,
+      findLastMovementDayKey: async (beforeDayKey) =>
+        listDayKeys(tables.entries.filter(isMovement), { beforeDayKey, limit: 1 })[0] ?? null,
     },
-    checkinRepo: {
-      listInRange: async (range) => filterByRange(tables.checkins, range),
-      listDayKeys: async (query) => listDayKeys(tables.checkins, query),
-      saveAll: async (checkins) =>
-        writeTables({ checkins: upsertRows(tables.checkins, checkins, 'dayKey') }),
+    indexRepo: {
+      countDiaryDays: async () => groupByDay(tables).length,
+      searchRecords: async (criteria, page) => searchRecords(tables, criteria, page),
     },
     settingsRepo: {
+      readDrafts: async () => tables.drafts,
+      saveDrafts: async (drafts) => {
+        if (drafts !== tables.drafts) {
+          writeTables({ drafts });
+        }
+      },
       readSettings: async () => tables.settings,
       updateSettings: async (changes) =>
         writeTables({ settings: { ...tables.settings, ...changes } }),

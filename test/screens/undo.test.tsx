@@ -15,15 +15,15 @@ test('Undo of a log removes the entry and closes its diet sheet', async () => {
   expect(screen.queryByText('What did you eat today?')).toBeNull();
 });
 
-test('Undo of a log restores the no-poop mark that it replaced', async () => {
-  const mark = buildNoPoopEntry(TODAY, { notes: 'Bloated' });
-  const { database } = await renderApp('/', { entries: [mark] });
+test('Undo of a log restores the no-poop entry that it replaced', async () => {
+  const noPoopEntry = buildNoPoopEntry(TODAY, { notes: 'Bloated' });
+  const { database } = await renderApp('/', { entries: [noPoopEntry] });
   await pressButton('Normal');
   await pressButton('Remove and save');
 
   await pressButton('Undo');
 
-  expect(database.tables.entries).toEqual([mark]);
+  expect(database.tables.entries).toEqual([noPoopEntry]);
 });
 
 test('Undo of a delete restores the entry', async () => {

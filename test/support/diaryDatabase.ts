@@ -1,9 +1,11 @@
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
-import { readDiary } from '@/store/transfer/diaryExport';
-import { applyImport } from '@/store/transfer/diaryImport';
+import { mapRecordNames, RECORD_TYPES } from '@/domain/recordTypes';
+import { readDiary, writeRecords } from '@/usecases/diaryRecords';
+import { applyImport } from '@/usecases/diaryTransfer';
 
 import { parseValidFile } from './diaryFiles';
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
+import { NOW } from '../screenStates/stateActions';
 
 /** Property tests open hundreds of databases, and would spend most of their time in fsync. */
 export function createUnsyncedDriver() {
@@ -17,21 +19,19 @@ export function createUnsyncedDriver() {
 }
 
 /** Returns a real SQLite database that holds the given records. */
-export async function createDiaryDatabase({ entries = [], checkins = [] } = {}) {
+export async function createDiaryDatabase(records = {}) {
   const database = createSqliteDatabase(createUnsyncedDriver());
   await database.openDatabase();
-  await database.runTransaction(async ({ entryRepo, checkinRepo }) => {
-    await entryRepo.saveAll(entries);
-    await checkinRepo.saveAll(checkins);
-  });
+  await database.runTransaction((repos) => writeRecords(repos, { saved: records }));
   return database;
 }
 
-export function sortDiary({ entries, checkins }) {
-  return {
-    entries: entries.toSorted((left, right) => left.id.localeCompare(right.id)),
-    checkins: checkins.toSorted((left, right) => left.dayKey.localeCompare(right.dayKey)),
-  };
+/** Returns a whole diary with each list in key order. */
+export function sortDiary(diary) {
+  return mapRecordNames((name) => {
+    const { getKey } = RECORD_TYPES[name];
+    return (diary[name] ?? []).toSorted((left, right) => getKey(left).localeCompare(getKey(right)));
+  });
 }
 
 export async function readSortedDiary(database) {
@@ -44,5 +44,5 @@ export function readSettings(database) {
 
 export function importFile(database, content: string, onProgress = jest.fn()) {
   const file = parseValidFile(content);
-  return database.runTransaction((repos) => applyImport(repos, file, onProgress));
+  return database.runTransaction((repos) => applyImport(repos, file, NOW, onProgress));
 }

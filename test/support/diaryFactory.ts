@@ -34,6 +34,5 @@ export function buildDiary(daySpecs: DaySpec[]) {
 }
 
 export function buildDiaryDays(daySpecs: DaySpec[]) {
-  const { entries, checkins } = buildDiary(daySpecs);
-  return groupByDay(entries, checkins);
+  return groupByDay(buildDiary(daySpecs));
 }

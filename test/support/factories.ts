@@ -1,3 +1,4 @@
+import { createEmptyDayRecord } from '@/domain/dayRecord';
 import type { FoodTagId } from '@/domain/diet';
 import {
   createNoPoopEntry,
@@ -25,4 +26,36 @@ export function buildNoPoopEntry(dayKey: string, overrides: Partial<NoPoopEntry>
 
 export function buildCheckin(dayKey: string, tags: FoodTagId[] = []) {
   return { dayKey, tags, updatedAt: `${dayKey}T08:01:00-08:00` };
+}
+
+export function buildDayRecord(dayKey: string, overrides = {}) {
+  return { ...createEmptyDayRecord(dayKey, `${dayKey}T08:02:00-08:00`), ...overrides };
+}
+
+export function buildMedicine(name: string, overrides = {}) {
+  return {
+    id: `medicine-${name.replace(/\W/g, '')}`,
+    name,
+    archived: false,
+    updatedAt: '2027-01-01T08:00:00-08:00',
+    ...overrides,
+  };
+}
+
+export function buildChangeMarker(dayKey: string, label = 'Started psyllium') {
+  return { id: `marker-${dayKey}`, dayKey, label, updatedAt: `${dayKey}T08:03:00-08:00` };
+}
+
+export function buildFoodTrial(startDayKey: string, overrides = {}) {
+  return {
+    id: `trial-${startDayKey}`,
+    tagId: 'dairy',
+    portion: '',
+    startDayKey,
+    blockDayCount: 3,
+    startsWithFood: [true, false, false, true, false, false, true],
+    stoppedOn: null,
+    updatedAt: `${startDayKey}T08:04:00-08:00`,
+    ...overrides,
+  };
 }

@@ -1,5 +1,5 @@
 /** The diary from which the version 1 files in test/fixtures/ were written. */
-export const FIXTURE_DIARY = {
+const VERSION_1_RECORDS = {
   entries: [
     {
       id: '3f2b8c1e-7a4d-4e59-9b60-000000000001',
@@ -95,5 +95,84 @@ export const FIXTURE_DIARY = {
     },
     { dayKey: '2026-12-24', tags: [], updatedAt: '2026-12-25T08:01:00+05:45' },
     { dayKey: '2027-01-05', tags: ['dairy'], updatedAt: '2027-01-05T19:00:00-08:00' },
+  ],
+};
+
+const VERSION_2_DEFAULTS = {
+  nocturnal: false,
+  incomplete: false,
+  accident: false,
+  bloodAmount: null,
+  timeUnknown: false,
+};
+
+export const VERSION_1_DIARY = {
+  entries: VERSION_1_RECORDS.entries.map((entry) => ({ ...entry, ...VERSION_2_DEFAULTS })),
+  checkins: VERSION_1_RECORDS.checkins,
+  dayRecords: [],
+  medicines: [],
+  changeMarkers: [],
+  foodTrials: [],
+};
+
+/** The diary from which the version 2 files were written. */
+export const VERSION_2_DIARY = {
+  entries: VERSION_1_DIARY.entries.map((entry, index) => ({
+    ...entry,
+    ...[
+      { timeUnknown: true },
+      { bloodAmount: 'streaks', incomplete: true },
+      { nocturnal: true, accident: true },
+    ][index],
+  })),
+  checkins: VERSION_1_DIARY.checkins,
+  dayRecords: [
+    {
+      dayKey: '2026-11-01',
+      bellyPain: 3,
+      bloating: 0,
+      factors: ['period', 'bleeding'],
+      medicineIds: ['medicine-1', 'medicine-2'],
+      note: '=Long "train" ride,\nno water 🚆',
+      updatedAt: '2026-11-01T21:00:00-08:00',
+    },
+    {
+      dayKey: '2027-01-06',
+      bellyPain: null,
+      bloating: null,
+      factors: ['stress', 'poor-sleep'],
+      medicineIds: [],
+      note: '',
+      updatedAt: '2027-01-06T21:00:00-08:00',
+    },
+  ],
+  medicines: [
+    { id: 'medicine-1', name: 'Macrogol', archived: false, updatedAt: '2026-10-01T09:00:00-07:00' },
+    {
+      id: 'medicine-2',
+      name: 'Kräuter <tea>',
+      archived: true,
+      updatedAt: '2026-12-01T09:00:00-08:00',
+    },
+  ],
+  changeMarkers: [
+    {
+      id: 'marker-1',
+      dayKey: '2026-12-01',
+      label: 'Started psyllium',
+      updatedAt: '2026-12-01T09:01:00-08:00',
+    },
+  ],
+  foodTrials: [
+    {
+      id: 'trial-1',
+      tagId: 'dairy',
+      portion: 'One glass of milk',
+      startDayKey: '2026-10-05',
+      blockDayCount: 3,
+      startsWithFood: [true, false, false, true, true, false, true],
+      stoppedOn: '2026-11-01',
+      updatedAt: '2026-11-01T21:05:00-08:00',
+    },
   ],
 };

@@ -24,12 +24,11 @@ async function mountRoutes(services, initialUrl: string) {
 /** Launches the real routes on fake services, in Los Angeles, and returns the services. */
 export async function renderApp(
   initialUrl = '/',
-  { entries = [], checkins = [], settings = {}, now = NOW, services = createFakeServices() } = {},
+  { settings = {}, now = NOW, services = createFakeServices(), ...records } = {},
 ) {
   jest.useFakeTimers({ now: new Date(now) });
   Object.assign(services.database.tables, {
-    entries,
-    checkins,
+    ...records,
     settings: { ...DEFAULT_SETTINGS, ...settings },
   });
   await mountRoutes(services, initialUrl);

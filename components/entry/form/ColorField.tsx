@@ -1,8 +1,7 @@
 import { Section } from '@/components/ui/Section';
 import { Swatch, SwatchGroup } from '@/components/ui/Swatch';
 import { STOOL_SWATCHES } from '@/constants/colors';
-import { STOOL_COLORS, type StoolColor } from '@/domain/entry';
-import { STOOL_COLOR_LABELS } from '@/domain/entryLabels';
+import { STOOL_COLOR_LABELS, STOOL_COLORS, type StoolColor } from '@/domain/entry';
 
 interface ColorFieldProps {
   value: StoolColor | null;

@@ -6,22 +6,29 @@ import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { Entry } from '@/domain/entry';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useDeleteEntryMutation } from '@/store/diary/diaryApi';
+import { useWriteRecordsMutation } from '@/store/diaryApi';
 import { openToast } from '@/store/toastSlice';
 
 export function DeleteEntryButton({ entry }: { entry: Entry }) {
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
-  const [deleteEntry, { isError, reset }] = useDeleteEntryMutation();
+  const [writeRecords, { isError, reset }] = useWriteRecordsMutation();
+  const { formatDayMessage } = useDateFormatter();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const confirmDelete = useExclusiveAction(async () => {
-    const { error } = await deleteEntry(entry.id);
-    if (!error) {
+    const { data: undoableChange } = await writeRecords({ deleted: { entries: [entry] } });
+    if (undoableChange) {
       closeScreen();
-      const undoableChange = { savedEntry: null, deletedEntry: entry };
-      dispatch(openToast({ kind: 'success', message: 'Entry deleted', undoableChange }));
+      dispatch(
+        openToast({
+          kind: 'success',
+          message: formatDayMessage('Entry deleted', entry.dayKey),
+          undoableChange,
+        }),
+      );
     }
   });
 

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { PAGE_GUTTER, SPACING } from '@/constants/layout';
-import { useAppSelector } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -30,9 +29,8 @@ export function EntryFormHeader({
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
 
   const cancelForm = hasUnsavedNotes ? () => setIsDiscardDialogOpen(true) : closeScreen;
-  // After an unlock, the diet sheet can mount before the form below it.
-  const isDietSheetOpen = useAppSelector((state) => state.dietSheet.dayKey !== null);
-  useHardwareBack(cancelForm, { isEnabled: !isDietSheetOpen });
+
+  useHardwareBack(cancelForm);
 
   const heading = (
     <AppText role="heading" variant={isLargeText ? 'control' : 'cardHeading'}>

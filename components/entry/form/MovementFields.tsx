@@ -48,7 +48,7 @@ export function MovementFields({ movement, onChange }: MovementFieldsProps) {
           icon="water-outline"
           title="Blood"
           isOn={movement.blood}
-          onChange={(blood) => updateFields({ blood })}
+          onChange={(blood) => updateFields({ blood, bloodAmount: null })}
         />
         <SwitchRow
           icon="ellipse-outline"

@@ -9,7 +9,7 @@ import { formatEntryTitle, listEntryDetails } from '@/domain/entryLabels';
 import { copyObservations } from '@/domain/history/previousMovement';
 import type { Timestamp } from '@/domain/timestamps';
 import { useServices } from '@/hooks/useServices';
-import { useGetPreviousMovementQuery } from '@/store/diary/diaryApi';
+import { useGetPreviousMovementQuery } from '@/store/diaryApi';
 
 const LABEL = 'Same as last time';
 

@@ -5,7 +5,7 @@ import { getDay } from '@/domain/diaryDay';
 import { getMonthRange } from '@/domain/history/calendar';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useGetCalendarMonthQuery } from '@/store/history/historyApi';
+import { useGetCalendarMonthQuery } from '@/store/historyApi';
 
 import { CalendarLegend } from './CalendarLegend';
 import { MonthGrid } from './MonthGrid';

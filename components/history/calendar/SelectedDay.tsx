@@ -2,30 +2,21 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { DayCard } from '@/components/entry/DayCard';
-import { useQuickLog } from '@/components/entry/useQuickLog';
+import { useQuickLog } from '@/components/entry/useEntrySaver';
 import { Button } from '@/components/ui/Button';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
 import type { DiaryDay } from '@/domain/diaryDay';
-import { createNoPoopEntry, createNormalMovement } from '@/domain/entry';
-import { createEntryDraft } from '@/domain/entryDraft';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { useServices } from '@/hooks/useServices';
+import { createNoPoopEntry } from '@/domain/entry';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { storeEntryDraft } from '@/store/diary/entryDraftSlice';
-import { createNewEntryParams } from '@/store/diary/newEntryParams';
 
 import { DayHeader } from '../DayHeader';
 
 export function SelectedDay({ day }: { day: DiaryDay }) {
-  const dispatch = useAppDispatch();
-  const services = useServices();
   const { logEntry } = useQuickLog();
   const isFuture = day.dayKey > useTodayKey();
 
   function openEntryForm() {
-    const movement = createNormalMovement(createNewEntryParams(services, day.dayKey));
-    dispatch(storeEntryDraft(createEntryDraft('new', movement)));
-    router.navigate('/entry/new');
+    router.navigate({ pathname: '/entry/new', params: { dayKey: day.dayKey } });
   }
 
   return (

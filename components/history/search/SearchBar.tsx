@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TARGET_SIZE, PAGE_GUTTER, RADII, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/textStyles';
+import { MAX_SEARCH_LENGTH } from '@/domain/history/search';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 
@@ -38,6 +39,7 @@ export function SearchBar({ onSearch }: { onSearch: (searchText: string) => void
           placeholderTextColor={colors.foregroundMuted}
           value={text}
           onChangeText={setText}
+          maxLength={MAX_SEARCH_LENGTH}
           autoFocus
           autoCapitalize="none"
           autoComplete="off"

@@ -1,3 +1,4 @@
+import { FoodsRow } from '@/components/diet/FoodsRow';
 import { EntryRow } from '@/components/entry/EntryRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
@@ -6,7 +7,6 @@ import { segmentNotes, type SearchCriteria } from '@/domain/history/search';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { DayHeader } from '../DayHeader';
-import { useMatchingEntries } from './useMatchingEntries';
 
 function HighlightedNotes({ notes, terms }: { notes: string; terms: string[] }) {
   const { colors } = useAppTheme();
@@ -28,21 +28,18 @@ function HighlightedNotes({ notes, terms }: { notes: string; terms: string[] }) 
 
 /** The matching entries of one day. Notes are shown in full, since a match can be at their end. */
 export function SearchResultDay({ day, criteria }: { day: DiaryDay; criteria: SearchCriteria }) {
-  const entries = useMatchingEntries(day, criteria);
-  if (entries.length === 0) {
-    return null;
-  }
   return (
     <>
       <DayHeader dayKey={day.dayKey} />
       <ListCard>
-        {entries.map((entry) => (
+        {day.entries.map((entry) => (
           <EntryRow
             key={entry.id}
             entry={entry}
             notesContent={<HighlightedNotes notes={entry.notes} terms={criteria.terms} />}
           />
         ))}
+        {day.checkin && <FoodsRow dayKey={day.dayKey} checkin={day.checkin} />}
       </ListCard>
     </>
   );

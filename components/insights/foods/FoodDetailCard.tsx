@@ -13,15 +13,16 @@ import { formatCount } from '@/domain/text';
 import { LabelledBar } from '../LabelledBar';
 
 const CATEGORY_LABELS: Record<AbnormalCategory, string> = {
-  hardOrNone: 'Hard or none',
-  loose: 'Loose',
-  otherSymptoms: 'Other symptoms',
+  hardOrNoneDayCount: 'Hard or none',
+  looseDayCount: 'Loose',
+  otherSymptomDayCount: 'Other symptoms',
 };
 
 export function FoodDetailCard({ row, lag }: { row: FoodRow; lag: FoodLag }) {
   const { breakdown, withTag } = row;
   const hasMixedDay =
-    breakdown.hardOrNone + breakdown.loose + breakdown.otherSymptoms > withTag.abnormalCount;
+    breakdown.hardOrNoneDayCount + breakdown.looseDayCount + breakdown.otherSymptomDayCount >
+    withTag.abnormalCount;
   return (
     <Card label={FOOD_LAG_LABELS[lag]}>
       <AppText variant="bodyStrong">{formatComparisonSentence(row, lag)}</AppText>

@@ -6,13 +6,13 @@ import type { FoodTagId } from '@/domain/diet';
 import type { FoodSignal } from '@/domain/insights/foodSignal';
 import type { FoodLag } from '@/domain/insights/observations';
 import { formatCount } from '@/domain/text';
-import type { FoodInsights } from '@/store/insights/insightReads';
+import type { FoodInsights } from '@/usecases/insightReads';
 
-import { CompletenessBar } from '../CompletenessBar';
-import { NoEntriesCard } from '../NoEntriesCard';
 import { FoodSheet } from './FoodSheet';
 import { FoodTable } from './FoodTable';
 import { NoCheckinsCard } from './NoCheckinsCard';
+import { CompletenessBar } from '../CompletenessBar';
+import { NoEntriesCard } from '../NoEntriesCard';
 
 interface FoodResultsProps {
   insights: FoodInsights;

@@ -2,7 +2,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { FOOD_TAG_LABELS, type FoodTagId } from '@/domain/diet';
 import { FOOD_LAGS } from '@/domain/insights/observations';
-import type { FoodInsights } from '@/store/insights/insightReads';
+import type { FoodInsights } from '@/usecases/insightReads';
 
 import { FoodDetailCard } from './FoodDetailCard';
 

@@ -4,11 +4,11 @@ import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import type { FoodLag } from '@/domain/insights/observations';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useGetFoodInsightsQuery, useGetFoodSignalsQuery } from '@/store/insights/insightsApi';
+import { useGetFoodInsightsQuery, useGetFoodSignalsQuery } from '@/store/insightsApi';
 
-import { RangeSelector, type RangeProps } from '../RangeSelector';
 import { FoodResults } from './FoodResults';
 import { SignalCard } from './SignalCard';
+import { RangeSelector, type RangeProps } from '../RangeSelector';
 
 export function FoodsView({ dayCount, onDayCountChange }: RangeProps) {
   const todayKey = useTodayKey();

@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { openDietSheet } from '@/store/diary/dietSheetSlice';
+import { openDietSheet } from '@/store/draftSlice';
 
 export function NoCheckinsCard({ dayCount }: { dayCount: number }) {
   const dispatch = useAppDispatch();

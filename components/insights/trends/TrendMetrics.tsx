@@ -1,13 +1,13 @@
 import { TwoColumnGrid } from '@/components/ui/Grid';
-import { formatWeeklyFrequency } from '@/domain/insights/frequency';
+import { formatRate, formatRateBase, type MovementGap } from '@/domain/insights/frequency';
 import { formatAbnormalRate, formatAbnormalShare } from '@/domain/insights/rates';
 import { formatCount } from '@/domain/text';
-import type { Trends } from '@/store/insights/insightReads';
+import type { Trends } from '@/usecases/insightReads';
 
 import { MetricCard } from './MetricCard';
 
 export function PeriodMetrics({ trends }: { trends: Trends }) {
-  const { loggedDays, previousLoggedDays, weeklyFrequency, previousWeeklyFrequency } = trends;
+  const { loggedDays, previousLoggedDays, frequency } = trends;
 
   function formatPreviousValue(value: string): string {
     return previousLoggedDays.dayCount === 0 ? 'no earlier figure' : `${value} before`;
@@ -15,14 +15,13 @@ export function PeriodMetrics({ trends }: { trends: Trends }) {
 
   return (
     <TwoColumnGrid>
-      <MetricCard
-        label="Per week"
-        value={formatWeeklyFrequency(weeklyFrequency)}
-        captionLines={[
-          'movements',
-          formatPreviousValue(formatWeeklyFrequency(previousWeeklyFrequency)),
-        ]}
-      />
+      {frequency && (
+        <MetricCard
+          label="Movements"
+          value={formatRate(frequency)}
+          captionLines={[formatRateBase(frequency)]}
+        />
+      )}
       <MetricCard
         label="Abnormal days"
         value={formatAbnormalRate(loggedDays)}
@@ -35,20 +34,12 @@ export function PeriodMetrics({ trends }: { trends: Trends }) {
   );
 }
 
-export function NoPoopMetrics({ trends }: { trends: Trends }) {
-  const { loggedDays, noPoopSummary } = trends;
+export function LongestGapCard({ gap }: { gap: MovementGap }) {
   return (
-    <TwoColumnGrid>
-      <MetricCard
-        label="No-poop days"
-        value={String(noPoopSummary.dayCount)}
-        captionLines={[`of ${formatCount(loggedDays.dayCount, 'logged day')}`]}
-      />
-      <MetricCard
-        label="Longest run"
-        value={formatCount(noPoopSummary.longestRunLength, 'day')}
-        captionLines={['of no poop in a row']}
-      />
-    </TwoColumnGrid>
+    <MetricCard
+      label="Longest gap"
+      value={formatCount(gap.dayCount, 'day')}
+      captionLines={[`${gap.noPoopDayCount} marked no poop`]}
+    />
   );
 }

@@ -1,15 +1,15 @@
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import type { Trends } from '@/store/insights/insightReads';
-import { useGetTrendsQuery } from '@/store/insights/insightsApi';
+import { useGetTrendsQuery } from '@/store/insightsApi';
+import type { Trends } from '@/usecases/insightReads';
 
-import { NoEntriesCard } from '../NoEntriesCard';
-import { RangeSelector, type RangeProps } from '../RangeSelector';
 import { StoolTypeByDayCard } from './StoolTypeByDayCard';
 import { StoolTypeCountsCard } from './StoolTypeCountsCard';
 import { SymptomsCard } from './SymptomsCard';
-import { NoPoopMetrics, PeriodMetrics } from './TrendMetrics';
+import { LongestGapCard, PeriodMetrics } from './TrendMetrics';
+import { NoEntriesCard } from '../NoEntriesCard';
+import { RangeSelector, type RangeProps } from '../RangeSelector';
 
 function TrendCards({ trends }: { trends: Trends }) {
   if (trends.loggedDays.dayCount === 0) {
@@ -22,10 +22,10 @@ function TrendCards({ trends }: { trends: Trends }) {
         <>
           <StoolTypeByDayCard trends={trends} />
           <StoolTypeCountsCard counts={trends.stoolTypeCounts} />
-          <SymptomsCard counts={trends.symptomCounts} movementCount={trends.movementCount} />
+          <SymptomsCard symptoms={trends.symptoms} />
         </>
       )}
-      <NoPoopMetrics trends={trends} />
+      {trends.longestGap && <LongestGapCard gap={trends.longestGap} />}
     </>
   );
 }

@@ -1,9 +1,18 @@
 import * as v from 'valibot';
 
-import { ACCENT_NAMES, THEME_MODES, TIMER_THRESHOLDS_MIN } from '@/domain/settings';
+import type { Diary } from '@/domain/diary';
+import {
+  ACCENT_NAMES,
+  FOOD_PROMPT_MODES,
+  THEME_MODES,
+  TIMER_THRESHOLDS_MIN,
+  type Settings,
+} from '@/domain/settings';
+import { getDayKey, type Timestamp } from '@/domain/timestamps';
+import type { TextFile } from '@/domain/transfer/types';
 
 export const BACKUP_FORMAT = 'fennel-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 /** The settings that a backup holds. Parsing drops every other key, on writing and on reading. */
 export const preferencesSchema = v.message(
@@ -15,8 +24,20 @@ export const preferencesSchema = v.message(
     themeMode: v.exactOptional(v.picklist(THEME_MODES)),
     accentName: v.exactOptional(v.picklist(ACCENT_NAMES)),
     highContrastOn: v.exactOptional(v.boolean()),
+    foodPromptMode: v.exactOptional(v.picklist(FOOD_PROMPT_MODES)),
   }),
   'Fennel has no such setting.',
 );
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
+
+export function createBackupFile(diary: Diary, settings: Settings, now: Timestamp): TextFile {
+  const backup = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: now,
+    ...diary,
+    settings: v.parse(preferencesSchema, settings),
+  };
+  return { name: `fennel-backup-${getDayKey(now)}.json`, content: JSON.stringify(backup) };
+}

@@ -1,42 +1,29 @@
 import * as v from 'valibot';
 
-import { FOOD_TAG_IDS, normalizeTags } from '@/domain/diet';
+import type { RecordName } from '@/domain/diary';
+import { mapRecordNames, RECORD_TYPES } from '@/domain/recordTypes';
 import type { TimeZone } from '@/domain/timestamps';
 
-import { createDateSchemas } from '../dateSchemas';
-import { createEntryValidator } from '../entrySchema';
-import { InvalidFileError, validateRecord } from '../invalidFile';
-import type { ImportedDiary, ParsedFile } from '../types';
 import { BACKUP_FORMAT, BACKUP_VERSION, preferencesSchema } from './backupFormat';
+import { InvalidFileError, validateRecord } from '../invalidFile';
+import type { ImportedRecords, ParsedFile } from '../types';
 
 const formatSchema = v.object({ format: v.literal(BACKUP_FORMAT) });
 const newerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)) });
+const DAMAGED_MESSAGE = 'The file is damaged. Try another copy of it.';
+
 const backupSchema = v.message(
-  v.object({
-    version: v.literal(BACKUP_VERSION),
-    createdAt: v.optional(v.unknown()),
+  v.looseObject({
+    version: v.pipe(v.number(), v.integer(), v.minValue(1)),
     entries: v.array(v.unknown()),
     checkins: v.array(v.unknown()),
     settings: v.nullish(v.unknown(), null),
   }),
-  'The file is damaged. Try another copy of it.',
+  DAMAGED_MESSAGE,
 );
 
-function createCheckinSchema(timeZone: TimeZone) {
-  const { dayKeySchema, timestampSchema } = createDateSchemas(timeZone);
-  const tagSchema = v.picklist(FOOD_TAG_IDS, 'Fennel has no such food.');
-  return v.object(
-    {
-      dayKey: dayKeySchema,
-      tags: v.pipe(
-        v.array(tagSchema, 'It must be a list of foods.'),
-        v.transform((tags) => normalizeTags(tags)),
-      ),
-      updatedAt: timestampSchema,
-    },
-    'A check-in needs dayKey, tags and updatedAt.',
-  );
-}
+/** A backup lacks the record types that were added after its version. */
+const recordListSchema = v.optional(v.array(v.unknown(), DAMAGED_MESSAGE), []);
 
 function parseJson(text: string): unknown {
   try {
@@ -59,18 +46,17 @@ export function parseBackup(text: string, timeZone: TimeZone): ParsedFile {
     );
   }
 
-  const { createdAt, entries, checkins, settings } = validateRecord(backupSchema, json, 'Backup');
-  const validateEntry = createEntryValidator(timeZone);
-  const checkinSchema = createCheckinSchema(timeZone);
-  const creationTime = v.safeParse(createDateSchemas(timeZone).timestampSchema, createdAt);
-  const diary: ImportedDiary = {
-    entries: entries.map((entry, index) => validateEntry(entry, `Entry ${index + 1}`)),
-    checkins: checkins.map((checkin, index) => ({
-      record: validateRecord(checkinSchema, checkin, `Check-in ${index + 1}`),
-      canOverwrite: true,
-    })),
-    preferences: settings === null ? null : validateRecord(preferencesSchema, settings, 'Settings'),
-    backupCreatedAt: creationTime.success ? creationTime.output : null,
-  };
+  const backup = validateRecord(backupSchema, json, 'Backup');
+  const records = mapRecordNames<ImportedRecords>(<Name extends RecordName>(name: Name) => {
+    const { label, itemLabel, createValidator } = RECORD_TYPES[name];
+    const validateItem = createValidator(timeZone);
+    const items = validateRecord(recordListSchema, backup[name], label);
+    return items.map((item, index) => validateItem(item, `${itemLabel} ${index + 1}`));
+  });
+  const preferences =
+    backup.settings === null
+      ? null
+      : validateRecord(preferencesSchema, backup.settings, 'Settings');
+  const diary = { ...records, preferences };
   return { status: 'parsed', diary, ignoredColumns: [], ignoredTags: [], ignoredRowCount: 0 };
 }

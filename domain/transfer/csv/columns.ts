@@ -17,6 +17,11 @@ export const EXPORT_COLUMNS = [
   'tags',
   'createdAt',
   'updatedAt',
+  'nocturnal',
+  'incomplete',
+  'accident',
+  'bloodAmount',
+  'timeUnknown',
 ] as const;
 
 const IMPORT_COLUMNS = [...EXPORT_COLUMNS, 'date', 'time'] as const;

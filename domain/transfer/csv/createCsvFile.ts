@@ -1,14 +1,14 @@
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
 
 import { isAbnormalDay } from '@/domain/abnormality';
+import type { Diary } from '@/domain/diary';
 import type { DietCheckin } from '@/domain/diet';
-import type { Entry } from '@/domain/entry';
-import { sortEntries } from '@/domain/sortEntries';
+import { sortEntries, type Entry } from '@/domain/entry';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
 
-import type { Diary, TextFile } from '../types';
 import { EXPORT_COLUMNS } from './columns';
 import { FORMULA_PATTERN } from './formulaEscape';
+import type { TextFile } from '../types';
 
 const LINE_ENDING = '\r\n';
 
@@ -26,7 +26,10 @@ function formatRow(entry: Entry, checkin: DietCheckin | undefined): string {
   });
 }
 
-export function createCsvFile({ entries, checkins }: Diary, now: Timestamp): TextFile {
+export function createCsvFile(
+  { entries, checkins }: Pick<Diary, 'entries' | 'checkins'>,
+  now: Timestamp,
+): TextFile {
   const checkinsByDay = new Map(checkins.map((checkin) => [checkin.dayKey, checkin]));
   const rows = sortEntries(entries).map((entry) =>
     formatRow(entry, checkinsByDay.get(entry.dayKey)),

@@ -4,7 +4,7 @@ import {
   getDayKey,
   getEpochMs,
   getLocalDateTime,
-  resolveDayKey,
+  getTimestampForDay,
   resolveLocalDateTime,
   type Timestamp,
 } from '@/domain/timestamps';
@@ -82,7 +82,7 @@ export function readDateTime(
   const hasInlineTime = inlineTime !== null && inlineTime.time !== MIDNIGHT;
   const clockTime = hasInlineTime ? inlineTime : (readTimeCell(time, location) ?? inlineTime);
   if (clockTime === null) {
-    return { timestamp: resolveDayKey(dayKey, now, timeZone), wallClockKey: dayKey };
+    return { timestamp: getTimestampForDay(dayKey, now, timeZone), wallClockKey: dayKey };
   }
 
   const wallClockKey = `${dayKey}T${clockTime.time}`;

@@ -1,8 +1,8 @@
 import { parseUtc } from '@/domain/dayjs';
 import { DAY_KEY_FORMAT, type DayKey } from '@/domain/days';
 import { SECONDS_PER_DAY } from '@/domain/timestamps';
+import { TIMESTAMP_PATTERN } from '@/domain/transfer/fieldSchemas';
 
-import { TIMESTAMP_PATTERN } from '../dateSchemas';
 import type { DateOrder } from '../types';
 
 /** The day that a text denotes in each order, or null if it is no date in that order. */

@@ -1,5 +1,5 @@
-import { SEVERITIES, STOOL_COLORS } from '@/domain/entry';
-import { SEVERITY_LABELS, STOOL_COLOR_LABELS } from '@/domain/entryLabels';
+import { SEVERITIES, STOOL_COLOR_LABELS, STOOL_COLORS } from '@/domain/entry';
+import { SEVERITY_LABELS } from '@/domain/entryLabels';
 
 import { normalizeName, type Cells } from './columns';
 
@@ -67,6 +67,11 @@ export function parseDetailCells(cells: Cells) {
     urgency: parseSeverity(cells.urgency),
     blood: parseBoolean(cells.blood),
     mucus: parseBoolean(cells.mucus),
+    nocturnal: parseBoolean(cells.nocturnal),
+    incomplete: parseBoolean(cells.incomplete),
+    accident: parseBoolean(cells.accident),
+    bloodAmount: cells.bloodAmount?.toLowerCase(),
+    timeUnknown: parseBoolean(cells.timeUnknown),
     durationSec: durationSec === undefined ? null : parseInteger(durationSec),
   };
 }

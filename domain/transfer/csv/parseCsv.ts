@@ -1,7 +1,6 @@
 import { memoizeFunction } from '@/domain/memoize';
+import { mapRecordNames } from '@/domain/recordTypes';
 
-import { InvalidFileError, InvalidValueError } from '../invalidFile';
-import type { ParseOptions, ParseResult } from '../types';
 import { readDatedRow, rejectFutureRow } from './datedRow';
 import { detectDateOrder } from './dateOrder';
 import { parseDateText } from './dateText';
@@ -9,6 +8,8 @@ import { findHeader, getColumnName, type CsvHeader } from './findHeader';
 import { readCheckins } from './readCheckins';
 import { hasEntry, readEntries } from './readEntries';
 import { readTable } from './readTable';
+import { InvalidFileError, InvalidValueError } from '../invalidFile';
+import type { ImportedRecords, ParseOptions, ParseResult } from '../types';
 
 function parseRows(text: string, header: CsvHeader, options: ParseOptions): ParseResult {
   const { rows, ignoredColumns } = readTable(text, header);
@@ -30,7 +31,7 @@ function parseRows(text: string, header: CsvHeader, options: ParseOptions): Pars
   }
   return {
     status: 'parsed',
-    diary: { entries, checkins, preferences: null, backupCreatedAt: null },
+    diary: { ...mapRecordNames<ImportedRecords>(() => []), entries, checkins, preferences: null },
     ignoredColumns,
     ignoredTags,
     ignoredRowCount: rows.length - filledRows.length,

@@ -1,19 +1,27 @@
 import type { DayKey } from '@/domain/days';
-import type { DietCheckin } from '@/domain/diet';
-import { isNoPoopEntry, type Entry } from '@/domain/entry';
+import type { Diary, DiaryChange, DiaryRecords, RecordName } from '@/domain/diary';
+import {
+  isEmptyDiary,
+  mapRecordNames,
+  RECORD_NAMES,
+  RECORD_TYPES,
+  type RecordType,
+} from '@/domain/recordTypes';
+import type { Timestamp } from '@/domain/timestamps';
+import type { Preferences } from '@/domain/transfer/backup/backupFormat';
+import { hasEqualFields } from '@/domain/transfer/recordVersions';
+import type { Imported, ImportedDiary, ImportedRecords } from '@/domain/transfer/types';
 
-import type { Preferences } from '../backup/backupFormat';
-import { hasSameContent } from '../recordVersions';
-import type { Diary, Imported, ImportedDiary } from '../types';
-import { mergeCheckins, mergeEntries } from './mergeRecords';
+import { mergeNewestRecords } from './mergeRecords';
 
-export interface Changes<Item> {
-  added: Item[];
-  updated: Item[];
-  removed: Item[];
+export interface ChangeCounts {
+  addedCount: number;
+  updatedCount: number;
+  /** Only no-poop entries are ever removed. */
+  removedCount: number;
   /** The number of records in the file that are not written. */
   skippedCount: number;
-  /** The number of skipped records that differ from what the merged diary holds. */
+  /** The part of `skippedCount` that differs from the merged diary. The rest is already in it. */
   conflictCount: number;
 }
 
@@ -24,78 +32,119 @@ export interface DiscardedNote {
   notes: string;
 }
 
-export interface MergePlan {
-  entries: Changes<Entry>;
-  checkins: Changes<DietCheckin>;
+export interface MergeSummary extends Record<RecordName, ChangeCounts> {
   discardedNotes: DiscardedNote[];
+  restoresPreferences: boolean;
+}
+
+export interface MergePlan {
+  change: DiaryChange;
   /** Null unless the file has preferences and the diary is empty. */
   preferences: Preferences | null;
+  summary: MergeSummary;
 }
 
-interface RecordComparer<Item> {
-  getKey: (record: Item) => string;
-  isEqual: (left: Item, right: Item) => boolean;
+interface RecordPlan<Item> {
+  before: Item[];
+  after: Item[];
+  counts: ChangeCounts;
+  discardedNotes: DiscardedNote[];
 }
 
-const ENTRY_COMPARER: RecordComparer<Entry> = {
-  getKey: (entry) => entry.id,
-  isEqual: hasSameContent,
-};
-const CHECKIN_COMPARER: RecordComparer<DietCheckin> = {
-  getKey: (checkin) => checkin.dayKey,
-  isEqual: (left, right) => left.tags.join() === right.tags.join(),
-};
+type RecordPlans = { [Name in RecordName]: RecordPlan<DiaryRecords[Name]> };
 
-function computeChanges<Item>(
+/** A note is kept if the merged record with its key, or else the one that took its day, contains it. */
+function listDiscardedNotes<Item>(
+  { getKey, getNote }: RecordType<Item>,
+  recordsBySource: Record<DiscardedNote['source'], readonly Item[]>,
+  mergedByKey: Map<string, Item>,
+): DiscardedNote[] {
+  if (!getNote) {
+    return [];
+  }
+  const notesByDay = new Map(
+    [...mergedByKey.values()].map(getNote).map(({ dayKey, notes }) => [dayKey, notes]),
+  );
+
+  return (['diary', 'file'] as const).flatMap((source) =>
+    recordsBySource[source].flatMap((record) => {
+      const note = getNote(record);
+      const mergedRecord = mergedByKey.get(getKey(record));
+      const mergedNotes = mergedRecord ? getNote(mergedRecord).notes : notesByDay.get(note.dayKey);
+      return (mergedNotes ?? '').includes(note.notes.trim()) ? [] : [{ source, ...note }];
+    }),
+  );
+}
+
+function planRecords<Item extends { updatedAt: Timestamp }>(
+  recordType: RecordType<Item>,
   storedRecords: readonly Item[],
-  fileRecords: readonly Imported<Item>[],
-  mergedRecords: Map<string, Item>,
-  { getKey, isEqual }: RecordComparer<Item>,
-): Changes<Item> {
+  fileVersions: readonly Imported<Item>[],
+): RecordPlan<Item> {
+  const { getKey, contentFields, mergeRecords } = recordType;
+  const mergedByKey =
+    mergeRecords?.(storedRecords, fileVersions) ??
+    mergeNewestRecords(storedRecords, fileVersions, getKey);
   const storedByKey = new Map(storedRecords.map((record) => [getKey(record), record]));
-  const writtenRecords = [...mergedRecords.values()].filter(
+  const fileRecords = fileVersions.map(({ record }) => record);
+
+  const before = storedRecords.filter((record) => record !== mergedByKey.get(getKey(record)));
+  const after = [...mergedByKey.values()].filter(
     (record) => record !== storedByKey.get(getKey(record)),
   );
-  const conflicts = fileRecords.filter(({ record }) => {
-    const mergedRecord = mergedRecords.get(getKey(record));
-    return mergedRecord === undefined || !isEqual(record, mergedRecord);
+  const updatedCount = after.filter((record) => storedByKey.has(getKey(record))).length;
+  const conflicts = fileRecords.filter((record) => {
+    const mergedRecord = mergedByKey.get(getKey(record));
+    return !mergedRecord || !hasEqualFields(record, mergedRecord, contentFields);
   });
+
   return {
-    added: writtenRecords.filter((record) => !storedByKey.has(getKey(record))),
-    updated: writtenRecords.filter((record) => storedByKey.has(getKey(record))),
-    removed: storedRecords.filter((record) => !mergedRecords.has(getKey(record))),
-    skippedCount: fileRecords.length - writtenRecords.length,
-    conflictCount: conflicts.length,
+    before,
+    after,
+    counts: {
+      addedCount: after.length - updatedCount,
+      updatedCount,
+      removedCount: before.length - updatedCount,
+      skippedCount: fileRecords.length - after.length,
+      conflictCount: conflicts.length,
+    },
+    discardedNotes: listDiscardedNotes(
+      recordType,
+      { diary: storedRecords, file: fileRecords },
+      mergedByKey,
+    ),
   };
 }
 
-function listDiscardedNotes(
-  source: DiscardedNote['source'],
-  entries: readonly Entry[],
-  mergedEntries: Map<string, Entry>,
-): DiscardedNote[] {
-  const marks = [...mergedEntries.values()].filter(isNoPoopEntry);
-  const marksByDay = new Map(marks.map((mark) => [mark.dayKey, mark]));
-  return entries
-    .filter(({ id, dayKey, notes }) => {
-      const mergedNotes = (mergedEntries.get(id) ?? marksByDay.get(dayKey))?.notes ?? '';
-      return !mergedNotes.includes(notes.trim());
-    })
-    .map(({ dayKey, notes }) => ({ source, dayKey, notes }));
+export function planMerge(stored: Diary, file: ImportedDiary, now: Timestamp): MergePlan {
+  const fileRecords: ImportedRecords = RECORD_NAMES.reduce(
+    (result, name) => RECORD_TYPES[name].reconcileFile?.(result, stored, now) ?? result,
+    file,
+  );
+  const plans = mapRecordNames<RecordPlans>((name) =>
+    planRecords(RECORD_TYPES[name], stored[name], fileRecords[name]),
+  );
+  const preferences = isEmptyDiary(stored) ? file.preferences : null;
+
+  return {
+    change: {
+      before: mapRecordNames<Diary>((name) => plans[name].before),
+      after: mapRecordNames<Diary>((name) => plans[name].after),
+    },
+    preferences,
+    summary: {
+      ...mapRecordNames<Record<RecordName, ChangeCounts>>((name) => plans[name].counts),
+      discardedNotes: RECORD_NAMES.flatMap((name) => plans[name].discardedNotes),
+      restoresPreferences: preferences !== null,
+    },
+  };
 }
 
-export function planMerge(stored: Diary, file: ImportedDiary): MergePlan {
-  const mergedEntries = mergeEntries(stored.entries, file.entries);
-  const mergedCheckins = mergeCheckins(stored.checkins, file.checkins);
-  const fileEntries = file.entries.map(({ record }) => record);
-  const isEmpty = stored.entries.length === 0 && stored.checkins.length === 0;
-  return {
-    entries: computeChanges(stored.entries, file.entries, mergedEntries, ENTRY_COMPARER),
-    checkins: computeChanges(stored.checkins, file.checkins, mergedCheckins, CHECKIN_COMPARER),
-    discardedNotes: [
-      ...listDiscardedNotes('diary', stored.entries, mergedEntries),
-      ...listDiscardedNotes('file', fileEntries, mergedEntries),
-    ],
-    preferences: isEmpty ? file.preferences : null,
-  };
+export function hasChanges(summary: MergeSummary): boolean {
+  return (
+    summary.restoresPreferences ||
+    RECORD_NAMES.map((name) => summary[name]).some(
+      (counts) => counts.addedCount + counts.updatedCount + counts.removedCount > 0,
+    )
+  );
 }

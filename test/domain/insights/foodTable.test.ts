@@ -70,20 +70,24 @@ test('the next-day table does not pair across an unlogged day', () => {
 });
 
 test.each([
-  [['noPoop'], { hardOrNone: 1, loose: 0, otherSymptoms: 0 }],
-  [[2], { hardOrNone: 1, loose: 0, otherSymptoms: 0 }],
-  [[6, 7], { hardOrNone: 0, loose: 1, otherSymptoms: 0 }],
-  [[1, 7], { hardOrNone: 1, loose: 1, otherSymptoms: 0 }],
-  [[4], { hardOrNone: 0, loose: 0, otherSymptoms: 0 }],
+  [['noPoop'], { hardOrNoneDayCount: 1, looseDayCount: 0, otherSymptomDayCount: 0 }],
+  [[2], { hardOrNoneDayCount: 1, looseDayCount: 0, otherSymptomDayCount: 0 }],
+  [[6, 7], { hardOrNoneDayCount: 0, looseDayCount: 1, otherSymptomDayCount: 0 }],
+  [[1, 7], { hardOrNoneDayCount: 1, looseDayCount: 1, otherSymptomDayCount: 0 }],
+  [[4], { hardOrNoneDayCount: 0, looseDayCount: 0, otherSymptomDayCount: 0 }],
 ])('a day with types %j has the breakdown %j', (types, expected) => {
   expect(getFriedRow(buildDiaryDays([{ tags: ['fried'], types }])).breakdown).toEqual(expected);
 });
 
 test('a normal type with blood counts as other symptoms', () => {
-  const days = groupByDay(
-    [buildMovement('2027-01-09', { blood: true })],
-    [buildCheckin('2027-01-09', ['fried'])],
-  );
+  const days = groupByDay({
+    entries: [buildMovement('2027-01-09', { blood: true })],
+    checkins: [buildCheckin('2027-01-09', ['fried'])],
+  });
 
-  expect(getFriedRow(days).breakdown).toEqual({ hardOrNone: 0, loose: 0, otherSymptoms: 1 });
+  expect(getFriedRow(days).breakdown).toEqual({
+    hardOrNoneDayCount: 0,
+    looseDayCount: 0,
+    otherSymptomDayCount: 1,
+  });
 });

@@ -1,7 +1,5 @@
 import { groupByDay } from '@/domain/diaryDay';
-import { computeWeeklyFrequency, summarizeNoPoopDays } from '@/domain/insights/frequency';
 import { computeNormalTypePercent, listStoolTypePoints } from '@/domain/insights/stoolTypes';
-import { countSymptoms } from '@/domain/insights/symptoms';
 
 import { buildDiaryDays } from '../../support/diaryFactory';
 import { buildMovement } from '../../support/factories';

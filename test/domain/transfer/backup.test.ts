@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { createBackupFile } from '@/domain/transfer/backup/createBackupFile';
+import { createBackupFile } from '@/domain/transfer/backup/backupFormat';
 
 import {
   buildBackupText,

@@ -1,0 +1,31 @@
+import type { DayKey } from '@/domain/days';
+import type { Nudge } from '@/domain/insights/completeness';
+import type { FoodSignal } from '@/domain/insights/foodSignal';
+import {
+  readFoodInsights,
+  readFoodSignals,
+  readNudge,
+  readTrends,
+  type FoodInsights,
+  type InsightPeriod,
+  type Trends,
+} from '@/usecases/insightReads';
+
+import { api, defineDiaryQuery } from './api';
+
+/** These endpoints cache aggregates, not the entries from which they are computed. */
+const insightsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getFoodInsights: build.query<FoodInsights, InsightPeriod>(defineDiaryQuery(readFoodInsights)),
+    getFoodSignals: build.query<FoodSignal[], DayKey>(defineDiaryQuery(readFoodSignals)),
+    getTrends: build.query<Trends, InsightPeriod>(defineDiaryQuery(readTrends)),
+    getNudge: build.query<Nudge | null, DayKey>(defineDiaryQuery(readNudge)),
+  }),
+});
+
+export const {
+  useGetFoodInsightsQuery,
+  useGetFoodSignalsQuery,
+  useGetTrendsQuery,
+  useGetNudgeQuery,
+} = insightsApi;

@@ -1,0 +1,61 @@
+import { readFoodInsights, readFoodSignals, readNudge, readTrends } from '@/usecases/insightReads';
+
+import { createFakeDatabase } from '../fakes/database';
+import { buildDiary, LAST_DAY_KEY, repeatDays } from '../support/diaryFactory';
+
+const WITH_CHECKIN = { types: [4], tags: [] };
+const WITHOUT_CHECKIN = { types: [4] };
+const LAST_WEEK = { todayKey: LAST_DAY_KEY, dayCount: 7 };
+
+function runRead(readResult, daySpecs, argument = LAST_DAY_KEY) {
+  const database = createFakeDatabase();
+  Object.assign(database.tables, buildDiary(daySpecs));
+  return database.runQuery((repos) => readResult(repos, argument));
+}
+
+test('completeness excludes a check-in on an unlogged day', async () => {
+  const insights = await runRead(
+    readFoodInsights,
+    [WITH_CHECKIN, WITHOUT_CHECKIN, { tags: [] }],
+    LAST_WEEK,
+  );
+
+  expect(insights.completeness).toEqual({ loggedDayCount: 2, checkinDayCount: 1 });
+});
+
+test('a next-day pair has both of its days in the range', async () => {
+  const insights = await runRead(readFoodInsights, repeatDays(10, WITH_CHECKIN), LAST_WEEK);
+
+  expect(insights.tables.nextDay[0].withoutTag.dayCount).toBe(6);
+});
+
+test('signals use the last 365 days', async () => {
+  const daySpecs = repeatDays(200, WITH_CHECKIN, { types: [7], tags: ['fried'] });
+
+  expect(await runRead(readFoodSignals, daySpecs)).toMatchObject([
+    { withTag: { dayCount: 183 }, withoutTag: { dayCount: 182 } },
+  ]);
+});
+
+test('the previous period has the same length and ends before the range', async () => {
+  const daySpecs = [...repeatDays(10, { types: [7] }), ...repeatDays(7, { types: [4] })];
+
+  expect(await runRead(readTrends, daySpecs, LAST_WEEK)).toMatchObject({
+    loggedDays: { dayCount: 7, abnormalCount: 0 },
+    previousLoggedDays: { dayCount: 7, abnormalCount: 7 },
+  });
+});
+
+test('the nudge excludes days before the last 30', async () => {
+  const daySpecs = [...repeatDays(6, WITHOUT_CHECKIN), ...repeatDays(25, {})];
+
+  expect(await runRead(readNudge, daySpecs)).toMatchObject({ loggedDayCount: 5 });
+});
+
+test('the nudge excludes days after today', async () => {
+  expect(await runRead(readNudge, repeatDays(6, WITHOUT_CHECKIN), '2027-01-08')).toEqual({
+    dayKey: '2027-01-08',
+    loggedDayCount: 5,
+    checkinDayCount: 0,
+  });
+});

@@ -5,10 +5,8 @@ import {
   readFoodInsights,
   readFoodSignals,
   readNudge,
-  readTrends,
   type FoodInsights,
   type InsightPeriod,
-  type Trends,
 } from '@/usecases/insightReads';
 
 import { api, defineDiaryQuery } from './api';
@@ -18,14 +16,8 @@ const insightsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getFoodInsights: build.query<FoodInsights, InsightPeriod>(defineDiaryQuery(readFoodInsights)),
     getFoodSignals: build.query<FoodSignal[], DayKey>(defineDiaryQuery(readFoodSignals)),
-    getTrends: build.query<Trends, InsightPeriod>(defineDiaryQuery(readTrends)),
     getNudge: build.query<Nudge | null, DayKey>(defineDiaryQuery(readNudge)),
   }),
 });
 
-export const {
-  useGetFoodInsightsQuery,
-  useGetFoodSignalsQuery,
-  useGetTrendsQuery,
-  useGetNudgeQuery,
-} = insightsApi;
+export const { useGetFoodInsightsQuery, useGetFoodSignalsQuery, useGetNudgeQuery } = insightsApi;

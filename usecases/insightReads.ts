@@ -1,19 +1,11 @@
 import type { Repos } from '@/database/types';
 import { createTrailingRange, shiftDayKey, type DayKey } from '@/domain/days';
-import { listMovements } from '@/domain/diaryDay';
 import { computeCompleteness, findNudge, NUDGE_DAY_COUNT } from '@/domain/insights/completeness';
 import { findFoodSignals, SIGNAL_DAY_COUNT } from '@/domain/insights/foodSignal';
 import { buildFoodTable } from '@/domain/insights/foodTable';
 import { summarizeLoggedDays } from '@/domain/insights/rates';
-import {
-  computeNormalTypePercent,
-  countStoolTypes,
-  listStoolTypePoints,
-} from '@/domain/insights/stoolTypes';
-import { summarizeSymptoms } from '@/domain/symptoms';
 
 import { readDays } from './dayReads';
-import { readPeriod } from './periodReads';
 
 /** The `dayCount` calendar days that end on `todayKey`. */
 export interface InsightPeriod {
@@ -22,7 +14,6 @@ export interface InsightPeriod {
 }
 
 export type FoodInsights = Awaited<ReturnType<typeof readFoodInsights>>;
-export type Trends = Awaited<ReturnType<typeof readTrends>>;
 
 export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: InsightPeriod) {
   const days = await readDays(repos, createTrailingRange(todayKey, dayCount));
@@ -38,28 +29,6 @@ export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: Ins
 export async function readFoodSignals(repos: Repos, todayKey: DayKey) {
   const days = await readDays(repos, createTrailingRange(todayKey, SIGNAL_DAY_COUNT));
   return findFoodSignals(days, todayKey);
-}
-
-export async function readTrends(repos: Repos, { todayKey, dayCount }: InsightPeriod) {
-  const range = createTrailingRange(todayKey, dayCount);
-  const { days, frequency, longestGap } = await readPeriod(repos, range, todayKey);
-  const previousDays = await readDays(
-    repos,
-    createTrailingRange(shiftDayKey(todayKey, -dayCount), dayCount),
-  );
-  return {
-    dayCount,
-    firstDayKey: range.firstDayKey,
-    loggedDays: summarizeLoggedDays(days),
-    previousLoggedDays: summarizeLoggedDays(previousDays),
-    frequency,
-    movementCount: listMovements(days).length,
-    normalTypePercent: computeNormalTypePercent(days),
-    stoolTypePoints: listStoolTypePoints(days, range.firstDayKey),
-    stoolTypeCounts: countStoolTypes(days),
-    longestGap,
-    symptoms: summarizeSymptoms(days),
-  };
 }
 
 /** Reads day keys only, because Home repeats this read after every log. */

@@ -6,7 +6,7 @@ import { isHardType, isLooseType } from '@/domain/abnormality';
 import { formatPercent } from '@/domain/insights/rates';
 import { countDaysWithType, isNormalType, type StoolTypePoint } from '@/domain/insights/stoolTypes';
 import { formatCount } from '@/domain/text';
-import type { Trends } from '@/usecases/insightReads';
+import type { Trends } from '@/usecases/trendReads';
 
 import { StoolTypeChart } from './StoolTypeChart';
 

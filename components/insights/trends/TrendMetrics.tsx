@@ -2,7 +2,7 @@ import { TwoColumnGrid } from '@/components/ui/Grid';
 import { formatRate, formatRateBase, type MovementGap } from '@/domain/insights/frequency';
 import { formatAbnormalRate, formatAbnormalShare } from '@/domain/insights/rates';
 import { formatCount } from '@/domain/text';
-import type { Trends } from '@/usecases/insightReads';
+import type { Trends } from '@/usecases/trendReads';
 
 import { MetricCard } from './MetricCard';
 

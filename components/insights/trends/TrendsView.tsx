@@ -1,8 +1,8 @@
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useGetTrendsQuery } from '@/store/insightsApi';
-import type { Trends } from '@/usecases/insightReads';
+import { useGetTrendsQuery } from '@/store/trendsApi';
+import type { Trends } from '@/usecases/trendReads';
 
 import { StoolTypeByDayCard } from './StoolTypeByDayCard';
 import { StoolTypeCountsCard } from './StoolTypeCountsCard';

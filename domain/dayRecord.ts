@@ -54,3 +54,20 @@ export function isEmptyDayRecord(record: DayRecord): boolean {
 export function appendDayNote(record: DayRecord, text: string, now: Timestamp): DayRecord {
   return { ...record, note: [record.note, text].filter(Boolean).join('\n'), updatedAt: now };
 }
+
+export type DayAnswers = Omit<DayRecord, 'dayKey' | 'updatedAt'>;
+
+/** The unsaved state of the day sheet. */
+export interface DayDraft {
+  dayKey: DayKey;
+  /** Only the edited fields, so that a save keeps concurrent writes to the others. */
+  edits: Partial<DayAnswers>;
+  /** The stored note that `edits.note` started from. */
+  baseNote: string;
+  /** The text of the medicine name field, or null while that field is closed. */
+  medicineName: string | null;
+}
+
+export function createDayDraft(dayKey: DayKey): DayDraft {
+  return { dayKey, edits: {}, baseNote: '', medicineName: null };
+}

@@ -21,3 +21,7 @@ export function findMedicineByName(
   const foldedName = foldName(name);
   return medicines.find((medicine) => foldName(medicine.name) === foldedName);
 }
+
+export function sortMedicines(medicines: readonly Medicine[]): Medicine[] {
+  return [...medicines].sort((left, right) => left.name.localeCompare(right.name));
+}

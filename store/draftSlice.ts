@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { DayDraft } from '@/domain/dayRecord';
 import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import type { EntryDraft } from '@/domain/entryDraft';
@@ -13,6 +14,7 @@ export interface FormDrafts {
 export interface SheetDrafts {
   /** `tags` is null until the user changes the saved selection. */
   dietSheet: { dayKey: DayKey; tags: FoodTagId[] | null };
+  daySheet: DayDraft;
 }
 
 export type OpenForms = { [Name in keyof FormDrafts]?: { href: string; draft: FormDrafts[Name] } };

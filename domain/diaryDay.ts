@@ -59,3 +59,7 @@ export function isLoggedDay(day: DiaryDay): boolean {
 export function listMovements(days: readonly DiaryDay[]): MovementEntry[] {
   return days.flatMap((day) => day.entries.filter(isMovement));
 }
+
+export function countMovements(day: DiaryDay): number {
+  return day.entries.filter(isMovement).length;
+}

@@ -3,24 +3,33 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { isAbnormalMovement } from '@/domain/abnormality';
 import { isMovement, type Entry } from '@/domain/entry';
 import { formatEntryTitle, listEntryDetails } from '@/domain/entryLabels';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { BristolTile } from './BristolTile';
 
-function EntryTile({ entry }: { entry: Entry }) {
-  return isMovement(entry) ? (
-    <BristolTile bristol={entry.bristol} />
-  ) : (
-    <IconTile icon="remove-circle-outline" tone="noPoop" size="medium" />
+const MARKER_SIZE = 18;
+
+function AbnormalMarker() {
+  const { colors } = useAppTheme();
+  return (
+    <AppText
+      aria-hidden
+      variant="iconLabel"
+      color="onAbnormal"
+      align="center"
+      allowFontScaling={false}
+      style={[styles.marker, { backgroundColor: colors.abnormalMedium }]}
+    >
+      !
+    </AppText>
   );
 }
 
@@ -28,55 +37,95 @@ interface EntryRowProps {
   entry: Entry;
   /** Replaces the two-line preview of the notes. */
   notesContent?: ReactNode;
+  /** If true, the row is not a button that opens the entry's form. */
+  isReadOnly?: boolean;
 }
 
-export function EntryRow({ entry, notesContent }: EntryRowProps) {
+export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
   const { formatTime } = useDateFormatter();
   const isLargeText = useIsLargeText();
+  // The elements depend only on primitives, so a refetched, equal entry renders no child again.
+  const { id, bristol } = entry;
   const title = formatEntryTitle(entry);
-  const details = isMovement(entry)
-    ? [formatTime(entry.occurredAt), ...listEntryDetails(entry)]
-    : [];
+  const time = isMovement(entry) && !entry.timeUnknown ? formatTime(entry.occurredAt) : '';
+  const details = listEntryDetails(entry).join(' · ');
+  const notes = entry.notes.trim().replace(/\s+/g, ' ');
   const isAbnormal = isMovement(entry) && isAbnormalMovement(entry);
+  const label = [title, isAbnormal && 'Abnormal', time, details.replaceAll(' · ', ', '), notes]
+    .filter(Boolean)
+    .join(', ');
 
-  return (
-    <Touchable
-      aria-label={[title, isAbnormal && 'Abnormal', ...details, entry.notes]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
-      style={styles.row}
-    >
-      {!isLargeText && <EntryTile entry={entry} />}
+  const content = (
+    <>
+      {!isLargeText && bristol !== null && <BristolTile bristol={bristol} />}
+      {!isLargeText && bristol === null && (
+        <IconTile icon="remove-circle-outline" tone="noPoop" size="medium" />
+      )}
       <View style={styles.textColumn}>
-        <View style={styles.titleLine}>
+        <View style={!isLargeText && styles.titleLine}>
           <AppText variant="bodyStrong">{title}</AppText>
-          {isAbnormal && <Badge icon="alert-circle" tone="abnormal" label="Abnormal" />}
+          {time !== '' && (
+            <AppText variant="caption" color="foregroundMuted" style={styles.time}>
+              {time}
+            </AppText>
+          )}
         </View>
-        {details.length > 0 && (
-          <AppText variant="caption" color="foregroundMuted">
-            {details.join(' · ')}
+        {isAbnormal && isLargeText && (
+          <AppText variant="control" color="abnormal">
+            Abnormal
           </AppText>
         )}
-        {entry.notes !== '' && (
+        {details !== '' && (
+          <AppText variant="caption" color="foregroundMuted">
+            {details}
+          </AppText>
+        )}
+        {notes !== '' && (
           <AppText variant="caption" numberOfLines={notesContent ? undefined : 2}>
-            {notesContent ?? entry.notes}
+            {notesContent ?? notes}
           </AppText>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} color="foregroundMuted" />
+      {isAbnormal && !isLargeText && <AbnormalMarker />}
+    </>
+  );
+
+  if (isReadOnly) {
+    return (
+      <View accessible role="group" aria-label={label} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id } })}
+      style={styles.row}
+    >
+      {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  textColumn: { flex: 1, gap: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, paddingVertical: 10 },
+  textColumn: { flex: 1, alignSelf: 'center', gap: 1 },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.xs,
+    gap: SPACING.sm,
+  },
+  time: { flexShrink: 0 },
+  // Overlaps the top trailing corner of the tile.
+  marker: {
+    position: 'absolute',
+    top: 5,
+    start: 31,
+    width: MARKER_SIZE,
+    lineHeight: MARKER_SIZE,
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
   },
 });

@@ -10,7 +10,7 @@ export type DayStatus = 'normal' | 'abnormal' | 'noPoop' | 'unlogged';
 
 export const ABNORMAL_COLORS: readonly StoolColor[] = ['black', 'red', 'pale'];
 const MODERATE_PAIN = 2;
-const SEVERE_PAIN = 3;
+export const SEVERE_PAIN = 3;
 
 export function isHardType(bristol: BristolType): boolean {
   return bristol <= 2;

@@ -1,18 +1,19 @@
 import { Notice } from '@/components/ui/Notice';
+import { findDraftWarning, type DraftRecord, type Warning } from '@/domain/warningSigns';
+import { useTodayKey } from '@/hooks/useTodayKey';
+import { selectDataOnly } from '@/store/api';
+import { useGetWeekOverviewQuery } from '@/store/diaryApi';
 
-const ADVICE = [
-  'Blood, black, red or pale stool, or severe pain is often harmless as a one-off, and a doctor can check it.',
-  'Get advice soon for black stool or bloody diarrhea.',
-  'Get emergency help for heavy bleeding, severe pain or feeling faint.',
-].join(' ');
+export function WarningSignNotice({ title, message }: Warning) {
+  return <Notice icon="medkit-outline" tone="abnormal" title={title} message={message} />;
+}
 
-export function WarningSignNotice() {
-  return (
-    <Notice
-      icon="medkit-outline"
-      tone="abnormal"
-      title="Worth keeping an eye on"
-      message={ADVICE}
-    />
-  );
+/** Shows the note in a form or a sheet while its unsaved record holds a warning sign. */
+export function DraftWarningNotice(draft: DraftRecord) {
+  const todayKey = useTodayKey();
+  const { data: overview } = useGetWeekOverviewQuery(todayKey, {
+    selectFromResult: selectDataOnly,
+  });
+  const warning = findDraftWarning(draft, overview?.days ?? [], todayKey);
+  return warning && <WarningSignNotice {...warning} />;
 }

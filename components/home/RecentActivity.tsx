@@ -1,7 +1,7 @@
 import { WarningSignNotice } from '@/components/entry/WarningSignNotice';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
-import { hasWarningSign } from '@/domain/abnormality';
 import { getDay } from '@/domain/diaryDay';
+import { findWeekWarning } from '@/domain/warningSigns';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetWeekOverviewQuery } from '@/store/diaryApi';
@@ -20,12 +20,13 @@ export function RecentActivity() {
 
   const { days, isDiaryEmpty } = query.data;
   const today = getDay(days, todayKey);
+  const warning = findWeekWarning(days, todayKey);
   return (
     <>
       <WeekCard days={days} />
       {isDiaryEmpty && <WelcomeCard />}
+      {warning && <WarningSignNotice {...warning} />}
       <TodayCard key={todayKey} day={today} />
-      {today.entries.some(hasWarningSign) && <WarningSignNotice />}
       <CompletenessNudge />
     </>
   );

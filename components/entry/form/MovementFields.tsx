@@ -1,14 +1,13 @@
+import { DraftWarningNotice } from '@/components/entry/WarningSignNotice';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/ListRow';
-import { hasWarningSign } from '@/domain/abnormality';
 import type { MovementEntry } from '@/domain/entry';
 
 import { BristolField } from './BristolField';
 import { ColorField } from './ColorField';
 import { DurationField } from './DurationField';
 import { SeverityField } from './SeverityField';
-import { WarningSignNotice } from '../WarningSignNotice';
 
 interface MovementFieldsProps {
   movement: MovementEntry;
@@ -61,7 +60,7 @@ export function MovementFields({ movement, onChange }: MovementFieldsProps) {
           onChange={(durationSec) => updateFields({ durationSec })}
         />
       </ListCard>
-      {hasWarningSign(movement) && <WarningSignNotice />}
+      <DraftWarningNotice entry={movement} />
     </>
   );
 }

@@ -108,8 +108,8 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(?!\\.|@/domain/|dayjs|valibot|papaparse)',
-              message: 'domain/ imports only dayjs, valibot and papaparse.',
+              regex: '^(?!\\.|@/domain/|base64-js|dayjs|valibot|papaparse)',
+              message: 'domain/ imports only base64-js, dayjs, valibot and papaparse.',
             },
           ],
         },

@@ -23,9 +23,9 @@ function createPlatformProject(platform) {
       [BABEL_PATTERN]: ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
     },
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
-    // The Redux packages resolve to ES modules under the react-native export condition.
+    // @noble/hashes and the Redux packages resolve to ES modules under the react-native export condition.
     transformIgnorePatterns: [
-      dependencyPattern.replace('(?!(', '(?!(immer|react-redux|@reduxjs|'),
+      dependencyPattern.replace('(?!(', '(?!(immer|react-redux|@reduxjs|@noble|'),
       ...otherIgnorePatterns,
     ],
   };
@@ -38,6 +38,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!@noble/)'],
       testMatch: ['<rootDir>/test/{domain,database,usecases,config}/**/*.test.ts'],
     },
     createPlatformProject('ios'),

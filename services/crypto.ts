@@ -9,12 +9,14 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
+import { deriveKey } from './keyDerivation';
 import type { CryptoService } from './types';
 
 const SALT_BYTE_COUNT = 16;
 const TAG_BYTE_COUNT = 16;
 
 export const deviceCrypto: CryptoService = {
+  deriveKey,
   createUuid: () => randomUUID(),
 
   // The synchronous getRandomBytes can fall back to Math.random in a debug build.

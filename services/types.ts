@@ -8,6 +8,7 @@ import type { LockRecord } from '@/domain/lock';
 import type { Reminder } from '@/domain/reminders';
 import type { ThemeMode } from '@/domain/settings';
 import type { LocalDateTime, Timestamp, TimeZone } from '@/domain/timestamps';
+import type { ProtectedBackup } from '@/domain/transfer/backup/protectedBackup';
 
 export type Unsubscribe = () => void;
 
@@ -30,6 +31,12 @@ export interface EncryptedBytes {
 }
 
 export interface CryptoService {
+  /** Returns the 32-byte Argon2id key. `onProgress` receives the finished fraction, from 0 to 1. */
+  deriveKey: (
+    password: string,
+    parameters: Pick<ProtectedBackup, 'salt' | 'kdf'>,
+    onProgress: (fraction: number) => void,
+  ) => Promise<Uint8Array>;
   createUuid: () => string;
   /** `byteCount` is at most 1024. */
   createRandomBytes: (byteCount: number) => Promise<Uint8Array>;

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { MessageCard } from '@/components/ui/MessageCard';
-import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
 import {
   FILE_ERROR_MESSAGE,
   SAVE_ERROR_MESSAGE,
@@ -17,6 +19,7 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { selectSettings, useResetBackupPromptMutation } from '@/store/settingsApi';
 import { shareBackup } from '@/store/transfer/exportThunks';
 
+import { KeyProgress, NewPasswordSheet, useProgressPercent } from './BackupPassword';
 import { useFileExport, type ExportOutcome } from './useFileExport';
 
 const ERROR_MESSAGES: Partial<Record<ExportOutcome, string>> = {
@@ -27,21 +30,30 @@ const ERROR_MESSAGES: Partial<Record<ExportOutcome, string>> = {
   failed: FILE_ERROR_MESSAGE,
 };
 
+type Step = 'idle' | 'choosing' | 'typingPassword' | 'encrypting' | 'confirming';
+
 export function CreateBackupCard() {
   const { lastBackupAt } = useAppSelector(selectSettings);
   const { formatDate } = useDateFormatter();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [step, setStep] = useState<Step>('idle');
+  const [percent, onProgress] = useProgressPercent();
   const [resetBackupPrompt, { isError, reset }] = useResetBackupPromptMutation();
   const { isExporting, startExport } = useFileExport((outcome) => {
     setErrorMessage(ERROR_MESSAGES[outcome]);
     // The share sheet does not report whether the file was saved.
-    setIsConfirming(outcome === 'opened');
+    setStep(outcome === 'opened' ? 'confirming' : 'idle');
   });
 
   function closeDialog() {
     reset();
-    setIsConfirming(false);
+    setStep('idle');
+  }
+
+  function createBackup(password: string | null) {
+    onProgress(0);
+    setStep(password === null ? 'idle' : 'encrypting');
+    startExport(shareBackup(password === null ? null : { password, onProgress }));
   }
 
   const confirmBackup = useExclusiveAction(async () => {
@@ -61,19 +73,36 @@ export function CreateBackupCard() {
       }
       message="Your diary is only on this phone. Without a backup, a new phone starts empty."
     >
-      {errorMessage !== undefined && !isExporting && <ErrorNotice message={errorMessage} />}
       <Button
         label={isExporting ? 'Preparing…' : 'Create a backup'}
         aria-busy={isExporting}
-        onPress={() => startExport(shareBackup())}
+        disabled={isExporting}
+        onPress={() => setStep('choosing')}
       />
-      <Notice
-        icon="eye-outline"
-        tone="noPoop"
-        title="Anyone who has the file can read it"
-        message="It has no password, so save it somewhere private, off this phone."
-      />
-      {isConfirming && (
+      {errorMessage !== undefined && !isExporting && <ErrorNotice message={errorMessage} />}
+      {step === 'encrypting' && <KeyProgress label="Protecting the backup" percent={percent} />}
+      {step === 'choosing' && (
+        <Sheet title="Protect this backup?" dismissLabel="Cancel" onDismiss={closeDialog}>
+          <ListCard>
+            <ListRow
+              icon="lock-closed-outline"
+              title="With a password"
+              description="Only someone with the password can read it. If you forget it, the backup is lost."
+              onPress={() => setStep('typingPassword')}
+            />
+            <ListRow
+              icon="eye-outline"
+              title="Without"
+              description="Anyone who has the file can read it, so save it somewhere private."
+              onPress={() => createBackup(null)}
+            />
+          </ListCard>
+        </Sheet>
+      )}
+      {step === 'typingPassword' && (
+        <NewPasswordSheet onSubmit={createBackup} onCancel={closeDialog} />
+      )}
+      {step === 'confirming' && (
         <ConfirmDialog
           title="Did you save the backup?"
           message="Fennel can’t see where the file went."

@@ -1,6 +1,7 @@
 import { exceedsFileSizeLimit } from '@/domain/transfer/parseDiaryFile';
 import type { TextFile } from '@/domain/transfer/types';
 import type { ShareResult } from '@/services/types';
+import { encryptBackup, type PasswordRequest } from '@/usecases/backupPassword';
 import { isDiaryEmpty } from '@/usecases/dayReads';
 import { exportBackup, exportCsv } from '@/usecases/diaryTransfer';
 
@@ -33,8 +34,9 @@ export function shareCsv({ allowsEmptyFile = false } = {}): ExportThunk {
   };
 }
 
-export function shareBackup(): ExportThunk {
-  return async (dispatch, _getState, { clock, database }) => {
+/** Null shares the backup without a password. */
+export function shareBackup(passwordRequest: PasswordRequest | null): ExportThunk {
+  return async (dispatch, _getState, { clock, crypto, database }) => {
     if (await database.runQuery(isDiaryEmpty)) {
       return 'emptyDiary';
     }
@@ -43,6 +45,9 @@ export function shareBackup(): ExportThunk {
     if (exceedsFileSizeLimit(file.content)) {
       return 'tooLarge';
     }
-    return dispatch(shareFile(file, 'json'));
+    const content = passwordRequest
+      ? await encryptBackup(crypto, file.content, passwordRequest)
+      : file.content;
+    return dispatch(shareFile({ ...file, content }, 'json'));
   };
 }

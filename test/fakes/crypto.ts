@@ -11,6 +11,9 @@ function concatenateBytes(...chunks: Uint8Array[]) {
 
 export function createFakeCrypto(): CryptoService {
   return {
+    // One hash stands in for Argon2id, which takes seconds.
+    deriveKey: async (password, { salt }) =>
+      concatenateBytes(createHash('sha256').update(password).update(salt).digest()),
     createUuid: () => randomUUID(),
     createRandomBytes: async (byteCount) => new Uint8Array(randomBytes(byteCount)),
     createSalt: async () => randomBytes(16).toString('hex'),

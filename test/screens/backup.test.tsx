@@ -2,28 +2,68 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMovement } from '../support/factories';
 import { renderApp, TODAY } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { pressButton, typeText } from '../support/userActions';
 
 const entries = [buildMovement(TODAY)];
+
+async function createPlainBackup() {
+  await pressButton('Create a backup');
+  await pressButton('Without');
+}
+
+async function createProtectedBackup(password: string, repeatedPassword = password) {
+  await pressButton('Create a backup');
+  await pressButton('With a password');
+  await typeText('Password', password);
+  await typeText('Repeat the password', repeatedPassword);
+  await pressButton('Create backup');
+}
 
 test('Create a backup shares the diary as JSON', async () => {
   const { files } = await renderApp('/settings', { entries });
   await pressButton('Back up and restore');
 
-  await pressButton('Create a backup');
+  await createPlainBackup();
 
   const [{ fileName, text }] = files.shareText.mock.lastCall;
   expect(fileName).toBe('fennel-backup-2027-01-09.json');
   expect(JSON.parse(text).entries).toEqual(entries);
 });
 
-test('a created backup updates the date', async () => {
+test.each([
+  ['Yes', 'Last backup created Jan 9, 2027'],
+  ['Not yet', 'No backup yet'],
+])('answering "%s" after the share sheet shows "%s"', async (answer, expected) => {
   await renderApp('/settings/backup', { entries });
+  await createPlainBackup();
 
-  await pressButton('Create a backup');
+  await pressButton(answer);
 
-  expect(screen.getByText('Last backup created Jan 9, 2027')).toBeVisible();
+  expect(screen.getByText(expected)).toBeVisible();
 });
+
+test('a backup with a password is shared as an envelope', async () => {
+  const { files } = await renderApp('/settings/backup', { entries });
+
+  await createProtectedBackup('correct horse');
+
+  expect(JSON.parse(files.shareText.mock.lastCall[0].text).format).toBe('fennel-protected-backup');
+});
+
+test.each([
+  ['short', 'short', 'Use 8 characters or more'],
+  ['correct horse', 'correct hose', 'The two passwords don’t match'],
+])(
+  'the passwords %j and %j are refused with "%s"',
+  async (password, repeatedPassword, expected) => {
+    const { files } = await renderApp('/settings/backup', { entries });
+
+    await createProtectedBackup(password, repeatedPassword);
+
+    expect(screen.getByText(expected)).toBeVisible();
+    expect(files.shareText).not.toHaveBeenCalled();
+  },
+);
 
 test.each([
   ['Sharing isn’t available on this phone', async () => 'unavailable'],
@@ -32,7 +72,7 @@ test.each([
   const { files } = await renderApp('/settings/backup', { entries });
   files.shareText.mockImplementationOnce(shareText);
 
-  await pressButton('Create a backup');
+  await createPlainBackup();
 
   expect(screen.getByText(expected)).toBeVisible();
   expect(screen.getByText('No backup yet')).toBeVisible();
@@ -41,7 +81,7 @@ test.each([
 test('an empty diary is not backed up', async () => {
   const { files } = await renderApp('/settings/backup');
 
-  await pressButton('Create a backup');
+  await createPlainBackup();
 
   expect(screen.getByText(/nothing to back up yet/)).toBeVisible();
   expect(files.shareText).not.toHaveBeenCalled();
@@ -53,7 +93,7 @@ test('a backup of over 50 MB in UTF-8 is refused', async () => {
     entries: Array(30_000).fill(buildMovement('2026-01-01', { notes })),
   });
 
-  await pressButton('Create a backup');
+  await createPlainBackup();
 
   expect(screen.getByText(/^No backup was created: it would be over 50 MB/)).toBeVisible();
   expect(screen.getByText('No backup yet')).toBeVisible();

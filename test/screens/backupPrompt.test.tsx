@@ -11,7 +11,7 @@ function renderDiary(dayCount: number, settings = {}) {
 }
 
 async function createBackup(answer: string) {
-  for (const buttonName of ['Back up', 'Create a backup', answer, 'Back']) {
+  for (const buttonName of ['Back up', 'Create a backup', 'Without', answer, 'Back']) {
     await pressButton(buttonName);
   }
 }

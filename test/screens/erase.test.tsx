@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { createEmptyDiary } from '@/domain/recordTypes';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { suspendApp } from '../support/deviceEvents';
 import { buildCheckin, buildMovement } from '../support/factories';
 import { renderLockedApp, renderUnlockedApp } from '../support/patternLock';
 import { renderApp, TODAY } from '../support/renderApp';
-import { pressButton, openTab, typeText } from '../support/userActions';
+import { openTab, pressButton, typeText } from '../support/userActions';
 
 const diary = {
   entries: [buildMovement(TODAY)],
@@ -31,8 +32,8 @@ test('erase empties every table and the secure store', async () => {
   await eraseFromSettings();
 
   expect(database.tables).toEqual({
-    entries: [],
-    checkins: [],
+    ...createEmptyDiary(),
+    drafts: null,
     settings: DEFAULT_SETTINGS,
     patternDigest: null,
     timerSession: null,

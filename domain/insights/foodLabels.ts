@@ -14,7 +14,7 @@ export const MIN_DAYS_MESSAGE = `A comparison needs ${MIN_DAYS_PER_GROUP} days w
 const LAG_PREPOSITIONS: Record<FoodLag, string> = { sameDay: 'with', nextDay: 'after' };
 
 /** The form of each tag inside a sentence. */
-const FOOD_NOUNS: Record<FoodTagId, string> = {
+export const FOOD_NOUNS: Record<FoodTagId, string> = {
   spicy: 'spicy food',
   fried: 'fried food',
   takeout: 'takeout',
@@ -74,4 +74,9 @@ export function formatComparisonSentence(
     return `${clause}.`;
   }
   return `${clause}, against ${formatAbnormalShare(withoutTag, 'other day')} (${formatAbnormalRate(withoutTag)}).`;
+}
+
+/** Returns a mean with one decimal, or a dash if there is none. */
+export function formatMean(mean: number | null): string {
+  return mean === null ? '–' : mean.toFixed(1);
 }

@@ -9,7 +9,7 @@ export const FOOD_LAGS = ['sameDay', 'nextDay'] as const;
 /** The delay from a check-in to the day whose entries are its outcome. */
 export type FoodLag = (typeof FOOD_LAGS)[number];
 
-const LAG_DAY_COUNTS: Record<FoodLag, number> = { sameDay: 0, nextDay: 1 };
+export const LAG_DAY_COUNTS: Record<FoodLag, number> = { sameDay: 0, nextDay: 1 };
 
 /** A check-in paired with the entries of its outcome day. */
 export interface Observation {

@@ -34,6 +34,11 @@ export function computeDayPoints({ entries, dayRecord }: DiaryDay): number {
   );
 }
 
+/** Returns the value that the tests use. The square root keeps one extreme day from deciding. */
+export function convertToScore(points: number): number {
+  return Math.sqrt(points);
+}
+
 /** Returns the mean points of the logged days of `days`, or null if none is logged. */
 export function computeMeanPoints(days: readonly DiaryDay[]): number | null {
   return computeMean(days.filter(isLoggedDay).map(computeDayPoints));

@@ -1,4 +1,5 @@
-import type { DayKey } from './days';
+import { countDaysBetween, type DayKey } from './days';
+import { countCharacters } from './text';
 import type { Timestamp } from './timestamps';
 
 export const MAX_MARKER_LABEL_LENGTH = 40;
@@ -9,4 +10,34 @@ export interface ChangeMarker {
   dayKey: DayKey;
   label: string;
   updatedAt: Timestamp;
+}
+
+/** The input of the marker sheet. `savedMarker` is null for a new marker. */
+export interface MarkerDraft {
+  savedMarker: ChangeMarker | null;
+  dayKey: DayKey;
+  label: string;
+}
+
+/** Returns the markers newest first, and those of one day by label. */
+export function sortMarkers(markers: readonly ChangeMarker[]): ChangeMarker[] {
+  return [...markers].sort(
+    (left, right) =>
+      countDaysBetween(left.dayKey, right.dayKey) || left.label.localeCompare(right.label),
+  );
+}
+
+/** Trims `label` and replaces each run of whitespace, pasted line breaks included, with a space. */
+export function normalizeMarkerLabel(label: string): string {
+  return label.trim().replace(/\s+/g, ' ');
+}
+
+export function findMarkerLabelError(label: string): string | null {
+  const characterCount = countCharacters(normalizeMarkerLabel(label));
+  if (characterCount === 0) {
+    return 'Say what changed, in a few words';
+  }
+  return characterCount > MAX_MARKER_LABEL_LENGTH
+    ? `Keep it to ${MAX_MARKER_LABEL_LENGTH} characters. This has ${characterCount}.`
+    : null;
 }

@@ -9,7 +9,7 @@ import { browserAccessibility } from './standIns/accessibility';
 import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
 import { createPreviewDatabase } from './standIns/database';
 import { browserFiles } from './standIns/files';
-import { browserScreenPrivacy, browserSecureStore } from './standIns/lock';
+import { browserScreenPrivacy, browserSecureStore, createBrowserBiometrics } from './standIns/lock';
 import { createBrowserNotifications } from './standIns/notifications';
 import { browserAppearance, browserSystemSettings } from './standIns/systemUi';
 
@@ -20,6 +20,7 @@ export function createPreviewServices(options: PreviewOptions): Services {
     locale: deviceLocale,
     crypto: deviceCrypto,
     secureStore: browserSecureStore,
+    biometrics: createBrowserBiometrics(options.biometricMethod),
     screenPrivacy: browserScreenPrivacy,
     notifications: createBrowserNotifications(options.notificationPermission),
     systemSettings: browserSystemSettings,

@@ -94,3 +94,18 @@ div:has(> input[role='switch']) {
   display: flex !important;
   visibility: hidden;
 }
+
+.preview-prompt {
+  width: 240px;
+  border: none;
+  border-radius: 16px;
+  font: 15px system-ui;
+  text-align: center;
+}
+
+.preview-prompt button {
+  width: 100%;
+  min-height: 44px;
+  margin-top: 8px;
+  font: inherit;
+}

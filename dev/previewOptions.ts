@@ -1,4 +1,4 @@
-import type { NotificationPermission } from '@/services/types';
+import type { BiometricMethod, NotificationPermission } from '@/services/types';
 
 import { SAMPLE_PROFILES, type SampleDiaryOptions } from './sampleDiary';
 
@@ -6,6 +6,7 @@ export interface PreviewOptions {
   sampleDiary: SampleDiaryOptions;
   fontScale: number;
   notificationPermission: NotificationPermission;
+  biometricMethod: BiometricMethod | null;
   shouldFailWrites: boolean;
   /** `corrupt` or `newer` makes the database refuse to open. */
   databaseFault: string | null;
@@ -27,6 +28,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
     },
     fontScale: readNumber('fontScale', 1),
     notificationPermission: params.get('notifications') === 'denied' ? 'denied' : 'granted',
+    biometricMethod: params.get('biometrics') === 'none' ? null : 'faceOrFingerprint',
     shouldFailWrites: params.get('failWrites') === '1',
     databaseFault: params.get('database'),
   };

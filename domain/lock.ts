@@ -18,6 +18,8 @@ export const lockRecordSchema = v.object({
   failedAttempts: v.number(),
   /** The end of the lockout in epoch milliseconds. */
   lockedUntil: v.nullable(v.number()),
+  /** Version 1.0 stored records without this field. */
+  isBiometricUnlockEnabled: v.optional(v.boolean(), false),
 });
 
 export type LockRecord = v.InferOutput<typeof lockRecordSchema>;
@@ -27,7 +29,7 @@ export type AttemptState = Pick<LockRecord, 'failedAttempts' | 'lockedUntil'>;
 export const NO_ATTEMPTS: AttemptState = { failedAttempts: 0, lockedUntil: null };
 
 export function createLockRecord({ patternHash, patternSalt }: PatternDigest): LockRecord {
-  return { patternHash, patternSalt, ...NO_ATTEMPTS };
+  return { patternHash, patternSalt, ...NO_ATTEMPTS, isBiometricUnlockEnabled: false };
 }
 
 export function startLockout({ failedAttempts }: AttemptState, nowMs: number): AttemptState {

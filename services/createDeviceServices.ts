@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
 
 import { deviceAccessibility } from './accessibility';
+import { deviceBiometrics } from './biometrics';
 import { createClock } from './clock';
 import { deviceCrypto } from './crypto';
 import { AndroidDateTimeField, IosDateTimeField } from './dateTimeField';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     locale: deviceLocale,
     crypto: deviceCrypto,
     secureStore: deviceSecureStore,
+    biometrics: deviceBiometrics,
     screenPrivacy: deviceScreenPrivacy,
     notifications: createDeviceNotifications(),
     systemSettings: createSystemSettings(),

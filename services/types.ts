@@ -57,6 +57,16 @@ export interface SecureStoreService {
   saveLockRecord: (record: LockRecord | null) => Promise<void>;
 }
 
+export type BiometricMethod = 'faceId' | 'touchId' | 'faceOrFingerprint';
+export type BiometricResult = 'match' | 'cancelled' | 'failed';
+
+export interface BiometricsService {
+  /** Resolves to null if no strong biometric is enrolled, or if the system refuses its use. */
+  readMethod: () => Promise<BiometricMethod | null>;
+  /** Shows the system prompt, which never accepts the device passcode. */
+  authenticateUser: (prompt: { message: string; cancelLabel: string }) => Promise<BiometricResult>;
+}
+
 export interface ScreenPrivacyService {
   /** Hides the app's content in the app switcher while enabled. */
   setProtection: (isEnabled: boolean) => void;
@@ -156,6 +166,7 @@ export interface Services {
   locale: LocaleService;
   crypto: CryptoService;
   secureStore: SecureStoreService;
+  biometrics: BiometricsService;
   screenPrivacy: ScreenPrivacyService;
   notifications: NotificationService;
   systemSettings: SystemSettingsService;

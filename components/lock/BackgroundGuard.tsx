@@ -6,7 +6,8 @@ import { shouldRelock } from '@/domain/lock';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useServices } from '@/hooks/useServices';
-import { lockApp, selectHasPattern } from '@/store/lock/lockSlice';
+import { selectHasPattern } from '@/store/lock/lockSlice';
+import { relockApp } from '@/store/lock/lockThunks';
 
 /** The native stack draws a removed screen for a few more frames, which the cover must outlast. */
 const SCREEN_REMOVAL_TIMEOUT_MS = 400;
@@ -30,7 +31,7 @@ function BackgroundCover() {
       if (isLocking) {
         Keyboard.dismiss();
         screenPrivacy.dismissShareSheet();
-        dispatch(lockApp());
+        dispatch(relockApp());
       }
       setCoverState(isLocking ? 'locking' : 'hidden');
     }

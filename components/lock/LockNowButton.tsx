@@ -13,7 +13,8 @@ export function LockNowButton() {
       isRaised
       icon="lock-closed-outline"
       label="Lock now"
-      onPress={() => dispatch(lockApp())}
+      // The user is looking at the phone, so a Face ID prompt would unlock it again at once.
+      onPress={() => dispatch(lockApp({ shouldPromptBiometrics: false }))}
     />
   );
 }

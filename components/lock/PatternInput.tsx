@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -21,6 +21,8 @@ interface PatternInputProps {
   onSubmit: (pattern: Pattern) => Promise<string | null>;
   /** Shown if `onSubmit` throws. */
   failureMessage: string;
+  /** An alternative to the pattern, shown below the grid. */
+  children?: ReactNode;
 }
 
 export function PatternInput({
@@ -28,6 +30,7 @@ export function PatternInput({
   isDisabled,
   onSubmit,
   failureMessage,
+  children,
 }: PatternInputProps) {
   const dispatch = useAppDispatch();
   const { accessibility } = useServices();
@@ -82,6 +85,7 @@ export function PatternInput({
         )}
       </View>
       <PatternGrid state={isDisabled ? 'disabled' : enabledState} onSubmit={submitPattern} />
+      {children}
       <Button
         variant="text"
         label={isTapMode ? 'Draw the pattern instead' : 'Tap the dots instead'}

@@ -1,23 +1,61 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { MessageCard } from '@/components/ui/MessageCard';
+import { SPACING } from '@/constants/layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useServices } from '@/hooks/useServices';
 import { useWriteAction } from '@/hooks/useWriteAction';
-import { selectHasPattern } from '@/store/lock/lockSlice';
-import { removePattern } from '@/store/lock/lockThunks';
+import { selectHasPattern, selectIsBiometricUnlockEnabled } from '@/store/lock/lockSlice';
+import { removePattern, saveBiometricSetting } from '@/store/lock/lockThunks';
 import { openToast } from '@/store/toastSlice';
 
 import { LockPanel } from './LockPanel';
 import { PatternCreation } from './PatternCreation';
 import { PatternVerification } from './PatternVerification';
+import { useBiometricMethod } from './useBiometricMethod';
 
-type Step = 'menu' | 'verifyToChange' | 'verifyToRemove' | 'create';
+type Step = 'menu' | 'verifyToChange' | 'verifyToRemove' | 'verifyToEnableBiometrics' | 'create';
+
+/** Turning the setting off needs no pattern, because it only removes a way in. */
+function BiometricUnlockSetting({ onEnable }: { onEnable: () => void }) {
+  const dispatch = useAppDispatch();
+  const { status, icon, name, settingTitle } = useBiometricMethod();
+  const isEnabled = useAppSelector(selectIsBiometricUnlockEnabled);
+  const disableBiometrics = useWriteAction(() => dispatch(saveBiometricSetting(false)));
+
+  if (status === 'loading') {
+    return null;
+  }
+  const canSwitch = status === 'available' || isEnabled;
+  return (
+    <>
+      {canSwitch && (
+        <ListCard>
+          <SwitchRow
+            icon={icon}
+            title={settingTitle}
+            isOn={isEnabled}
+            onChange={(isOn) => (isOn ? onEnable() : disableBiometrics())}
+          />
+        </ListCard>
+      )}
+      <AppText variant="caption" color="foregroundMuted" style={styles.footnote}>
+        {status === 'available'
+          ? `Anyone whose ${name} is set up on this phone can then open Fennel. Your pattern always works, and the phone’s passcode never does.`
+          : 'To unlock with your face or fingerprint, set one up and allow it in your phone’s settings.'}
+      </AppText>
+    </>
+  );
+}
 
 export function PatternLockSettings() {
   const dispatch = useAppDispatch();
+  const { biometrics } = useServices();
   const closeScreen = useCloseScreen();
   const hasPattern = useAppSelector(selectHasPattern);
   const [step, setStep] = useState<Step>(hasPattern ? 'menu' : 'create');
@@ -30,6 +68,20 @@ export function PatternLockSettings() {
   const removeLock = useWriteAction(async () => {
     await dispatch(removePattern());
     closeWithMessage('Pattern removed');
+  });
+
+  const enableBiometrics = useWriteAction(async () => {
+    setStep('menu');
+    // A first prompt shows that the sensor works, and lets iOS ask for its permission here.
+    const result = await biometrics.authenticateUser({
+      message: 'Confirm it’s you',
+      cancelLabel: 'Cancel',
+    });
+    if (result === 'match') {
+      await dispatch(saveBiometricSetting(true));
+    } else if (result === 'failed') {
+      dispatch(openToast({ kind: 'error', message: 'Could not confirm it’s you, try again' }));
+    }
   });
 
   if (step === 'menu') {
@@ -53,6 +105,7 @@ export function PatternLockSettings() {
             onPress={() => setStep('verifyToRemove')}
           />
         </ListCard>
+        <BiometricUnlockSetting onEnable={() => setStep('verifyToEnableBiometrics')} />
       </>
     );
   }
@@ -63,12 +116,21 @@ export function PatternLockSettings() {
       </LockPanel>
     );
   }
+  const actionsByStep = {
+    verifyToChange: () => setStep('create'),
+    verifyToRemove: removeLock,
+    verifyToEnableBiometrics: enableBiometrics,
+  };
   return (
     <LockPanel icon="lock-closed-outline" title="Confirm it’s you">
       <PatternVerification
         instruction="Draw your current pattern"
-        onVerified={step === 'verifyToRemove' ? removeLock : () => setStep('create')}
+        onVerified={actionsByStep[step]}
       />
     </LockPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: SPACING.lg },
+});

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { LOCKOUT_DURATION_SEC } from '@/domain/lock';
 import type { Pattern } from '@/domain/pattern';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -10,6 +12,7 @@ import { useLockoutCountdown } from './useLockoutCountdown';
 interface PatternVerificationProps {
   instruction: string;
   onVerified: () => void;
+  children?: ReactNode;
 }
 
 function formatLockoutMessage(remainingSec: number): string {
@@ -17,7 +20,11 @@ function formatLockoutMessage(remainingSec: number): string {
 }
 
 /** Asks for the current pattern. Every use shares one attempt counter. */
-export function PatternVerification({ instruction, onVerified }: PatternVerificationProps) {
+export function PatternVerification({
+  instruction,
+  onVerified,
+  children,
+}: PatternVerificationProps) {
   const dispatch = useAppDispatch();
   const { accessibility } = useServices();
   const remainingSec = useLockoutCountdown();
@@ -41,6 +48,8 @@ export function PatternVerification({ instruction, onVerified }: PatternVerifica
       isDisabled={remainingSec > 0}
       onSubmit={checkPattern}
       failureMessage="Could not check the pattern, try again"
-    />
+    >
+      {children}
+    </PatternInput>
   );
 }

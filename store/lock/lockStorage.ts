@@ -1,4 +1,4 @@
-import { createLockRecord, type LockRecord, type PatternDigest } from '@/domain/lock';
+import { createLockRecord, type LockRecord } from '@/domain/lock';
 import { serializePattern, type Pattern } from '@/domain/pattern';
 import type { Services } from '@/services/types';
 
@@ -35,16 +35,17 @@ export async function updateLockRecord(
 }
 
 /** Writes the database's copy and then the secure store. If the latter fails, restores the copy. */
-export async function savePatternDigest(
+export async function replaceLockRecord(
   { secureStore, database }: Services,
-  digest: PatternDigest | null,
+  record: LockRecord | null,
 ): Promise<void> {
+  const digest = record && { patternHash: record.patternHash, patternSalt: record.patternSalt };
   const previousDigest = await database.runQuery(({ settingsRepo }) =>
     settingsRepo.readPatternDigest(),
   );
   await database.runTransaction(({ settingsRepo }) => settingsRepo.savePatternDigest(digest));
   try {
-    await secureStore.saveLockRecord(digest && createLockRecord(digest));
+    await secureStore.saveLockRecord(record);
   } catch (error) {
     await database.runTransaction(({ settingsRepo }) =>
       settingsRepo.savePatternDigest(previousDigest),

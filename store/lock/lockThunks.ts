@@ -1,18 +1,28 @@
 import {
   addFailedAttempt,
+  createLockRecord,
   getRemainingLockoutSec,
   NO_ATTEMPTS,
   startLockout,
   type AttemptState,
 } from '@/domain/lock';
 import type { Pattern } from '@/domain/pattern';
+import type { BiometricResult } from '@/services/types';
 
-import { disableLock, setAttempts, setLockStatus } from './lockSlice';
+import {
+  clearPendingBiometricPrompt,
+  disableLock,
+  lockApp,
+  selectIsBiometricUnlockEnabled,
+  setAttempts,
+  setIsBiometricUnlockEnabled,
+  setLockStatus,
+} from './lockSlice';
 import {
   hashPattern,
   readLockRecord,
+  replaceLockRecord,
   requireLockRecord,
-  savePatternDigest,
   updateLockRecord,
 } from './lockStorage';
 import type { AppThunk } from '../createAppStore';
@@ -25,11 +35,23 @@ export function loadLockState(): AppThunk<Promise<void>> {
         dispatch(disableLock());
         return;
       }
-      const { failedAttempts, lockedUntil } = record;
+      const { failedAttempts, lockedUntil, isBiometricUnlockEnabled } = record;
       dispatch(setAttempts({ failedAttempts, lockedUntil }));
-      dispatch(setLockStatus('locked'));
+      dispatch(setIsBiometricUnlockEnabled(isBiometricUnlockEnabled));
+      dispatch(lockApp({ shouldPromptBiometrics: true }));
     } catch {
       dispatch(setLockStatus('unreadable'));
+    }
+  };
+}
+
+/** Locks after time away. A lock record that was unreadable is read again. */
+export function relockApp(): AppThunk {
+  return (dispatch, getState) => {
+    if (getState().lock.status === 'unreadable') {
+      void dispatch(loadLockState());
+    } else {
+      dispatch(lockApp({ shouldPromptBiometrics: true }));
     }
   };
 }
@@ -74,6 +96,32 @@ export function verifyPattern(
   };
 }
 
+/** Unlocks on a match. During a lockout no prompt opens. */
+export function unlockWithBiometrics(): AppThunk<Promise<BiometricResult | 'lockout'>> {
+  return async (dispatch, getState, { biometrics, clock }) => {
+    dispatch(clearPendingBiometricPrompt());
+    if (getRemainingLockoutSec(getState().lock.attempts.lockedUntil, clock.getEpochMs()) > 0) {
+      return 'lockout';
+    }
+    const result = await biometrics.authenticateUser({
+      message: 'Unlock Fennel',
+      cancelLabel: 'Use pattern',
+    });
+    if (result === 'match') {
+      await dispatch(resetAttempts());
+      dispatch(setLockStatus('unlocked'));
+    }
+    return result;
+  };
+}
+
+export function saveBiometricSetting(isBiometricUnlockEnabled: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    await updateLockRecord(services, { isBiometricUnlockEnabled });
+    dispatch(setIsBiometricUnlockEnabled(isBiometricUnlockEnabled));
+  };
+}
+
 /** Replaces the end of the lockout with one that is measured from the current time. */
 export function restartLockout(): AppThunk<Promise<void>> {
   return (dispatch, getState, { clock }) =>
@@ -81,17 +129,20 @@ export function restartLockout(): AppThunk<Promise<void>> {
 }
 
 export function savePattern(pattern: Pattern): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
+  return async (dispatch, getState, services) => {
     const patternSalt = await services.crypto.createSalt();
     const patternHash = await hashPattern(services, pattern, patternSalt);
-    await savePatternDigest(services, { patternHash, patternSalt });
+    await replaceLockRecord(services, {
+      ...createLockRecord({ patternHash, patternSalt }),
+      isBiometricUnlockEnabled: selectIsBiometricUnlockEnabled(getState()),
+    });
     dispatch(setLockStatus('unlocked'));
   };
 }
 
 export function removePattern(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    await savePatternDigest(services, null);
+    await replaceLockRecord(services, null);
     dispatch(disableLock());
   };
 }

@@ -4,14 +4,12 @@ export const RELEASE_PERMISSIONS = [
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SCHEDULE_EXACT_ALARM',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
 ];
 
 /** Only Gradle downloads Maven artifacts, so their permissions are listed from public sources. */
 export const UNUSED_PERMISSIONS_BY_MAVEN_ARTIFACT = {
-  'androidx.biometric:biometric:1.1.0': [
-    'android.permission.USE_BIOMETRIC',
-    'android.permission.USE_FINGERPRINT',
-  ],
   'com.android.installreferrer:installreferrer:2.2': [
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ],

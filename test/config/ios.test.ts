@@ -29,8 +29,13 @@ describe('Info.plist', () => {
     );
   });
 
-  test('has no usage description', () => {
-    expect(keys.filter((key) => key.includes('UsageDescription'))).toEqual([]);
+  test('has no usage description but that of Face ID', () => {
+    expect(keys.filter((key) => key.includes('UsageDescription'))).toEqual([
+      'NSFaceIDUsageDescription',
+    ]);
+    expect(project.readText('Fennel/Info.plist')).toContain(
+      '<string>Fennel uses Face ID to unlock your diary.</string>',
+    );
   });
 
   test('has no background mode', () => {

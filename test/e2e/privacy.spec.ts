@@ -34,6 +34,22 @@ test('a drag across middle dots equals the same dots tapped', async ({ page }) =
   await expect(getControl(page, 'heading', 'Today')).toBeVisible();
 });
 
+test('a fingerprint unlocks the app after a reload', async ({ page }) => {
+  await page.goto('/');
+  await setPattern(page);
+  await clickButton(page, 'Pattern lock, On');
+  const biometricSwitch = getControl(page, 'switch', 'Face or fingerprint unlock');
+  await biometricSwitch.click();
+  await drawPattern(page, TEST_PATTERN);
+  await clickButton(page, 'Matching finger');
+  await expect(biometricSwitch).toBeChecked();
+
+  await page.reload();
+  await clickButton(page, 'Matching finger');
+
+  await expect(getControl(page, 'heading', 'Today')).toBeVisible();
+});
+
 test('an erase from the lock screen is permanent', async ({ page }) => {
   await page.goto('/?sampleDayCount=30');
   await setPattern(page);

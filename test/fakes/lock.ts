@@ -11,3 +11,11 @@ export function createFakeSecureStore() {
   };
   return secureStore;
 }
+
+/** A phone with Face ID that recognizes its user. */
+export function createFakeBiometrics() {
+  return {
+    readMethod: jest.fn(async () => 'faceId'),
+    authenticateUser: jest.fn(async () => 'match'),
+  };
+}

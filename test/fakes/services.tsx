@@ -5,7 +5,7 @@ import type { DateTimeFieldProps, Services } from '@/services/types';
 
 import { createFakeCrypto } from './crypto';
 import { createFakeDatabase } from './database';
-import { createFakeSecureStore } from './lock';
+import { createFakeBiometrics, createFakeSecureStore } from './lock';
 import { createFakeNotifications } from './notifications';
 
 /** Reads the time from Jest's fake timers, in a zone that a test can change. */
@@ -42,6 +42,7 @@ export function createFakeServices() {
     },
     crypto: createFakeCrypto(),
     secureStore: createFakeSecureStore(),
+    biometrics: createFakeBiometrics(),
     screenPrivacy: { setProtection: jest.fn(), dismissShareSheet: jest.fn() },
     notifications: createFakeNotifications(),
     systemSettings: { openAppSettings: jest.fn(), openExactAlarmSettings: jest.fn() },

@@ -5,6 +5,7 @@ import {
   clickControl,
   injectRenderError,
   SAMPLE,
+  waitForTransitions,
   type ScreenState,
 } from './stateActions';
 import { dragThroughDots, drawPattern, setPattern, TEST_PATTERN } from '../e2e/patternActions';
@@ -15,6 +16,14 @@ const reloadPage = (page: Page) => page.reload();
 const corruptLockRecord = (page: Page) =>
   page.evaluate(() => localStorage.setItem('lockRecord', '{'));
 
+const ENABLE_BIOMETRICS = [
+  setPattern,
+  'Pattern lock, On',
+  clickControl('switch', 'Face or fingerprint unlock'),
+  drawTestPattern,
+  'Matching finger',
+];
+const LAUNCH_WITH_BIOMETRICS = [...ENABLE_BIOMETRICS, waitForTransitions, reloadPage];
 const LOCK_APP = [setPattern, clickControl('tab', 'Home'), 'Lock now'];
 
 export const PRIVACY_STATES: Record<string, ScreenState> = {
@@ -86,6 +95,21 @@ export const PRIVACY_STATES: Record<string, ScreenState> = {
     steps: [setPattern, 'Pattern lock, On'],
     expectedText: 'Change pattern',
   },
+  'pattern-menu-biometrics-on': {
+    url: '/',
+    steps: ENABLE_BIOMETRICS,
+    expectedText: 'Your pattern always works',
+  },
+  'pattern-menu-biometrics-unavailable': {
+    url: '/?biometrics=none',
+    steps: [setPattern, 'Pattern lock, On'],
+    expectedText: 'set one up',
+  },
+  'settings-biometrics-offer': {
+    url: '/',
+    steps: [setPattern],
+    expectedText: 'You can also unlock with',
+  },
   'pattern-verify': {
     url: '/',
     steps: [setPattern, 'Pattern lock, On', 'Remove pattern'],
@@ -109,6 +133,21 @@ export const PRIVACY_STATES: Record<string, ScreenState> = {
   'lock-waiting': {
     url: '/',
     steps: [...LOCK_APP, ...Array(5).fill(drawWrongPattern)],
+    expectedText: 'Too many tries',
+  },
+  'lock-biometrics': {
+    url: '/',
+    steps: [...LAUNCH_WITH_BIOMETRICS, 'Use pattern'],
+    expectedText: 'Use face or fingerprint',
+  },
+  'lock-biometrics-failed': {
+    url: '/',
+    steps: [...LAUNCH_WITH_BIOMETRICS, 'Other finger'],
+    expectedText: 'That didn’t work',
+  },
+  'lock-biometrics-waiting': {
+    url: '/',
+    steps: [...LAUNCH_WITH_BIOMETRICS, 'Use pattern', ...Array(5).fill(drawWrongPattern)],
     expectedText: 'Too many tries',
   },
   'lock-unreadable': {

@@ -35,6 +35,7 @@ test('a new pattern is stored only as a salted hash', async () => {
     patternSalt: expect.stringMatching(/^[0-9a-f]{32}$/),
     failedAttempts: 0,
     lockedUntil: null,
+    isBiometricUnlockEnabled: false,
   });
 });
 

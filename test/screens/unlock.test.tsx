@@ -122,6 +122,17 @@ describe('the secure store', () => {
     expect(screen.getByText('Draw your pattern to unlock')).toBeVisible();
   });
 
+  test('a relock after a read error loads the stored attempt counter', async () => {
+    const services = createServicesWithPattern({ failedAttempts: 4 });
+    services.secureStore.readLockRecord.mockRejectedValueOnce(new Error('read failed'));
+    await renderApp('/', { services });
+
+    await suspendApp(61_000);
+    await enterPattern(WRONG_PATTERN);
+
+    expect(screen.getByRole('button', FIRST_DOT)).toBeDisabled();
+  });
+
   test('the correct pattern unlocks although the attempt counter cannot be reset', async () => {
     const services = createServicesWithPattern({ failedAttempts: 2 });
     services.secureStore.saveLockRecord.mockRejectedValue(new Error('write failed'));

@@ -9,9 +9,15 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: jest.fn(),
 }));
 
-const RECORD = { patternHash: 'hash', patternSalt: 'salt', failedAttempts: 5, lockedUntil: 1000 };
+const RECORD = {
+  patternHash: 'hash',
+  patternSalt: 'salt',
+  failedAttempts: 5,
+  lockedUntil: 1000,
+  isBiometricUnlockEnabled: true,
+};
 const RECORD_JSON =
-  '{"patternHash":"hash","patternSalt":"salt","failedAttempts":5,"lockedUntil":1000}';
+  '{"patternHash":"hash","patternSalt":"salt","failedAttempts":5,"lockedUntil":1000,"isBiometricUnlockEnabled":true}';
 
 test('stores the record as one value that does not migrate to another device', async () => {
   await deviceSecureStore.saveLockRecord(RECORD);
@@ -25,6 +31,17 @@ test('reads the stored record', async () => {
   getItemAsync.mockResolvedValue(RECORD_JSON);
 
   expect(await deviceSecureStore.readLockRecord()).toEqual(RECORD);
+});
+
+test('reads a record of version 1.0 with biometric unlock disabled', async () => {
+  getItemAsync.mockResolvedValue(
+    '{"patternHash":"hash","patternSalt":"salt","failedAttempts":5,"lockedUntil":1000}',
+  );
+
+  expect(await deviceSecureStore.readLockRecord()).toEqual({
+    ...RECORD,
+    isBiometricUnlockEnabled: false,
+  });
 });
 
 test('rejects a malformed value instead of reporting no lock', async () => {

@@ -22,6 +22,7 @@ export function createServicesWithPattern(recordOverrides = {}) {
     ...PATTERN_DIGEST,
     failedAttempts: 0,
     lockedUntil: null,
+    isBiometricUnlockEnabled: false,
     ...recordOverrides,
   };
   return services;

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
+import { TEXT_STYLES } from '@/constants/textStyles';
 import { MIN_PATTERN_LENGTH, type Pattern } from '@/domain/pattern';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -13,6 +14,9 @@ import { setTapModeOverride } from '@/store/lock/lockSlice';
 
 import { DragPatternGrid } from './DragPatternGrid';
 import { TapPatternGrid } from './TapPatternGrid';
+
+/** Above this scale a message needs a third line. */
+const MAX_MESSAGE_FONT_SCALE = 2.5;
 
 interface PatternInputProps {
   instruction: string;
@@ -25,6 +29,44 @@ interface PatternInputProps {
   children?: ReactNode;
 }
 
+/** Always two lines high, so that the grid does not move between attempts. */
+function PatternMessages({
+  instruction,
+  isDisabled,
+  errorMessage,
+}: Pick<PatternInputProps, 'instruction' | 'isDisabled'> & { errorMessage: string | null }) {
+  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
+  const variant = isLargeText ? 'caption' : 'body';
+  const lineHeight = TEXT_STYLES[variant].lineHeight * Math.min(fontScale, MAX_MESSAGE_FONT_SCALE);
+  return (
+    <View style={[styles.messages, { minHeight: 2 * lineHeight + SPACING.xs }]}>
+      {/* At large text sizes one message fills both lines. */}
+      {(!isLargeText || errorMessage === null) && (
+        <AppText
+          variant={variant}
+          color={isDisabled ? 'foreground' : 'foregroundMuted'}
+          align="center"
+          hasTabularNumerals
+          maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+        >
+          {instruction}
+        </AppText>
+      )}
+      {errorMessage !== null && (
+        <AppText
+          variant={`${variant}Strong`}
+          color="destructive"
+          align="center"
+          maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+        >
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 export function PatternInput({
   instruction,
   isDisabled,
@@ -34,7 +76,6 @@ export function PatternInput({
 }: PatternInputProps) {
   const dispatch = useAppDispatch();
   const { accessibility } = useServices();
-  const isLargeText = useIsLargeText();
   const isScreenReaderEnabled = useAppSelector((state) => state.device.isScreenReaderEnabled);
   const tapModeOverride = useAppSelector((state) => state.lock.tapModeOverride);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -62,28 +103,11 @@ export function PatternInput({
 
   return (
     <View style={styles.container}>
-      <View style={styles.messages}>
-        {/* At large text sizes, both messages together would push the grid off screen. */}
-        {(!isLargeText || errorMessage === null) && (
-          <AppText
-            variant={isLargeText ? 'caption' : 'body'}
-            color={isDisabled ? 'foreground' : 'foregroundMuted'}
-            align="center"
-            hasTabularNumerals
-          >
-            {instruction}
-          </AppText>
-        )}
-        {errorMessage !== null && (
-          <AppText
-            variant={isLargeText ? 'captionStrong' : 'bodyStrong'}
-            color="destructive"
-            align="center"
-          >
-            {errorMessage}
-          </AppText>
-        )}
-      </View>
+      <PatternMessages
+        instruction={instruction}
+        isDisabled={isDisabled}
+        errorMessage={errorMessage}
+      />
       <PatternGrid state={isDisabled ? 'disabled' : enabledState} onSubmit={submitPattern} />
       {children}
       <Button
@@ -97,6 +121,5 @@ export function PatternInput({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md },
-  // Reserves the error's line, so that the grid does not move between attempts.
-  messages: { minHeight: 48, gap: SPACING.xs },
+  messages: { gap: SPACING.xs },
 });

@@ -90,7 +90,7 @@ export function PatternLockSettings() {
         <MessageCard
           icon="lock-closed-outline"
           title="Your diary is protected"
-          message="Fennel asks for your pattern when it opens, and after a minute away."
+          message="Fennel locks when it closes, and after a minute away."
         />
         <ListCard>
           <ListRow

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
-import { BackgroundGuard } from '@/components/lock/BackgroundGuard';
+import { BackgroundGuard } from '@/components/lock/LockTriggers';
 import { DAILY_REMINDER_ID } from '@/domain/reminders';
 import { createTimestamp, getDayKey } from '@/domain/timestamps';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';

@@ -10,10 +10,8 @@ import { selectHasPattern, selectIsBiometricUnlockEnabled } from '@/store/lock/l
 export function PrivacySection() {
   const hasPattern = useAppSelector(selectHasPattern);
   const isBiometricUnlockEnabled = useAppSelector(selectIsBiometricUnlockEnabled);
-  const { status, name, settingTitle } = useBiometricMethod();
-  const biometricsSummary = isBiometricUnlockEnabled
-    ? `${settingTitle} is on`
-    : `You can also unlock with ${name}`;
+  const { status, settingTitle } = useBiometricMethod();
+  const biometricsSummary = `${settingTitle} is ${isBiometricUnlockEnabled ? 'on' : 'off'}`;
   return (
     <Section label="Privacy">
       <ListCard>

@@ -1,7 +1,7 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -16,16 +16,13 @@ export function AppThemeProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = themeMode === 'system' ? systemScheme : themeMode;
 
-  const theme = useMemo(
-    () => createAppTheme({ colorScheme, accentName, isHighContrast }),
-    [colorScheme, accentName, isHighContrast],
-  );
+  const theme = createAppTheme({ colorScheme, accentName, isHighContrast });
   const { pageBackground } = theme.colors;
-
-  const navigationTheme = useMemo(() => {
-    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: pageBackground } };
-  }, [colorScheme, pageBackground]);
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: pageBackground },
+  };
 
   useEffect(() => {
     appearance.applyTheme(themeMode, pageBackground);

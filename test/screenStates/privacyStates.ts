@@ -5,7 +5,6 @@ import {
   clickControl,
   injectRenderError,
   SAMPLE,
-  waitForTransitions,
   type ScreenState,
 } from './stateActions';
 import { dragThroughDots, drawPattern, setPattern, TEST_PATTERN } from '../e2e/patternActions';
@@ -23,7 +22,12 @@ const ENABLE_BIOMETRICS = [
   drawTestPattern,
   'Matching finger',
 ];
-const LAUNCH_WITH_BIOMETRICS = [...ENABLE_BIOMETRICS, waitForTransitions, reloadPage];
+const LOCK_WITH_BIOMETRICS = [
+  ...ENABLE_BIOMETRICS,
+  'Back',
+  clickControl('tab', 'Home'),
+  'Lock now',
+];
 const LOCK_APP = [setPattern, clickControl('tab', 'Home'), 'Lock now'];
 
 export const PRIVACY_STATES: Record<string, ScreenState> = {
@@ -108,7 +112,7 @@ export const PRIVACY_STATES: Record<string, ScreenState> = {
   'settings-biometrics-offer': {
     url: '/',
     steps: [setPattern],
-    expectedText: 'You can also unlock with',
+    expectedText: 'fingerprint unlock is off',
   },
   'pattern-verify': {
     url: '/',
@@ -137,17 +141,17 @@ export const PRIVACY_STATES: Record<string, ScreenState> = {
   },
   'lock-biometrics': {
     url: '/',
-    steps: [...LAUNCH_WITH_BIOMETRICS, 'Use pattern'],
+    steps: [...LOCK_WITH_BIOMETRICS],
     expectedText: 'Use face or fingerprint',
   },
   'lock-biometrics-failed': {
     url: '/',
-    steps: [...LAUNCH_WITH_BIOMETRICS, 'Other finger'],
+    steps: [...LOCK_WITH_BIOMETRICS, 'Use face or fingerprint', 'Other finger'],
     expectedText: 'That didn’t work',
   },
   'lock-biometrics-waiting': {
     url: '/',
-    steps: [...LAUNCH_WITH_BIOMETRICS, 'Use pattern', ...Array(5).fill(drawWrongPattern)],
+    steps: [...LOCK_WITH_BIOMETRICS, ...Array(5).fill(drawWrongPattern)],
     expectedText: 'Too many tries',
   },
   'lock-unreadable': {

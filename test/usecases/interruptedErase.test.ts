@@ -99,3 +99,11 @@ test.each([
     expect({ hasNote: isNoteOnDisk(device), lockStatus: lock.status }).toEqual(expected);
   },
 );
+
+test('the diary stays readable if its file cannot be deleted', async () => {
+  const { database } = await interruptErase('driver', 'deleteFiles');
+
+  const digest = await database.runQuery(({ settingsRepo }) => settingsRepo.readPatternDigest());
+
+  expect(digest).not.toBeNull();
+});

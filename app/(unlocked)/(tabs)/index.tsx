@@ -3,7 +3,7 @@ import { QuickLogButtons } from '@/components/home/QuickLogButtons';
 import { RecentActivity } from '@/components/home/RecentActivity';
 import { ShortcutCard } from '@/components/home/ShortcutCard';
 import { TimerShortcut } from '@/components/home/TimerShortcut';
-import { LockNowButton } from '@/components/lock/LockNowButton';
+import { LockNowButton } from '@/components/lock/LockTriggers';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
 import { TwoColumnGrid } from '@/components/ui/Grid';

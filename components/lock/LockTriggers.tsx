@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { shouldRelock } from '@/domain/lock';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useServices } from '@/hooks/useServices';
-import { selectHasPattern } from '@/store/lock/lockSlice';
+import { lockApp, selectHasPattern } from '@/store/lock/lockSlice';
 import { relockApp } from '@/store/lock/lockThunks';
 
 /** The native stack draws a removed screen for a few more frames, which the cover must outlast. */
@@ -82,6 +83,23 @@ export function BackgroundGuard() {
   }, [screenPrivacy, hasPattern]);
 
   return hasPattern ? <BackgroundCover /> : null;
+}
+
+export function LockNowButton() {
+  const dispatch = useAppDispatch();
+  const hasPattern = useAppSelector(selectHasPattern);
+  if (!hasPattern) {
+    return null;
+  }
+  return (
+    <IconButton
+      isRaised
+      icon="lock-closed-outline"
+      label="Lock now"
+      // The user is looking at the phone, so a Face ID prompt would unlock it again at once.
+      onPress={() => dispatch(lockApp({ shouldPromptBiometrics: false }))}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -15,16 +15,16 @@ async function createFullDatabase() {
   const connection = await driver.openConnection();
   const database = createSqliteDatabase({ ...driver, openConnection: async () => connection });
   await database.openDatabase();
-  await database.runTransaction(({ entryRepo }) => entryRepo.saveAll([savedEntry]));
+  await database.runTransaction(({ entries }) => entries.saveAll([savedEntry]));
   // A limit below the current page count is raised to that count.
   await connection.execAsync('PRAGMA max_page_count = 1');
   return { database, connection };
 }
 
 function replaceSavedEntry(database) {
-  return database.runTransaction(async ({ entryRepo }) => {
-    await entryRepo.deleteByIds([savedEntry.id]);
-    await entryRepo.saveAll(newEntries);
+  return database.runTransaction(async ({ entries }) => {
+    await entries.deleteByKeys([savedEntry.id]);
+    await entries.saveAll(newEntries);
   });
 }
 

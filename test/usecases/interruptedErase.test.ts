@@ -50,8 +50,8 @@ async function interruptErase(serviceName: string, functionName: string) {
     secureStore: createFakeSecureStore(),
   };
   const { store, database } = await launchApp(device);
-  await database.runTransaction(({ entryRepo }) =>
-    entryRepo.saveAll([buildMovement('2027-01-09', { notes: NOTE })]),
+  await database.runTransaction(({ entries }) =>
+    entries.saveAll([buildMovement('2027-01-09', { notes: NOTE })]),
   );
   await store.dispatch(savePattern(PATTERN));
   jest.spyOn(device[serviceName], functionName).mockImplementationOnce(() => {

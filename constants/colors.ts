@@ -162,7 +162,5 @@ export function createPalette({
     divider: base.outline,
     chartNormal: base.normal,
     chartLoose: base.abnormalMark,
-    surfaceGradientTop: base.surface,
-    surfaceGradientBottom: base.surface,
   };
 }

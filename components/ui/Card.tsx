@@ -1,21 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CARD_SHADOW, RADII, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { SectionLabel } from './Section';
-
-const CardGradient = memo(function CardGradient() {
-  const { colors } = useAppTheme();
-  return (
-    <LinearGradient
-      colors={[colors.surfaceGradientTop, colors.surfaceGradientBottom]}
-      style={styles.gradient}
-    />
-  );
-});
 
 function CardLabel({ label, action }: { label: string; action: ReactNode }) {
   if (!action) {
@@ -38,14 +28,19 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ label, action, isAccented, style, children, ...viewProps }: CardProps) {
-  const { colors } = useAppTheme();
+  const { colors, isHighContrast } = useAppTheme();
   const colorStyle = isAccented
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.surface, borderColor: colors.divider };
 
   return (
     <View {...viewProps} style={[styles.card, colorStyle, style]}>
-      {!isAccented && <CardGradient />}
+      {!isAccented && !isHighContrast && (
+        <LinearGradient
+          colors={[colors.surfaceGradientTop, colors.surfaceGradientBottom]}
+          style={styles.gradient}
+        />
+      )}
       {label !== undefined && <CardLabel label={label} action={action} />}
       {children}
     </View>

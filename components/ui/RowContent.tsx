@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_HEIGHT, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
@@ -29,25 +30,31 @@ export function RowContent({
   children,
 }: RowContentProps & { children?: ReactNode }) {
   const isLargeText = useIsLargeText();
+  const titleText = (
+    <AppText variant="bodyStrong" color={isDestructive ? 'destructive' : 'foreground'}>
+      {title}
+    </AppText>
+  );
   return (
     <View style={styles.row}>
       {icon && !isLargeText && (
         <IconTile icon={icon} tone={isDestructive ? 'destructive' : 'accent'} />
       )}
       <View style={styles.textColumn}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" color={isDestructive ? 'destructive' : 'foreground'}>
-            {title}
-          </AppText>
-          {value !== undefined && (
+        {value === undefined ? (
+          titleText
+        ) : (
+          <View style={styles.titleLine}>
+            {titleText}
             <AppText
               variant={isValuePrompt ? 'bodyStrong' : 'body'}
               color={isValuePrompt ? 'accent' : 'foregroundMuted'}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.bodyStrong}
             >
               {value}
             </AppText>
-          )}
-        </View>
+          </View>
+        )}
         {description !== undefined && (
           <AppText variant="caption" color="foregroundMuted">
             {description}

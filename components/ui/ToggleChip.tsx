@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ROW_HEIGHT, SPACING } from '@/constants/layout';
 
@@ -26,12 +26,14 @@ export function ToggleChip({ icon, label, isSelected, onPress }: ToggleChipProps
       style={styles.chip}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="control" color={color} style={styles.label}>
+      <AppText
+        variant="control"
+        color={color}
+        style={[styles.label, !isSelected && styles.unselectedLabel]}
+      >
         {label}
       </AppText>
-      <View style={styles.checkmarkSlot}>
-        {isSelected && <Icon name="checkmark-circle" size={CHECKMARK_SIZE} color="accent" />}
-      </View>
+      {isSelected && <Icon name="checkmark-circle" size={CHECKMARK_SIZE} color="accent" />}
     </OptionTile>
   );
 }
@@ -45,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   label: { flexGrow: 1, marginStart: SPACING.sm },
-  checkmarkSlot: { width: CHECKMARK_SIZE },
+  // Reserves the checkmark's width, so selection does not wrap the label.
+  unselectedLabel: { marginEnd: CHECKMARK_SIZE },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
@@ -21,7 +22,12 @@ export function BarRow({ label, value, ...barProps }: BarRowProps) {
   );
   return (
     <View accessible role="img" aria-label={`${label}: ${value}`} style={styles.row}>
-      <AppText variant="detail" color="foregroundMuted" style={!isLargeText && styles.label}>
+      <AppText
+        variant="detail"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        color="foregroundMuted"
+        style={!isLargeText && styles.label}
+      >
         {label}
       </AppText>
       {!isLargeText && bar}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorText } from './ErrorNotice';
 import { Overlay } from './Overlay';
+import { OverlayLayoutContext } from './OverlayHost';
 import { OverlayTitle } from './OverlayTitle';
 import { StableHeightView } from './StableHeightView';
 
@@ -41,6 +42,16 @@ function DestructiveButton({ label, onPress }: { label: string; onPress: () => v
   return <Button variant="destructive" label={label} disabled={!isEnabled} onPress={onPress} />;
 }
 
+/** Centers `children` below the toasts that are shown when the dialog opens. */
+function DialogContainer({ children }: { children: ReactNode }) {
+  const [toastHeight] = useState(use(OverlayLayoutContext).toastHeight);
+  return (
+    <SafeAreaView style={[styles.container, { paddingTop: PAGE_GUTTER + toastHeight }]}>
+      {children}
+    </SafeAreaView>
+  );
+}
+
 /** A dialog that is open while it is mounted. Each `title` is a step with its own confirm delay. */
 export function ConfirmDialog({
   title,
@@ -58,7 +69,7 @@ export function ConfirmDialog({
   const cancelButton = <Button variant="secondary" label={cancelLabel} onPress={onCancel} />;
   return (
     <Overlay label={title} onDismiss={onCancel}>
-      <SafeAreaView style={styles.container}>
+      <DialogContainer>
         <View
           style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.divider }]}
         >
@@ -84,7 +95,7 @@ export function ConfirmDialog({
             {!isCancelFirst && cancelButton}
           </View>
         </View>
-      </SafeAreaView>
+      </DialogContainer>
     </Overlay>
   );
 }

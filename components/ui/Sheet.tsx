@@ -1,6 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Easing } from 'react-native-reanimated';
+
+import { RADII } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { Overlay } from './Overlay';
@@ -24,6 +28,7 @@ export function Sheet({
   onDismiss,
   ...contentProps
 }: SheetProps) {
+  const { colors } = useAppTheme();
   const sheetRef = useRef<BottomSheet>(null);
   // The second tap of a double tap lands on the scrim, so the scrim is inert during the slide-in.
   const hasOpenedRef = useRef(false);
@@ -71,6 +76,7 @@ export function Sheet({
             hasOpenedRef.current = true;
           }}
           onClose={requestDismissal}
+          style={[styles.surface, { backgroundColor: colors.surface }]}
         >
           <SheetContent
             {...contentProps}
@@ -92,3 +98,7 @@ export function Sheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  surface: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+});

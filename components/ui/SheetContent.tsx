@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PAGE_GUTTER, RADII, ROW_HEIGHT, SPACING } from '@/constants/layout';
+import { PAGE_GUTTER, RADII, SPACING } from '@/constants/layout';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -32,19 +32,31 @@ export interface SheetContentProps {
   children: ReactNode;
 }
 
+/** The room for a one-line toast. */
+const MIN_TOAST_CLEARANCE = 56;
+/** Taller toasts overlap the sheet, whose buttons would otherwise leave the screen. */
+const MAX_TOAST_CLEARANCE_RATIO = 0.4;
+
 /** Returns the height that leaves room for the toasts above the sheet. */
-function useMaxSheetHeight(): number | undefined {
+function useMaxSheetHeight(keyboardHeight: number): number | undefined {
   const { hostHeight, toastHeight } = use(OverlayLayoutContext);
   const insets = useSafeAreaInsets();
   // The clearance never shrinks, so a toast's timeout does not move the sheet under a finger.
-  const [clearance, setClearance] = useState(ROW_HEIGHT);
+  const [clearance, setClearance] = useState(MIN_TOAST_CLEARANCE);
   if (toastHeight > clearance) {
     setClearance(toastHeight);
   }
-  return hostHeight && hostHeight - insets.top - clearance - SPACING.md;
+  if (hostHeight === undefined) {
+    return undefined;
+  }
+  const availableHeight = hostHeight - insets.top - SPACING.md;
+  return (
+    availableHeight -
+    Math.min(clearance, (availableHeight - keyboardHeight) * MAX_TOAST_CLEARANCE_RATIO)
+  );
 }
 
-/** The surface of a `Sheet`. The sheet follows its height, which includes the keyboard's. */
+/** The content of a `Sheet`. The sheet follows its height, which includes the keyboard's. */
 export function SheetContent({
   title,
   subtitle,
@@ -58,8 +70,8 @@ export function SheetContent({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
-  const maxHeight = useMaxSheetHeight();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = useMaxSheetHeight(keyboardHeight);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
@@ -89,13 +101,7 @@ export function SheetContent({
 
   return (
     <BottomSheetView>
-      <View
-        style={[
-          styles.surface,
-          { maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) },
-          { backgroundColor: colors.surface },
-        ]}
-      >
+      <View style={{ maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) }}>
         <View style={[styles.handle, { backgroundColor: colors.divider }]} />
         <View style={[styles.header, !isLargeText && styles.headerWithHeading]}>
           {!isLargeText && heading}
@@ -128,7 +134,6 @@ export function SheetContent({
 }
 
 const styles = StyleSheet.create({
-  surface: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   handle: {
     alignSelf: 'center',
     width: 36,

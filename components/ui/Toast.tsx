@@ -7,11 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   HEADER_HEIGHT,
   PAGE_GUTTER,
-  ROW_HEIGHT,
   SPACING,
+  TOAST_SHADOW,
   TRANSITION_DURATION_MS,
 } from '@/constants/layout';
-import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
@@ -29,6 +28,8 @@ const ICONS_BY_KIND = {
 
 /** The width that a stack screen's Back or Cancel needs, including the page gutter. */
 const HEADER_ACTION_WIDTH = 92;
+/** Keeps a message that names a day to three lines beside Undo. */
+const MAX_MESSAGE_FONT_SCALE = 1.6;
 
 /** Positions its `Toast` children at the top, clear of a stack screen's Back or Cancel. */
 export function ToastStack({ children }: { children: ReactNode }) {
@@ -75,7 +76,7 @@ export function Toast({ kind, message, onUndo, onDismiss }: ToastProps) {
           {!isLargeText && <Icon {...ICONS_BY_KIND[kind]} size={22} />}
           <AppText
             variant={isLargeText ? 'captionStrong' : 'control'}
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
           >
             {message}
           </AppText>
@@ -96,6 +97,6 @@ const styles = StyleSheet.create({
   },
   besideHeaderAction: { start: HEADER_ACTION_WIDTH },
   belowHeader: { marginTop: HEADER_HEIGHT },
-  card: { flexDirection: 'row', minHeight: ROW_HEIGHT, paddingVertical: SPACING.xs },
+  card: { flexDirection: 'row', paddingVertical: SPACING.xs, boxShadow: TOAST_SHADOW },
   message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -149,3 +149,11 @@ test('a double tap on Start does not stop the timer', async () => {
 
   expect(database.tables.timerSession.running).toBe(true);
 });
+
+test('a timer from another day shows its date', async () => {
+  await startTimer();
+
+  await skipToElapsedTime(24 * 3600);
+
+  expect(screen.getByText(/^Started Jan 9 at 1:15\sPM$/)).toBeOnTheScreen();
+});

@@ -70,7 +70,6 @@ export function Sheet({
           handleComponent={null}
           animationConfigs={SLIDE_ANIMATION}
           activeOffsetY={DRAG_THRESHOLD}
-          enableOverDrag={false}
           enablePanDownToClose
           onChange={() => {
             hasOpenedRef.current = true;

@@ -7,7 +7,7 @@ interface WebTextComponent {
 }
 
 function scaleTextProps(props: TextProps, fontScale: number): TextProps {
-  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const { fontSize, lineHeight } = StyleSheet.flatten([props.style]);
   if (fontSize === undefined || props.allowFontScaling === false) {
     return props;
   }

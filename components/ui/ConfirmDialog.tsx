@@ -23,8 +23,6 @@ export interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** Puts Cancel above the confirm button. */
-  isCancelFirst?: boolean;
   /** Replaces `message` without moving the buttons. */
   errorMessage?: string | null;
   onConfirm: () => void;
@@ -59,14 +57,12 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive,
-  isCancelFirst,
   errorMessage,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
-  const cancelButton = <Button variant="secondary" label={cancelLabel} onPress={onCancel} />;
   return (
     <Overlay label={title} onDismiss={onCancel}>
       <DialogContainer>
@@ -86,13 +82,12 @@ export function ConfirmDialog({
             </ScrollView>
           </StableHeightView>
           <View style={styles.actions}>
-            {isCancelFirst && cancelButton}
             {isDestructive ? (
               <DestructiveButton key={title} label={confirmLabel} onPress={onConfirm} />
             ) : (
               <Button label={confirmLabel} onPress={onConfirm} />
             )}
-            {!isCancelFirst && cancelButton}
+            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
           </View>
         </View>
       </DialogContainer>

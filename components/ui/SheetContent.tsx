@@ -1,6 +1,12 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { use, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type HostInstance,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -78,12 +84,12 @@ export function SheetContent({
   // iOS does not scroll to the focused input when the keyboard shortens its scroll view.
   function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (keyboardHeight > 0 && contentRef.current) {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_x, y, _width, height) =>
-          scrollViewRef.current?.scrollTo({
-            y: Math.max(y + height + SPACING.xxl - layout.height, 0),
-          }),
+      // The declared type omits null, which it returns while the keyboard closes.
+      const input = TextInput.State.currentlyFocusedInput() as HostInstance | null;
+      input?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(y + height + SPACING.xxl - layout.height, 0),
+        }),
       );
     }
   }

@@ -1,5 +1,3 @@
-import '../support/deviceEvents';
-
 import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';

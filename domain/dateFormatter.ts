@@ -17,6 +17,8 @@ const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
   shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'long' },
+  monthInitial: { month: 'narrow' },
   weekday: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,30 +1,21 @@
-import type { Repos } from '@/database/types';
 import type { DayKey, DayRange } from '@/domain/days';
-import type { DiaryDay } from '@/domain/diaryDay';
 import type { SearchCriteria } from '@/domain/history/search';
 import {
-  readDayKeys,
+  readCalendarMonth,
+  readCalendarYear,
   readDayPage,
-  readDays,
   readSearchPage,
+  type CalendarMonth,
+  type CalendarYear,
   type DayPage,
   type SearchPage,
 } from '@/usecases/dayReads';
 
 import { api, createQueryFn, defineDiaryQuery } from './api';
 
-const DAYS_PER_PAGE = 20;
-
-interface CalendarMonth {
-  days: DiaryDay[];
-  /** The newest day of the whole diary, which can be later than today. */
-  newestDayKey: DayKey | null;
-}
-
-async function readCalendarMonth(repos: Repos, month: DayRange): Promise<CalendarMonth> {
-  const [newestDayKey = null] = await readDayKeys(repos, { beforeDayKey: null, limit: 1 });
-  return { days: await readDays(repos, month), newestDayKey };
-}
+/** The first page fills about two screens. Later pages are larger, so scrolling reads less often. */
+const FIRST_PAGE_DAY_COUNT = 10;
+const PAGE_DAY_COUNT = 30;
 
 const historyApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -32,13 +23,18 @@ const historyApi = api.injectEndpoints({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
       queryFn: createQueryFn(({ pageParam }, { database }) =>
         database.runQuery((repos) =>
-          readDayPage(repos, { beforeDayKey: pageParam, limit: DAYS_PER_PAGE }),
+          readDayPage(repos, {
+            beforeDayKey: pageParam,
+            limit: pageParam === null ? FIRST_PAGE_DAY_COUNT : PAGE_DAY_COUNT,
+          }),
         ),
       ),
       providesTags: ['Diary'],
     }),
 
     getCalendarMonth: build.query<CalendarMonth, DayRange>(defineDiaryQuery(readCalendarMonth)),
+
+    getCalendarYear: build.query<CalendarYear, number>(defineDiaryQuery(readCalendarYear)),
 
     searchHistory: build.infiniteQuery<SearchPage, SearchCriteria, number>({
       infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
@@ -53,5 +49,6 @@ const historyApi = api.injectEndpoints({
 export const {
   useGetHistoryInfiniteQuery,
   useGetCalendarMonthQuery,
+  useGetCalendarYearQuery,
   useSearchHistoryInfiniteQuery,
 } = historyApi;

@@ -9,6 +9,7 @@ import {
 import type { Diary } from '@/domain/diary';
 import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
 import type { MovementEntry } from '@/domain/entry';
+import { getYearRange, summarizeCalendarDays, type CalendarDays } from '@/domain/history/calendar';
 import { findPreviousMovement } from '@/domain/history/previousMovement';
 import type { SearchCriteria } from '@/domain/history/search';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
@@ -54,6 +55,39 @@ export async function readDayPage(repos: Repos, query: DayKeyQuery): Promise<Day
     days: await readDays(repos, { firstDayKey, lastDayKey }),
     nextCursor: dayKeys.length === query.limit ? firstDayKey : null,
   };
+}
+
+/** A day's degree does not depend on its foods, so the check-ins are not read. */
+async function readCalendarDays(repos: Repos, range: DayRange): Promise<CalendarDays> {
+  const [entries, dayRecords] = await Promise.all([
+    repos.entries.listInRange(range),
+    repos.dayRecords.listInRange(range),
+  ]);
+  return summarizeCalendarDays(groupByDay({ entries, dayRecords }));
+}
+
+export interface CalendarMonth {
+  month: DayRange;
+  days: CalendarDays;
+  /** The newest logged day of the whole diary, which can be later than today. */
+  newestDayKey: DayKey | null;
+}
+
+export async function readCalendarMonth(repos: Repos, month: DayRange): Promise<CalendarMonth> {
+  const [days, [newestDayKey = null]] = await Promise.all([
+    readCalendarDays(repos, month),
+    repos.entries.listDayKeys({ beforeDayKey: null, limit: 1 }),
+  ]);
+  return { month, days, newestDayKey };
+}
+
+export interface CalendarYear {
+  year: number;
+  days: CalendarDays;
+}
+
+export async function readCalendarYear(repos: Repos, year: number): Promise<CalendarYear> {
+  return { year, days: await readCalendarDays(repos, getYearRange(year)) };
 }
 
 /** Returns the latest movement that occurred at or before `timestamp`, in any UTC offset. */

@@ -1,24 +1,25 @@
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SearchBar } from '@/components/history/search/SearchBar';
-import { SearchFilterChips } from '@/components/history/search/SearchFilterChips';
 import { SearchResults } from '@/components/history/search/SearchResults';
-import { SearchScreen } from '@/components/history/search/SearchScreen';
-import { parseSearchTerms, type SearchFilters } from '@/domain/history/search';
 
-const NO_FILTERS: SearchFilters = { isAbnormalOnly: false, isBloodOnly: false };
-
+/** Does not use `StackScreen`, whose scroll view cannot hold a virtualized list. */
 export default function SearchRoute() {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
+
+  // The search field stays mounted, and could stay focused, below the form of an opened result.
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
+
   return (
-    <SearchScreen>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
       <SearchBar onSearch={setSearchText} />
-      <SearchResults
-        criteria={{ ...filters, terms: parseSearchTerms(searchText) }}
-        header={<SearchFilterChips filters={filters} onChange={setFilters} />}
-        onClearFilters={() => setFilters(NO_FILTERS)}
-      />
-    </SearchScreen>
+      <SearchResults searchText={searchText} />
+    </KeyboardAvoidingView>
   );
 }

@@ -8,7 +8,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 
 /** A seventh of a 320 pt window holds "!12×" and a two-digit day up to these font scales. */
 const MAX_SYMBOL_FONT_SCALE = 1.15;
-const MAX_DAY_NUMBER_FONT_SCALE = 1.6;
+export const MAX_DAY_NUMBER_FONT_SCALE = 1.6;
 const MAX_DISPLAYED_COUNT = 99;
 
 interface DegreeStyle {

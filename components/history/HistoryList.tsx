@@ -1,24 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { formatDaySummary } from '@/components/day/DayEntriesCard';
 import { DayCard } from '@/components/entry/DayCard';
 import { useTabContentPadding } from '@/components/navigation/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
+import { isAbnormalDay } from '@/domain/abnormality';
 import type { DiaryDay } from '@/domain/diaryDay';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useGetHistoryInfiniteQuery } from '@/store/historyApi';
 
-import { DayHeader } from './DayHeader';
-import { DaySummary } from './DaySummary';
-import { PagedDayList } from './PagedDayList';
+import { DayHeading } from './DayHeading';
+import { PagedList } from './PagedList';
 
-function renderDay(day: DiaryDay) {
+function HistoryDay({ day }: { day: DiaryDay }) {
   return (
     <>
-      <DayHeader dayKey={day.dayKey}>
-        <DaySummary entries={day.entries} />
-      </DayHeader>
+      <DayHeading
+        dayKey={day.dayKey}
+        summary={formatDaySummary(day)}
+        isAbnormal={isAbnormalDay(day.entries)}
+      />
       <DayCard day={day} />
     </>
   );
@@ -32,11 +35,12 @@ export function HistoryList({ header }: { header: ReactElement }) {
   const history = isActiveTab ? query.currentData : query.data;
 
   return (
-    <PagedDayList
-      days={history?.pages.flatMap((page) => page.days)}
+    <PagedList
+      items={history?.pages.flatMap((page) => page.days)}
       query={query}
       header={header}
-      renderDay={renderDay}
+      getKey={(day) => day.dayKey}
+      renderItem={(day) => <HistoryDay day={day} />}
       contentContainerStyle={contentPadding}
       emptyState={
         <MessageCard icon="calendar-outline" message="No entries yet, log your first one on Home.">

@@ -1,4 +1,4 @@
-import { getDayStatus, type DayStatus } from '../abnormality';
+import { getDayDegree, type DayDegree } from '../dayDegree';
 import { parseUtc } from '../dayjs';
 import {
   DAY_KEY_FORMAT,
@@ -8,10 +8,26 @@ import {
   type DayKey,
   type DayRange,
 } from '../days';
-import type { DiaryDay } from '../diaryDay';
+import { countMovements, type DiaryDay } from '../diaryDay';
+import { formatCount } from '../text';
+
+export interface CalendarDay {
+  degree: DayDegree;
+  movementCount: number;
+}
+
+/** Holds only the days that have a stored record. */
+export type CalendarDays = Record<DayKey, CalendarDay>;
+
+const MONTHS_PER_YEAR = 12;
+const UNLOGGED_DAY: CalendarDay = { degree: 'unlogged', movementCount: 0 };
+
+export function getYear(dayKey: DayKey): number {
+  return Number(dayKey.slice(0, 4));
+}
 
 export function getDayOfMonth(dayKey: DayKey): number {
-  return parseUtc(dayKey).date();
+  return Number(dayKey.slice(-2));
 }
 
 export function getMonthRange(dayKey: DayKey): DayRange {
@@ -22,10 +38,17 @@ export function getMonthRange(dayKey: DayKey): DayRange {
   };
 }
 
-/** Keeps the day of the month, clamped to the target month's length and to `maxDayKey`. */
-export function shiftMonth(dayKey: DayKey, monthCount: number, maxDayKey: DayKey): DayKey {
-  const shiftedDayKey = parseUtc(dayKey).add(monthCount, 'month').format(DAY_KEY_FORMAT);
-  return shiftedDayKey < maxDayKey ? shiftedDayKey : maxDayKey;
+export function shiftMonth({ firstDayKey }: DayRange, monthCount: number): DayRange {
+  return getMonthRange(parseUtc(firstDayKey).add(monthCount, 'month').format(DAY_KEY_FORMAT));
+}
+
+export function getYearRange(year: number): DayRange {
+  return { firstDayKey: `${year}-01-01`, lastDayKey: `${year}-12-31` };
+}
+
+export function listMonths(year: number): DayRange[] {
+  const january = getMonthRange(getYearRange(year).firstDayKey);
+  return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => shiftMonth(january, index));
 }
 
 /** Returns the seven days of the week that contains `dayKey`. `firstWeekdayIndex` 0 is Sunday. */
@@ -38,28 +61,42 @@ export function listWeekDayKeys(dayKey: DayKey, firstWeekdayIndex: number): DayK
   });
 }
 
-/** Returns one row of seven cells per week. A cell outside `month` is null. */
-export function createMonthGrid(month: DayRange, firstWeekdayIndex: number): (DayKey | null)[][] {
-  const dayKeys = listCalendarDayKeys(month);
-  const offset = listWeekDayKeys(month.firstDayKey, firstWeekdayIndex).indexOf(month.firstDayKey);
-  const rowCount = Math.ceil((offset + dayKeys.length) / DAYS_PER_WEEK);
-  return Array.from({ length: rowCount }, (_row, rowIndex) =>
-    Array.from(
-      { length: DAYS_PER_WEEK },
-      (_cell, columnIndex) => dayKeys[rowIndex * DAYS_PER_WEEK + columnIndex - offset] ?? null,
-    ),
+export function summarizeCalendarDays(days: readonly DiaryDay[]): CalendarDays {
+  return Object.fromEntries(
+    days.map((day) => [
+      day.dayKey,
+      { degree: getDayDegree(day), movementCount: countMovements(day) },
+    ]),
   );
 }
 
 /** Returns null for a day after `todayKey`, unless it holds data from a time zone further east. */
-export function getCalendarStatus(
-  days: readonly DiaryDay[],
+export function getCalendarDay(
+  days: CalendarDays,
   dayKey: DayKey,
   todayKey: DayKey,
-): DayStatus | null {
-  const storedDay = days.find((day) => day.dayKey === dayKey);
-  if (storedDay) {
-    return getDayStatus(storedDay.entries);
+): CalendarDay | null {
+  return days[dayKey] ?? (dayKey > todayKey ? null : UNLOGGED_DAY);
+}
+
+/** Returns what the year's chart shows, for screen readers. */
+export function formatYearSummary(year: number, days: CalendarDays): string {
+  const degrees = Object.values(days).map((day) => day.degree);
+  const countDays = (...included: DayDegree[]) =>
+    degrees.filter((degree) => included.includes(degree)).length;
+  const loggedDayCount = degrees.length - countDays('unlogged');
+  if (loggedDayCount === 0) {
+    return `Nothing logged in ${year}.`;
   }
-  return dayKey > todayKey ? null : 'unlogged';
+  const parts = [
+    { dayCount: countDays('normal'), label: 'normal' },
+    {
+      dayCount: countDays('abnormalLow', 'abnormalMedium', 'abnormalHigh'),
+      label: 'with an abnormal movement',
+    },
+    { dayCount: countDays('noPoop'), label: 'with no poop' },
+  ]
+    .filter(({ dayCount }) => dayCount > 0)
+    .map(({ dayCount, label }) => `${dayCount} ${label}`);
+  return `${formatCount(loggedDayCount, 'day')} logged in ${year}: ${parts.join(', ')}.`;
 }

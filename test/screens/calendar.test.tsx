@@ -1,35 +1,49 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
-import { buildMovement, buildNoPoopEntry } from '../support/factories';
+import { suspendApp } from '../support/deviceEvents';
+import { buildDayRecord, buildMovement, buildNoPoopEntry } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { pressButton, openTab, pressControl } from '../support/userActions';
+import { flushUpdates, openTab, pressButton, pressControl } from '../support/userActions';
 
-function renderCalendar(dayKey: string, options = {}) {
-  return renderApp(`/history?dayKey=${dayKey}`, options);
+const END_OF_JANUARY = '2027-01-31T23:00:00-08:00';
+const EIGHT_HOURS_MS = 28_800_000;
+
+async function renderCalendar(options = {}) {
+  const services = await renderApp('/history', options);
+  await pressControl('radio', 'Calendar');
+  return services;
 }
 
-test('the calendar opens on today', async () => {
-  await renderApp('/history');
+function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
 
-  await pressControl('radio', 'Calendar');
+function getHeading(name: string) {
+  return screen.getByRole('heading', { name });
+}
 
-  expect(screen.getByRole('heading', { name: 'January 2027' })).toBeVisible();
-  expect(screen.getByRole('radio', { name: 'Today: Not logged' })).toBeChecked();
-});
-
-test('each tile names the status of its day', async () => {
-  await renderCalendar(TODAY, {
+test('each tile names the degree and the count of its day', async () => {
+  await renderCalendar({
     entries: [
       buildMovement(TODAY),
       buildNoPoopEntry(YESTERDAY),
-      buildMovement('2027-01-07', { bristol: 7 }),
+      ...Array.from({ length: 8 }, () => buildMovement('2027-01-07', { bristol: 7 })),
     ],
   });
 
-  expect(screen.getByRole('radio', { name: 'Today: Normal' })).toBeVisible();
-  expect(screen.getByRole('radio', { name: 'Yesterday: No poop' })).toBeVisible();
-  expect(screen.getByRole('radio', { name: 'Thursday, January 7: Abnormal' })).toBeVisible();
+  expect(getButton('Today: Normal')).toBeVisible();
+  expect(getButton('Yesterday: No poop')).toBeVisible();
+  expect(getButton('Thursday, January 7: Abnormal, high degree, 8 movements')).toBeVisible();
+});
+
+test('the day record raises the degree of a tile', async () => {
+  await renderCalendar({
+    entries: [buildMovement(TODAY, { bristol: 1 })],
+    dayRecords: [buildDayRecord(TODAY, { bellyPain: 3 })],
+  });
+
+  expect(getButton('Today: Abnormal, medium degree')).toBeVisible();
 });
 
 test('the week starts on the first weekday of the locale', async () => {
@@ -40,144 +54,134 @@ test('the week starts on the first weekday of the locale', async () => {
     firstWeekdayIndex: 1,
   });
 
-  await renderCalendar(TODAY, { services });
+  await renderCalendar({ services });
 
   const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
   expect(initials.map((initial) => initial.props.children).join('')).toBe('MTWTFSS');
 });
 
-test('a tile shows the entries of its day', async () => {
-  await renderCalendar(TODAY, { entries: [buildMovement('2027-01-04', { bristol: 2 })] });
+test('a tile opens the Day screen', async () => {
+  await renderCalendar();
 
-  await pressControl('radio', /^Monday, January 4/);
+  await pressButton('Monday, January 4: Not logged');
 
-  expect(screen.getByRole('heading', { name: 'Monday, January 4' })).toBeVisible();
-  expect(screen.getByRole('button', { name: /^Type 2 · Lumpy/ })).toBeVisible();
+  expect(screen).toHavePathname('/day/2027-01-04');
 });
 
-test('the previous month opens on the same day of the month', async () => {
-  await renderCalendar(TODAY, { entries: [buildMovement('2026-12-09')] });
+test('future days and months cannot be opened', async () => {
+  await renderCalendar();
 
-  await pressButton('Previous month');
-
-  expect(screen.getByRole('radio', { name: 'Wednesday, December 9, 2026: Normal' })).toBeChecked();
+  expect(screen.queryByRole('button', { name: /January 10/ })).toBeNull();
+  expect(getButton('Next month')).toBeDisabled();
 });
 
-test('future days and months are not selectable', async () => {
-  await renderCalendar(TODAY);
-
-  expect(screen.queryByRole('radio', { name: /January 10/ })).toBeNull();
-  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
-});
-
-test('Add entry saves a movement at noon of a past day', async () => {
-  const { database } = await renderCalendar('2027-01-04');
-
-  await pressButton('Add entry');
-  await pressButton('Save');
-  await pressButton('Skip');
-
-  expect(database.tables.entries).toMatchObject([{ occurredAt: '2027-01-04T12:00:00-08:00' }]);
-  expect(screen.getByRole('radio', { name: 'Monday, January 4: Normal' })).toBeChecked();
-});
-
-test('a cancelled entry does not backdate the next detailed log', async () => {
-  const { database } = await renderCalendar('2027-01-04');
-  await pressButton('Add entry');
-  await pressButton('Cancel');
-  await openTab('Home');
-
-  await pressButton('Detailed log');
-  await pressButton('Save');
-
-  expect(database.tables.entries).toMatchObject([{ dayKey: TODAY }]);
-});
-
-test('marks a past day as a no-poop day', async () => {
-  await renderCalendar('2027-01-04');
-
-  await pressButton('Mark no poop');
-  await pressButton('Skip');
-
-  expect(screen.getByRole('radio', { name: 'Monday, January 4: No poop' })).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Mark no poop' })).toBeNull();
-});
-
-test('adds foods to an unlogged past day', async () => {
-  const { database } = await renderCalendar('2027-01-04');
-
-  await pressButton('Add foods, Monday, January 4');
-  await pressControl('checkbox', 'Dairy');
-  await pressButton('Done');
-
-  expect(database.tables.checkins).toMatchObject([{ dayKey: '2027-01-04', tags: ['dairy'] }]);
-});
-
-describe('with an entry dated tomorrow, in the next month', () => {
-  const options = {
-    now: '2027-01-31T18:00:00-08:00',
+test('an entry dated tomorrow, in the next month, is reachable', async () => {
+  await renderCalendar({
+    now: END_OF_JANUARY,
     entries: [buildMovement('2027-02-01', { occurredAt: '2027-02-01T00:30:00+09:00' })],
-  };
-
-  test('the entry is reachable', async () => {
-    await renderCalendar('2027-01-31', options);
-
-    await pressButton('Next month');
-    await pressButton(/^Type 4 · Smooth/);
-
-    expect(screen.getByRole('heading', { name: 'Edit entry' })).toBeVisible();
   });
 
-  test('its day accepts nothing new', async () => {
-    await renderCalendar('2027-02-01', options);
+  await pressButton('Next month');
 
-    expect(screen.getByRole('heading', { name: 'Monday, February 1' })).toBeVisible();
-    expect(screen.queryByRole('button', { name: /^Add|^Mark/ })).toBeNull();
-  });
+  expect(getButton('Monday, February 1: Normal')).toBeVisible();
 });
 
-test('the week strip opens the calendar on the tapped day', async () => {
-  await renderApp();
-
-  await pressButton('Tuesday, January 5: Not logged');
-
-  expect(screen.getByRole('radio', { name: /^Tuesday, January 5/ })).toBeChecked();
-});
-
-test('the week strip opens the same day a second time', async () => {
-  await renderApp();
-  await pressButton(/^Tuesday, January 5/);
+test('keeps its month across a tab switch', async () => {
+  await renderCalendar();
   await pressButton('Previous month');
-  await pressControl('radio', 'List');
-  await openTab('Home');
-
-  await pressButton(/^Tuesday, January 5/);
-
-  expect(screen.getByRole('radio', { name: /^Tuesday, January 5/ })).toBeChecked();
-});
-
-test('keeps the selected day across a tab switch', async () => {
-  await renderCalendar('2027-01-05');
-  await pressControl('radio', /^Monday, January 4/);
 
   await openTab('Home');
   await openTab('History');
 
-  expect(screen.getByRole('radio', { name: /^Monday, January 4/ })).toBeChecked();
+  expect(getHeading('December 2026')).toBeVisible();
 });
 
-test('an invalid dayKey parameter opens the list', async () => {
-  await renderCalendar('2026-02-31');
+describe('left open overnight', () => {
+  async function waitUntilMorning() {
+    await suspendApp(EIGHT_HOURS_MS);
+    await flushUpdates();
+  }
 
-  expect(screen.getByRole('radio', { name: 'List' })).toBeChecked();
+  test('the current month follows the date, also after a visit to another month', async () => {
+    await renderCalendar({ now: END_OF_JANUARY });
+    await pressButton('Previous month');
+    await pressButton('Next month');
+
+    await waitUntilMorning();
+    await pressButton('Today: Not logged');
+
+    expect(screen).toHavePathname('/day/2027-02-01');
+  });
+
+  test('a past month stays', async () => {
+    await renderCalendar({ now: END_OF_JANUARY });
+    await pressButton('Previous month');
+
+    await waitUntilMorning();
+
+    expect(getHeading('December 2026')).toBeVisible();
+  });
+});
+
+describe('the year', () => {
+  test('is that of the month, and has a sentence for screen readers', async () => {
+    await renderCalendar({
+      entries: [buildMovement('2026-03-02'), buildMovement(TODAY, { bristol: 7 })],
+    });
+
+    await pressButton('Previous month');
+
+    expect(getButton('1 day logged in 2026: 1 normal. Choose a month')).toBeVisible();
+  });
+
+  test('jumps to a month of another year', async () => {
+    await renderCalendar({ entries: [buildMovement('2026-03-02')] });
+
+    await pressButton(/Choose a month$/);
+    await pressButton('Previous year');
+    await pressControl('radio', 'March 2026');
+
+    expect(getButton('Monday, March 2, 2026: Normal')).toBeVisible();
+  });
+
+  test('offers no future month or year', async () => {
+    await renderCalendar();
+
+    await pressButton(/Choose a month$/);
+
+    expect(screen.getByRole('radio', { name: 'February 2027' })).toBeDisabled();
+    expect(getButton('Next year')).toBeDisabled();
+  });
+
+  test('has Today, which jumps back', async () => {
+    await renderCalendar();
+    await pressButton('Previous month');
+
+    await pressButton('Today');
+
+    expect(getHeading('January 2027')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Today' })).toBeNull();
+  });
+
+  test('does not delay the month', async () => {
+    const { database } = await renderApp('/history', { entries: [buildMovement(TODAY)] });
+    database.runQuery
+      .mockImplementationOnce(database.runQuery.getMockImplementation())
+      .mockReturnValueOnce(new Promise(() => undefined));
+
+    await pressControl('radio', 'Calendar');
+
+    expect(getButton('Today: Normal')).toBeVisible();
+    expect(screen.queryByText('2027 at a glance')).toBeNull();
+  });
 });
 
 test('loads the month after Retry when its read fails', async () => {
-  const { database } = await renderCalendar(TODAY, { entries: [buildMovement('2026-12-09')] });
+  const { database } = await renderCalendar({ entries: [buildMovement('2026-12-09')] });
   database.runQuery.mockRejectedValueOnce(new Error('read failed'));
   await pressButton('Previous month');
 
   await pressButton('Retry');
 
-  expect(screen.getByRole('button', { name: /^Type 4 · Smooth/ })).toBeVisible();
+  expect(getButton('Wednesday, December 9, 2026: Normal')).toBeVisible();
 });

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factories';
+import {
+  buildCheckin,
+  buildDayRecord,
+  buildMovement,
+  buildNoPoopEntry,
+} from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { pressButton, openTab, pressControl } from '../support/userActions';
+import { openTab, pressButton, pressControl } from '../support/userActions';
 
 test('an empty diary points to Home', async () => {
   await renderApp('/history');
@@ -19,19 +24,42 @@ test('lists days newest first', async () => {
   expect(secondHeading).toHaveTextContent('Yesterday');
 });
 
-test('marks an abnormal movement and its day', async () => {
+test('the heading of an abnormal day gives the count and the marker', async () => {
   await renderApp('/history', {
-    entries: [buildMovement(TODAY, { bristol: 6 }), buildMovement(YESTERDAY)],
+    entries: [buildMovement(TODAY, { bristol: 6 }), buildMovement(TODAY)],
   });
 
-  expect(screen.getByRole('button', { name: /^Type 6 · Mushy, Abnormal/ })).toBeVisible();
-  expect(screen.getByText('Abnormal day')).toBeVisible();
+  expect(screen.getByText('2 movements · Abnormal day')).toBeVisible();
 });
 
 test('marks a no-poop day as abnormal', async () => {
   await renderApp('/history', { entries: [buildNoPoopEntry(TODAY)] });
 
-  expect(screen.getByText('Abnormal day')).toBeVisible();
+  expect(screen.getByText(/Abnormal day$/)).toBeVisible();
+});
+
+test('a heading opens the Day screen', async () => {
+  await renderApp('/history', { entries: [buildMovement(YESTERDAY)] });
+
+  await pressButton('Yesterday, 1 movement');
+
+  expect(screen).toHavePathname('/day/2027-01-08');
+});
+
+test('lists a day that has only a day record', async () => {
+  await renderApp('/history', { dayRecords: [buildDayRecord(YESTERDAY, { note: 'Long flight' })] });
+
+  expect(screen.getByRole('button', { name: 'Yesterday, Not logged' })).toBeVisible();
+  expect(screen.getByText('Long flight')).toBeVisible();
+});
+
+test('folds a day of 5,000 entries', async () => {
+  await renderApp('/history', {
+    entries: Array.from({ length: 5000 }, () => buildMovement(TODAY)),
+  });
+
+  expect(screen.getByText('5,000 movements')).toBeVisible();
+  expect(screen.getAllByRole('button', { name: /^Type 4/ })).toHaveLength(5);
 });
 
 test('shows a check-in on an unlogged day', async () => {

@@ -1,4 +1,4 @@
-import { readDayPage } from '@/usecases/dayReads';
+import { readDayPage, readSearchPage } from '@/usecases/dayReads';
 
 import { createFakeDatabase } from '../fakes/database';
 import { buildCheckin, buildMovement } from '../support/factories';
@@ -24,4 +24,19 @@ test('the last page has no cursor', async () => {
     days: [{ dayKey: '2026-03-01' }],
     nextCursor: null,
   });
+});
+
+test('the pages of a search hold each match once', async () => {
+  const database = createFakeDatabase();
+  database.tables.entries = Array.from({ length: 41 }, () => buildMovement('2027-01-09'));
+  const criteria = { terms: ['SMOOTH'], isAbnormalOnly: false, isBloodOnly: false };
+
+  const pages = await Promise.all(
+    [0, 40].map((offset) => database.runQuery((repos) => readSearchPage(repos, criteria, offset))),
+  );
+
+  expect(pages.map((page) => [page.records.entries.length, page.nextOffset])).toEqual([
+    [40, 40],
+    [1, null],
+  ]);
 });

@@ -1,5 +1,12 @@
 import { createTrailingRange } from '@/domain/days';
-import { isDiaryEmpty, readDayPage, readDays, readPreviousMovement } from '@/usecases/dayReads';
+import { getMonthRange } from '@/domain/history/calendar';
+import {
+  isDiaryEmpty,
+  readCalendarMonth,
+  readDayPage,
+  readDays,
+  readPreviousMovement,
+} from '@/usecases/dayReads';
 import { saveEntry } from '@/usecases/entryWrites';
 import { readFoodSignals, readNudge } from '@/usecases/insightReads';
 import { readPeriod } from '@/usecases/periodReads';
@@ -36,6 +43,7 @@ test.each([
   ['a delete', (repos) => repos.entries.deleteByKeys(['id'])],
   ['a day range', (repos) => readDays(repos, { firstDayKey: '2027-01-01', lastDayKey: TODAY })],
   ['a History page', (repos) => readDayPage(repos, { beforeDayKey: null, limit: 20 })],
+  ['a calendar month', (repos) => readCalendarMonth(repos, getMonthRange(TODAY))],
   ['a period', (repos) => readPeriod(repos, createTrailingRange(TODAY, 30), TODAY)],
   ['the previous movement', (repos) => readPreviousMovement(repos, `${TODAY}T09:00:00-08:00`)],
   ['the nudge', (repos) => readNudge(repos, TODAY)],

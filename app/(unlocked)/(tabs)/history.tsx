@@ -1,22 +1,47 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { HistoryCalendar } from '@/components/history/calendar/HistoryCalendar';
-import { HistoryHeader } from '@/components/history/HistoryHeader';
 import { HistoryList } from '@/components/history/HistoryList';
-import { useHistorySelection } from '@/components/history/useHistorySelection';
-import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SPACING } from '@/constants/layout';
+
+const VIEW_MODES = ['List', 'Calendar'] as const;
 
 export default function HistoryRoute() {
-  const { viewMode, setViewMode, selectedDayKey, setSelectedDayKey } = useHistorySelection();
-  const header = <HistoryHeader viewMode={viewMode} onChangeViewMode={setViewMode} />;
+  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('List');
+
+  const header = (
+    <View style={styles.header}>
+      <TabHeader title="History">
+        <IconButton
+          isRaised
+          icon="search-outline"
+          label="Search"
+          onPress={() => router.navigate('/search')}
+        />
+      </TabHeader>
+      <SegmentedControl
+        label="View"
+        values={VIEW_MODES}
+        selectedValue={viewMode}
+        getLabel={String}
+        onChange={setViewMode}
+      />
+    </View>
+  );
+
   return (
     <TabScreen>
-      {viewMode === 'list' ? (
-        <HistoryList header={header} />
-      ) : (
-        <TabScrollView>
-          {header}
-          <HistoryCalendar selectedDayKey={selectedDayKey} onSelectDay={setSelectedDayKey} />
-        </TabScrollView>
-      )}
+      {viewMode === 'List' ? <HistoryList header={header} /> : <HistoryCalendar header={header} />}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm },
+});

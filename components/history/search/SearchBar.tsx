@@ -34,8 +34,8 @@ export function SearchBar({ onSearch }: { onSearch: (searchText: string) => void
         <TextInput
           ref={inputRef}
           role="searchbox"
-          aria-label="Search notes"
-          placeholder="Search notes"
+          aria-label="Search your diary"
+          placeholder="Notes, symptoms, foods"
           placeholderTextColor={colors.foregroundMuted}
           value={text}
           onChangeText={setText}

@@ -1,80 +1,121 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { MessageCard } from '@/components/ui/MessageCard';
+import { ToggleChip } from '@/components/ui/ToggleChip';
 import { PAGE_GUTTER, SPACING } from '@/constants/layout';
-import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
-import { hasActiveFilter, type SearchCriteria } from '@/domain/history/search';
+import {
+  groupMatches,
+  hasActiveFilter,
+  parseSearchTerms,
+  type SearchFilters,
+} from '@/domain/history/search';
 import { formatCount } from '@/domain/text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSearchHistoryInfiniteQuery } from '@/store/historyApi';
-import type { SearchPage } from '@/usecases/dayReads';
 
-import { NoResultsCard } from './NoResultsCard';
-import { SearchResultDay } from './SearchResultDay';
-import { PagedDayList } from '../PagedDayList';
+import { MatchGroupCard } from './MatchGroupCard';
+import { PagedList } from '../PagedList';
 
-interface SearchResultsProps {
-  criteria: SearchCriteria;
-  header: ReactElement;
-  onClearFilters: () => void;
+const NO_FILTERS: SearchFilters = { isAbnormalOnly: false, isBloodOnly: false };
+const NO_RESULTS_TITLE = 'Nothing found';
+
+interface FilterProps {
+  filters: SearchFilters;
+  onChange: (filters: SearchFilters) => void;
 }
 
-/** The matches of one day can span two pages. */
-function groupMatches(pages: readonly SearchPage[]): DiaryDay[] {
-  const records = pages.map((page) => page.records);
-  return groupByDay({
-    entries: records.flatMap(({ entries }) => entries),
-    checkins: records.flatMap(({ checkins }) => checkins),
-    dayRecords: records.flatMap(({ dayRecords }) => dayRecords),
-  });
+function FilterChips({ filters, onChange }: FilterProps) {
+  return (
+    <TwoColumnGrid gap={SPACING.sm}>
+      <ToggleChip
+        icon="alert-circle-outline"
+        label="Abnormal"
+        isSelected={filters.isAbnormalOnly}
+        onPress={() => onChange({ ...filters, isAbnormalOnly: !filters.isAbnormalOnly })}
+      />
+      <ToggleChip
+        icon="water-outline"
+        label="Blood"
+        isSelected={filters.isBloodOnly}
+        onPress={() => onChange({ ...filters, isBloodOnly: !filters.isBloodOnly })}
+      />
+    </TwoColumnGrid>
+  );
 }
 
 function ResultCount({ count }: { count: number }) {
   const message = formatCount(count, 'result');
   useAnnouncement(message);
   return (
-    <AppText variant="caption" color="foregroundMuted" style={{ paddingTop: SPACING.md }}>
+    <AppText variant="detail" color="foregroundMuted" style={styles.count}>
       {message}
     </AppText>
   );
 }
 
-export function SearchResults({ criteria, header, onClearFilters }: SearchResultsProps) {
+function NoResultsCard({ filters, onChange }: FilterProps) {
+  const isFiltered = hasActiveFilter(filters);
+  useAnnouncement(NO_RESULTS_TITLE);
+  return (
+    <MessageCard
+      icon="search-outline"
+      title={NO_RESULTS_TITLE}
+      message={isFiltered ? 'Try again without the filters.' : 'Try another word, or fewer words.'}
+    >
+      {isFiltered && (
+        <Button variant="text" label="Clear filters" onPress={() => onChange(NO_FILTERS)} />
+      )}
+    </MessageCard>
+  );
+}
+
+/** The filters, and the records that match them and `searchText`. */
+export function SearchResults({ searchText }: { searchText: string }) {
   const insets = useSafeAreaInsets();
-  const hasCriteria = criteria.terms.length > 0 || hasActiveFilter(criteria);
-  const query = useSearchHistoryInfiniteQuery(hasCriteria ? criteria : skipToken);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const terms = parseSearchTerms(searchText);
+  const hasCriteria = terms.length > 0 || hasActiveFilter(filters);
+  const query = useSearchHistoryInfiniteQuery(hasCriteria ? { ...filters, terms } : skipToken);
   const pages = hasCriteria ? query.currentData?.pages : [];
   const totalCount = pages?.[0]?.totalCount ?? 0;
 
   return (
-    <PagedDayList
-      days={pages && groupMatches(pages)}
+    <PagedList
+      items={pages && groupMatches(pages.map((page) => page.records))}
       query={query}
+      getKey={(group) => `${group.dayKey}/${group.index}`}
+      renderItem={(group) => <MatchGroupCard group={group} terms={terms} />}
       header={
         <>
-          {header}
+          <FilterChips filters={filters} onChange={setFilters} />
           {totalCount > 0 && <ResultCount count={totalCount} />}
         </>
       }
-      renderDay={(day) => <SearchResultDay day={day} criteria={criteria} />}
+      emptyState={
+        hasCriteria ? (
+          <NoResultsCard filters={filters} onChange={setFilters} />
+        ) : (
+          <MessageCard
+            icon="search-outline"
+            message="Find a note, symptom, stool type, food or medicine, or choose a filter."
+          />
+        )
+      }
       contentContainerStyle={{
         paddingTop: SPACING.xs,
         paddingHorizontal: PAGE_GUTTER,
         paddingBottom: insets.bottom + SPACING.lg,
       }}
-      emptyState={
-        hasCriteria ? (
-          <NoResultsCard isFiltered={hasActiveFilter(criteria)} onClearFilters={onClearFilters} />
-        ) : (
-          <MessageCard
-            icon="search-outline"
-            message="Type a word from your notes, or choose a filter."
-          />
-        )
-      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  count: { paddingTop: SPACING.md, paddingHorizontal: SPACING.xs },
+});

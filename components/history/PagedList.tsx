@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { SPACING } from '@/constants/layout';
-import type { DiaryDay } from '@/domain/diaryDay';
 
-interface PagedDayListProps extends Pick<FlashListProps<DiaryDay>, 'contentContainerStyle'> {
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'contentContainerStyle'> {
   /** Undefined until the first page is loaded. */
-  days: DiaryDay[] | undefined;
+  items: Item[] | undefined;
   query: {
     isError: boolean;
     hasNextPage: boolean;
@@ -18,20 +17,22 @@ interface PagedDayListProps extends Pick<FlashListProps<DiaryDay>, 'contentConta
   };
   header: ReactElement;
   emptyState: ReactNode;
-  renderDay: (day: DiaryDay) => ReactNode;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
 }
 
-/** A virtualized list of days that loads the next page of `query` near its end. */
-export function PagedDayList({
-  days,
+/** A virtualized list that loads the next page of `query` near its end. */
+export function PagedList<Item>({
+  items,
   query,
   header,
   emptyState,
-  renderDay,
+  getKey,
+  renderItem,
   contentContainerStyle,
-}: PagedDayListProps) {
-  const isLoaded = days !== undefined;
-  const listRef = useRef<FlashListRef<DiaryDay>>(null);
+}: PagedListProps<Item>) {
+  const isLoaded = items !== undefined;
+  const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
   // Loading restarts at the first page, where the previous scroll offset is meaningless.
@@ -50,11 +51,11 @@ export function PagedDayList({
   return (
     <FlashList
       ref={listRef}
-      data={days}
-      keyExtractor={(day) => day.dayKey}
-      renderItem={({ item }) => <View style={styles.item}>{renderDay(item)}</View>}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -65,7 +66,7 @@ export function PagedDayList({
           {!isLoaded || query.hasNextPage || query.isError ? (
             <QueryPlaceholder query={query} />
           ) : (
-            days.length === 0 && emptyState
+            items.length === 0 && emptyState
           )}
         </View>
       }
@@ -74,5 +75,5 @@ export function PagedDayList({
 }
 
 const styles = StyleSheet.create({
-  item: { gap: SPACING.sm, paddingTop: SPACING.lg },
+  item: { gap: SPACING.xs, paddingTop: SPACING.md },
 });

@@ -27,6 +27,8 @@ export interface DateFormatter {
   /** Formats the wall-clock time of a `Timestamp` or a `LocalDateTime`. */
   formatTime: (dateTime: string) => string;
   formatDate: (dayKey: DayKey, style: keyof typeof DATE_STYLES) => string;
+  /** Returns the date, with the year if it is not the current one. */
+  formatAbsoluteDate: (dayKey: DayKey, style: 'full' | 'short') => string;
   /** Returns "Today", "Yesterday" or the date, with the year if it is not the current one. */
   formatRelativeDate: (dayKey: DayKey, style: 'full' | 'short') => string;
   /** Returns `message`, followed by the date unless `dayKey` is today. */
@@ -52,6 +54,11 @@ export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): Dat
     return getFormat(DATE_STYLES[style]).format(parseUtc(dayKey).toDate());
   }
 
+  function formatAbsoluteDate(dayKey: DayKey, style: 'full' | 'short'): string {
+    const isCurrentYear = parseUtc(dayKey).year() === parseUtc(todayKey).year();
+    return formatDate(dayKey, isCurrentYear ? style : `${style}WithYear`);
+  }
+
   function formatRelativeDate(dayKey: DayKey, style: 'full' | 'short'): string {
     const ageInDays = countDaysBetween(dayKey, todayKey);
     if (ageInDays === 0) {
@@ -60,13 +67,12 @@ export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): Dat
     if (ageInDays === 1) {
       return 'Yesterday';
     }
-    const isCurrentYear = parseUtc(dayKey).year() === parseUtc(todayKey).year();
-    return formatDate(dayKey, isCurrentYear ? style : `${style}WithYear`);
+    return formatAbsoluteDate(dayKey, style);
   }
 
   function formatDayMessage(message: string, dayKey: DayKey): string {
     return dayKey === todayKey ? message : `${message} · ${formatRelativeDate(dayKey, 'short')}`;
   }
 
-  return { formatTime, formatDate, formatRelativeDate, formatDayMessage };
+  return { formatTime, formatDate, formatAbsoluteDate, formatRelativeDate, formatDayMessage };
 }

@@ -28,6 +28,8 @@ export interface DayRecord {
   updatedAt: Timestamp;
 }
 
+export type DayAnswers = Omit<DayRecord, 'dayKey' | 'updatedAt'>;
+
 export function createEmptyDayRecord(dayKey: DayKey, now: Timestamp): DayRecord {
   return {
     dayKey,
@@ -55,19 +57,7 @@ export function appendDayNote(record: DayRecord, text: string, now: Timestamp): 
   return { ...record, note: [record.note, text].filter(Boolean).join('\n'), updatedAt: now };
 }
 
-export type DayAnswers = Omit<DayRecord, 'dayKey' | 'updatedAt'>;
-
-/** The unsaved state of the day sheet. */
-export interface DayDraft {
-  dayKey: DayKey;
-  /** Only the edited fields, so that a save keeps concurrent writes to the others. */
-  edits: Partial<DayAnswers>;
-  /** The stored note that `edits.note` started from. */
-  baseNote: string;
-  /** The text of the medicine name field, or null while that field is closed. */
-  medicineName: string | null;
-}
-
-export function createDayDraft(dayKey: DayKey): DayDraft {
-  return { dayKey, edits: {}, baseNote: '', medicineName: null };
+/** Returns `factors` with `factor` added or removed, in display order. */
+export function toggleFactor(factors: readonly DayFactor[], factor: DayFactor): DayFactor[] {
+  return DAY_FACTORS.filter((id) => factors.includes(id) !== (id === factor));
 }

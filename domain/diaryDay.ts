@@ -1,8 +1,10 @@
+import { isAbnormalDay } from './abnormality';
 import type { DayRecord } from './dayRecord';
 import type { DayKey } from './days';
 import type { Diary } from './diary';
 import type { DietCheckin } from './diet';
 import { isMovement, sortEntries, type Entry, type MovementEntry } from './entry';
+import { formatCount } from './text';
 
 export interface DiaryDay {
   dayKey: DayKey;
@@ -62,4 +64,14 @@ export function listMovements(days: readonly DiaryDay[]): MovementEntry[] {
 
 export function countMovements(day: DiaryDay): number {
   return day.entries.filter(isMovement).length;
+}
+
+/** Returns a label such as "2 movements · Abnormal day". */
+export function formatDaySummary(day: DiaryDay): string {
+  if (!isLoggedDay(day)) {
+    return 'Not logged';
+  }
+  const movementCount = countMovements(day);
+  const countLabel = movementCount > 0 ? formatCount(movementCount, 'movement') : 'No movement';
+  return isAbnormalDay(day.entries) ? `${countLabel} · Abnormal day` : countLabel;
 }

@@ -49,3 +49,15 @@ export function normalizeTags(tags: readonly FoodTagId[]): FoodTagId[] {
 export function toggleTag(tags: readonly FoodTagId[], tagId: FoodTagId): FoodTagId[] {
   return tags.includes(tagId) ? tags.filter((id) => id !== tagId) : normalizeTags([...tags, tagId]);
 }
+
+/** Returns the members of `tags` that `otherTags` lacks. */
+export function subtractTags(
+  tags: readonly FoodTagId[],
+  otherTags: readonly FoodTagId[],
+): FoodTagId[] {
+  return tags.filter((tagId) => !otherTags.includes(tagId));
+}
+
+export function formatTagList(tags: readonly FoodTagId[]): string {
+  return tags.map((tagId) => FOOD_TAG_LABELS[tagId]).join(', ');
+}

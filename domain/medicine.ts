@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { countCharacters, foldText } from './text';
 import type { Timestamp } from './timestamps';
 
 export const MAX_MEDICINE_NAME_LENGTH = 40;
@@ -24,4 +24,31 @@ export function findMedicineByName(
 
 export function sortMedicines(medicines: readonly Medicine[]): Medicine[] {
   return [...medicines].sort((left, right) => left.name.localeCompare(right.name));
+}
+
+export function normalizeMedicineName(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+export function isOverlongMedicineName(text: string): boolean {
+  return countCharacters(normalizeMedicineName(text)) > MAX_MEDICINE_NAME_LENGTH;
+}
+
+/** Returns the message that refuses `text` as a name beside `otherMedicines`, or null if it is valid. */
+export function findMedicineNameError(
+  text: string,
+  otherMedicines: readonly Medicine[],
+): string | null {
+  const name = normalizeMedicineName(text);
+  if (name === '') {
+    return 'Type a name first.';
+  }
+  if (isOverlongMedicineName(name)) {
+    return `Keep the name to ${MAX_MEDICINE_NAME_LENGTH} characters.`;
+  }
+  const duplicate = findMedicineByName(otherMedicines, name);
+  if (!duplicate) {
+    return null;
+  }
+  return `${duplicate.name} is already in your list${duplicate.archived ? ', under Archived' : ''}.`;
 }

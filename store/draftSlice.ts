@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DayDraft } from '@/domain/dayRecord';
+import type { DayDraft } from '@/domain/dayDraft';
 import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import type { EntryDraft } from '@/domain/entryDraft';
+import type { Medicine } from '@/domain/medicine';
 
 /** The unsaved state of each form that is a route. */
 export interface FormDrafts {
@@ -15,6 +16,8 @@ export interface SheetDrafts {
   /** `tags` is null until the user changes the saved selection. */
   dietSheet: { dayKey: DayKey; tags: FoodTagId[] | null };
   daySheet: DayDraft;
+  /** `medicine` is null while a new one is added. */
+  medicineSheet: { medicine: Medicine | null; name: string };
 }
 
 export type OpenForms = { [Name in keyof FormDrafts]?: { href: string; draft: FormDrafts[Name] } };

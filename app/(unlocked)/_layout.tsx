@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 
+import { DaySheetContainer } from '@/components/day/DaySheet';
 import { DietSheetContainer } from '@/components/diet/DietSheet';
+import { MedicineSheetContainer } from '@/components/medicines/MedicineSheet';
 import { PendingRoute } from '@/components/navigation/PendingRoute';
 import { ToastContainer } from '@/components/navigation/ToastContainer';
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -24,6 +26,8 @@ export default function UnlockedLayout() {
         {/* The swipe-back gesture would compete with drawing a pattern. */}
         <Stack.Screen name="settings/pattern-lock" options={{ gestureEnabled: false }} />
       </Stack>
+      <DaySheetContainer />
+      <MedicineSheetContainer />
       <DietSheetContainer />
       <PendingRoute />
     </OverlayHost>

@@ -9,11 +9,9 @@ import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { SectionLabel } from '@/components/ui/Section';
 import { PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { createDayRange, type DayKey } from '@/domain/days';
-import { getDay } from '@/domain/diaryDay';
+import { formatDaySummary, getDay } from '@/domain/diaryDay';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useGetDaysQuery } from '@/store/diaryApi';
-
-import { formatDaySummary } from './DayEntriesCard';
 
 /** A screen with every entry of a long day. Only the visible rows are mounted. */
 export function DayEntryList({ dayKey }: { dayKey: DayKey }) {

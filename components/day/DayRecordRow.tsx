@@ -5,7 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
-import { createDayDraft, type DayRecord } from '@/domain/dayRecord';
+import { createDayDraft } from '@/domain/dayDraft';
+import type { DayRecord } from '@/domain/dayRecord';
 import type { DayKey } from '@/domain/days';
 import { listDayRecordLabels } from '@/domain/entryLabels';
 import { sortMedicines } from '@/domain/medicine';
@@ -19,6 +20,7 @@ import { setSheetDraft } from '@/store/draftSlice';
 
 import { AddRow } from './AddRow';
 
+export const DAY_RECORD_TITLE = 'How the day was';
 const NOTE_PREVIEW_LINE_COUNT = 2;
 
 /** Returns the names of the record's medicines. A record without any reads nothing. */
@@ -51,7 +53,8 @@ export function DayRecordRow({ dayRecord, noteContent }: DayRecordRowProps) {
     ...listDayRecordLabels(dayRecord),
     ...medicineNames,
   ];
-  const spokenContent = [...details, dayRecord.note].filter(Boolean).join(', ');
+  const note = dayRecord.note.trim().replace(/\s+/g, ' ');
+  const spokenContent = [...details, note].filter(Boolean).join(', ');
 
   return (
     <Touchable
@@ -61,18 +64,18 @@ export function DayRecordRow({ dayRecord, noteContent }: DayRecordRowProps) {
     >
       {!isLargeText && <IconTile icon="reader-outline" size="medium" />}
       <View style={styles.textColumn}>
-        <AppText variant="bodyStrong">How the day was</AppText>
+        <AppText variant="bodyStrong">{DAY_RECORD_TITLE}</AppText>
         {details.length > 0 && (
           <AppText variant="caption" color="foregroundMuted">
             {details.join(' · ')}
           </AppText>
         )}
-        {dayRecord.note !== '' && (
+        {note !== '' && (
           <AppText
             variant="caption"
             numberOfLines={noteContent ? undefined : NOTE_PREVIEW_LINE_COUNT}
           >
-            {noteContent ?? dayRecord.note}
+            {noteContent ?? note}
           </AppText>
         )}
       </View>

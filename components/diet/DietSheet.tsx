@@ -1,99 +1,90 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { TwoColumnGrid } from '@/components/ui/Grid';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { Sheet } from '@/components/ui/Sheet';
 import { ToggleChip } from '@/components/ui/ToggleChip';
 import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
-import type { DayKey } from '@/domain/days';
-import { FOOD_TAG_IDS, FOOD_TAG_LABELS, toggleTag, type FoodTagId } from '@/domain/diet';
+import { FOOD_TAG_IDS, FOOD_TAG_LABELS, toggleTag } from '@/domain/diet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useServices } from '@/hooks/useServices';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { useGetCheckinQuery, useWriteRecordsMutation } from '@/store/diaryApi';
-import { closeSheet, setSheetDraft } from '@/store/draftSlice';
-import { openToast } from '@/store/toastSlice';
+import { useGetCheckinQuery } from '@/store/diaryApi';
+import { closeSheet } from '@/store/draftSlice';
 
 import { FOOD_ICONS } from './foodIcons';
+import { useDietSheet, type DietSheetProps } from './useDietSheet';
 
-interface DietSheetProps {
-  dayKey: DayKey;
-  savedTags: FoodTagId[];
-  onClose: () => void;
-}
-
-function DietSheet({ dayKey, savedTags, onClose }: DietSheetProps) {
-  const dispatch = useAppDispatch();
-  const { clock, haptics } = useServices();
-  const { formatDate, formatRelativeDate, formatDayMessage } = useDateFormatter();
+function DietSheet(props: DietSheetProps) {
+  const { dayKey, checkin, onClose } = props;
+  const { formatDate, formatRelativeDate } = useDateFormatter();
   const isToday = useTodayKey() === dayKey;
-  const selectedTags = useAppSelector((state) => state.drafts.sheets.dietSheet?.tags) ?? savedTags;
-  const [writeRecords, { isError }] = useWriteRecordsMutation();
-
-  const saveTags = useExclusiveAction(async (tags: FoodTagId[]) => {
-    const { error } = await writeRecords({
-      saved: { checkins: [{ dayKey, tags, updatedAt: clock.getTimestamp() }] },
-    });
-    if (!error) {
-      haptics.playImpact();
-      dispatch(openToast({ kind: 'success', message: formatDayMessage('Foods saved', dayKey) }));
-      onClose();
-    }
-  });
-
+  const sheet = useDietSheet(props);
+  const { selectedTags } = sheet;
   const date = isToday ? formatDate(dayKey, 'full') : formatRelativeDate(dayKey, 'full');
-  return (
-    <Sheet
-      title={isToday ? 'What did you eat today?' : 'What did you eat that day?'}
-      subtitle={selectedTags.length > 0 ? `${date} · ${selectedTags.length} ticked` : date}
-      dismissLabel="Skip"
-      onDismiss={onClose}
-    >
-      <TwoColumnGrid gap={SPACING.sm}>
-        {FOOD_TAG_IDS.map((tagId) => (
-          <ToggleChip
-            key={tagId}
-            icon={FOOD_ICONS[tagId]}
-            label={FOOD_TAG_LABELS[tagId]}
-            isSelected={selectedTags.includes(tagId)}
-            onPress={() =>
-              dispatch(
-                setSheetDraft({ dietSheet: { dayKey, tags: toggleTag(selectedTags, tagId) } }),
-              )
-            }
-          />
-        ))}
-      </TwoColumnGrid>
-      {isError && <ErrorNotice message={SAVE_ERROR_MESSAGE} />}
+
+  const footer = (
+    <>
+      {(isToday || checkin) && (
+        <View style={styles.textButtons}>
+          {isToday && (
+            <Button variant="text" label="Add to yesterday" onPress={sheet.addToYesterday} />
+          )}
+          {checkin && (
+            <Button variant="destructiveText" label="Remove foods" onPress={sheet.removeCheckin} />
+          )}
+        </View>
+      )}
       <TwoColumnGrid>
-        <Button variant="secondary" label="None of these" onPress={() => saveTags([])} />
-        <Button label="Done" onPress={() => saveTags(selectedTags)} />
+        <Button variant="secondary" label="None of these" onPress={sheet.recordNone} />
+        <Button label="Done" onPress={sheet.saveSelection} />
       </TwoColumnGrid>
-    </Sheet>
+    </>
+  );
+
+  return (
+    <>
+      <Sheet
+        title={isToday ? 'What did you eat today?' : 'What did you eat that day?'}
+        subtitle={selectedTags.length > 0 ? `${date} · ${selectedTags.length} ticked` : date}
+        dismissLabel="Skip"
+        hasUnsavedChanges={sheet.hasUnsavedChanges}
+        isSaving={sheet.isSaving}
+        errorMessage={sheet.isError ? SAVE_ERROR_MESSAGE : null}
+        footer={footer}
+        onDismiss={onClose}
+      >
+        <TwoColumnGrid gap={SPACING.sm}>
+          {FOOD_TAG_IDS.map((tagId) => (
+            <ToggleChip
+              key={tagId}
+              icon={FOOD_ICONS[tagId]}
+              label={FOOD_TAG_LABELS[tagId]}
+              isSelected={selectedTags.includes(tagId)}
+              onPress={() => sheet.selectTags(toggleTag(selectedTags, tagId))}
+            />
+          ))}
+        </TwoColumnGrid>
+      </Sheet>
+      {sheet.dialog && <ConfirmDialog {...sheet.dialog} isDestructive />}
+    </>
   );
 }
 
 /** Shows the diet sheet while it has a draft, once that day's check-in is loaded. */
 export function DietSheetContainer() {
   const dispatch = useAppDispatch();
+  const todayKey = useTodayKey();
   const dayKey = useAppSelector((state) => state.drafts.sheets.dietSheet?.dayKey);
-  const query = useGetCheckinQuery(dayKey ?? skipToken);
+  // Today's check-in stays subscribed, so the sheet that follows a log waits for no read.
+  const query = useGetCheckinQuery(dayKey ?? todayKey);
   const closeDietSheet = () => dispatch(closeSheet('dietSheet'));
 
-  if (dayKey !== undefined && query.currentData !== undefined) {
-    return (
-      <DietSheet
-        key={dayKey}
-        dayKey={dayKey}
-        savedTags={query.currentData?.tags ?? []}
-        onClose={closeDietSheet}
-      />
-    );
+  if (dayKey === undefined) {
+    return null;
   }
   if (query.isError) {
     return (
@@ -102,5 +93,18 @@ export function DietSheetContainer() {
       </Sheet>
     );
   }
-  return null;
+  return query.currentData === undefined ? null : (
+    <DietSheet key={dayKey} dayKey={dayKey} checkin={query.currentData} onClose={closeDietSheet} />
+  );
 }
+
+const styles = StyleSheet.create({
+  textButtons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: SPACING.lg,
+    // The buttons' touch targets are taller than their labels.
+    marginTop: -SPACING.sm,
+  },
+});

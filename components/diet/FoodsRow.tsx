@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AddRow } from '@/components/day/AddRow';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
 import type { DiaryDay } from '@/domain/diaryDay';
-import { FOOD_TAG_LABELS } from '@/domain/diet';
+import { FOOD_TAG_LABELS, formatTagList } from '@/domain/diet';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -28,18 +28,11 @@ export function FoodsRow({ dayKey, checkin }: Pick<DiaryDay, 'dayKey' | 'checkin
 
   if (!checkin) {
     return (
-      <Button
-        variant="text"
-        icon="add-circle-outline"
-        label="Add foods"
-        aria-label={`Add foods, ${date}`}
-        onPress={openSheet}
-        style={styles.addButton}
-      />
+      <AddRow label="Add foods" accessibilityLabel={`Add foods, ${date}`} onPress={openSheet} />
     );
   }
 
-  const tagList = checkin.tags.map((tagId) => FOOD_TAG_LABELS[tagId]).join(', ');
+  const tagList = formatTagList(checkin.tags);
   return (
     <Touchable
       aria-label={`Edit foods, ${date}: ${tagList || EMPTY_CHECKIN_LABEL}`}
@@ -60,7 +53,6 @@ export function FoodsRow({ dayKey, checkin }: Pick<DiaryDay, 'dayKey' | 'checkin
 }
 
 const styles = StyleSheet.create({
-  addButton: { justifyContent: 'flex-start', minHeight: 52 },
   container: { gap: SPACING.sm, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },

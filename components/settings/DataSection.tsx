@@ -14,6 +14,11 @@ export function DataSection() {
     <Section label="Your data">
       <ListCard>
         <ListRow
+          icon="medkit-outline"
+          title="Medicines and supplements"
+          onPress={() => router.navigate('/settings/medicines')}
+        />
+        <ListRow
           icon="document-text-outline"
           title="Report for your doctor"
           onPress={() => router.navigate('/settings/report')}

@@ -1,19 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { InvalidDayCard } from '@/components/day/DayEntriesCard';
 import { DayEntryList } from '@/components/day/DayEntryList';
-import { StackHeader } from '@/components/navigation/StackHeader';
-import { StackScreen } from '@/components/navigation/StackScreen';
+import { InvalidDayScreen } from '@/components/day/DayScreen';
 import { isValidDayKey } from '@/domain/days';
 
 export default function DayEntriesRoute() {
   const { dayKey } = useLocalSearchParams<{ dayKey: string }>();
-  if (!isValidDayKey(dayKey)) {
-    return (
-      <StackScreen header={<StackHeader title="Day" />}>
-        <InvalidDayCard />
-      </StackScreen>
-    );
-  }
-  return <DayEntryList dayKey={dayKey} />;
+  return isValidDayKey(dayKey) ? <DayEntryList dayKey={dayKey} /> : <InvalidDayScreen />;
 }

@@ -1,16 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DayDetails } from '@/components/day/DayDetails';
-import { InvalidDayCard } from '@/components/day/DayEntriesCard';
-import { StackHeader } from '@/components/navigation/StackHeader';
-import { StackScreen } from '@/components/navigation/StackScreen';
+import { DayScreen, InvalidDayScreen } from '@/components/day/DayScreen';
 import { isValidDayKey } from '@/domain/days';
 
 export default function DayRoute() {
   const { dayKey } = useLocalSearchParams<{ dayKey: string }>();
-  return (
-    <StackScreen header={<StackHeader title="Day" />}>
-      {isValidDayKey(dayKey) ? <DayDetails dayKey={dayKey} /> : <InvalidDayCard />}
-    </StackScreen>
-  );
+  return isValidDayKey(dayKey) ? <DayScreen dayKey={dayKey} /> : <InvalidDayScreen />;
 }

@@ -30,7 +30,7 @@ import {
 } from '@/domain/dayRecord';
 import { SEVERITIES, type Severity } from '@/domain/entry';
 import { SEVERITY_LABELS } from '@/domain/entryLabels';
-import { isOverlongMedicineName } from '@/domain/medicine';
+import { isOverlongMedicineName, MAX_MEDICINE_NAME_LENGTH } from '@/domain/medicine';
 import { DAY_SYMPTOM_IDS, SYMPTOM_LABELS } from '@/domain/symptoms';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -126,7 +126,7 @@ function DaySheet({ draft, dayRecord, medicines, onClose }: DaySheetProps) {
 
   function getErrorMessage() {
     if (wasSaveRefused && hasOverlongName) {
-      return 'Shorten the medicine’s name, then save';
+      return `Shorten the medicine’s name to ${MAX_MEDICINE_NAME_LENGTH} characters`;
     }
     return isError ? SAVE_ERROR_MESSAGE : null;
   }

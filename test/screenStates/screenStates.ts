@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { DAY_STATES } from './dayStates';
 import { HISTORY_STATES } from './historyStates';
 import { LOGGING_STATES } from './loggingStates';
 import { PRIVACY_STATES } from './privacyStates';
@@ -11,6 +12,7 @@ import { getControl } from '../e2e/pageActions';
 /** The screenshots and the accessibility checks both cover this list. */
 export const SCREEN_STATES = {
   ...LOGGING_STATES,
+  ...DAY_STATES,
   ...HISTORY_STATES,
   ...REVIEW_STATES,
   ...PRIVACY_STATES,

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DAILY_REMINDER_ID } from '@/domain/reminders';
 
 import { tapNotification } from '../support/deviceEvents';
 import { CORRECT_PATTERN, enterPattern, renderLockedApp } from '../support/patternLock';
-import { renderApp } from '../support/renderApp';
-import { flushUpdates, pickDateTime, pressControl } from '../support/userActions';
+import { renderApp, YESTERDAY } from '../support/renderApp';
+import { flushUpdates, pickDateTime, pressButton, pressControl } from '../support/userActions';
 
 async function enableDailyReminder() {
   const services = await renderApp('/settings/daily-reminder');
@@ -46,4 +46,15 @@ test('a tap opens the diet sheet of today only after the unlock', async () => {
   await enterPattern(CORRECT_PATTERN);
 
   expect(screen.getByText('What did you eat today?')).toBeVisible();
+});
+
+test('a tap after midnight opens the day that the reminder was sent for', async () => {
+  const { database, notifications } = await renderApp('/', { now: '2027-01-09T00:20:00-08:00' });
+
+  act(() => notifications.emitTap(DAILY_REMINDER_ID, Date.parse('2027-01-08T21:30:00-08:00')));
+  await flushUpdates();
+  await pressControl('checkbox', 'Spicy');
+  await pressButton('Done');
+
+  expect(database.tables.checkins).toMatchObject([{ dayKey: YESTERDAY, tags: ['spicy'] }]);
 });

@@ -1,0 +1,96 @@
+import {
+  clickControl,
+  fillField,
+  injectDatabaseError,
+  waitForTransitions,
+  type ScreenState,
+} from './stateActions';
+
+const DAY = '/day/2027-01-07';
+const FLARE = 'sampleDayCount=180&sampleProfile=flare';
+const HUGE_DAY = `${DAY}?sampleDayCount=3&sampleEntriesPerDay=300`;
+const MEDICINES = '/settings/medicines';
+
+const OPEN_DAY_SHEET = [/^(Add|Edit) symptoms/, waitForTransitions];
+const FILL_DAY_SHEET = [
+  ...OPEN_DAY_SHEET,
+  clickControl('radio', 'Mild'),
+  clickControl('checkbox', 'Period'),
+  clickControl('checkbox', 'Poor sleep'),
+  'Add a medicine',
+  fillField('Name', 'Macrogol'),
+  'Add to list',
+  fillField('Note', 'Long train ride, barely drank anything.'),
+];
+const REOPEN_SAVED_FOODS = [
+  /^Add foods/,
+  waitForTransitions,
+  clickControl('checkbox', 'Spicy'),
+  clickControl('checkbox', 'Dairy'),
+  'Done',
+  'Foods saved',
+  /^Edit foods/,
+  waitForTransitions,
+];
+
+export const DAY_STATES: Record<string, ScreenState> = {
+  'day-empty': { url: DAY, expectedText: 'Not logged' },
+  'day-flare': { url: `${DAY}?${FLARE}`, expectedText: 'Abnormal day' },
+  'day-no-poop': {
+    url: DAY,
+    steps: ['No poop', ...FILL_DAY_SHEET, 'Save'],
+    expectedText: 'Day saved',
+  },
+  'day-future': { url: '/day/2027-02-01', expectedText: 'still to come' },
+  'day-invalid': { url: '/day/2027-02-30', expectedText: 'lead to a day' },
+  'day-read-error': {
+    url: DAY,
+    steps: [injectDatabaseError, 'Previous day'],
+    expectedText: 'Could not load this',
+  },
+  'day-all-entries': { url: HUGE_DAY, steps: [/^See all/], expectedText: 'Jan 7' },
+  'day-sheet': { url: DAY, steps: FILL_DAY_SHEET, expectedText: '39/500' },
+  'day-sheet-warning': {
+    url: `${DAY}?${FLARE}`,
+    steps: [...OPEN_DAY_SHEET, clickControl('checkbox', 'Bleeding without a movement')],
+    expectedText: 'Get emergency help',
+  },
+  'day-sheet-name-error': {
+    url: DAY,
+    steps: [...OPEN_DAY_SHEET, 'Add a medicine', 'Add to list'],
+    expectedText: 'Type a name first.',
+  },
+  'day-sheet-write-error': {
+    url: `${DAY}?failWrites=1`,
+    steps: [...FILL_DAY_SHEET, 'Save'],
+    expectedText: 'Could not save',
+  },
+  'diet-sheet-saved': {
+    url: '/day/2027-01-09',
+    steps: REOPEN_SAVED_FOODS,
+    expectedText: 'Remove foods',
+  },
+  'diet-sheet-clear': {
+    url: '/day/2027-01-09',
+    steps: [...REOPEN_SAVED_FOODS, 'None of these'],
+    expectedText: 'Clear the saved foods?',
+  },
+  'medicines-empty': { url: MEDICINES, expectedText: 'Add a medicine' },
+  'medicines-archived': {
+    url: `${MEDICINES}?${FLARE}`,
+    steps: [
+      'Add a medicine',
+      fillField('Name', 'Senna'),
+      'Save',
+      'Senna',
+      waitForTransitions,
+      'Archive',
+    ],
+    expectedText: 'Your list',
+  },
+  'medicines-edit': {
+    url: MEDICINES,
+    steps: ['Add a medicine', fillField('Name', 'Senna'), 'Save', 'Senna'],
+    expectedText: 'Edit medicine',
+  },
+};

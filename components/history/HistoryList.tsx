@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatDaySummary } from '@/components/day/DayEntriesCard';
 import { DayCard } from '@/components/entry/DayCard';
 import { useTabContentPadding } from '@/components/navigation/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { isAbnormalDay } from '@/domain/abnormality';
-import type { DiaryDay } from '@/domain/diaryDay';
+import { formatDaySummary, type DiaryDay } from '@/domain/diaryDay';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useGetHistoryInfiniteQuery } from '@/store/historyApi';
 

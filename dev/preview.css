@@ -27,8 +27,13 @@
   outline: none;
 }
 
+/* A phone never scrolls a clipped view, but a browser does so to reveal a sliding sheet. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
+
 /* react-native-web draws a small teal switch. These rules give it the shape of the one on iOS. */
-div:has(> input[role='switch']) {
+div[style*='width: 40px']:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ROW_HEIGHT, SPACING } from '@/constants/layout';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 
 interface TabHeaderProps {
   title: string;
@@ -16,7 +17,11 @@ export function TabHeader({ title, caption, children }: TabHeaderProps) {
     <View style={styles.header}>
       <View style={styles.titleColumn}>
         {caption !== undefined && (
-          <AppText variant="caption" color="foregroundMuted">
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            color="foregroundMuted"
+          >
             {caption}
           </AppText>
         )}

@@ -5,12 +5,12 @@ import { BackHandler } from 'react-native';
 export const IsCoveredContext = createContext(false);
 
 /** Handles Android's Back while the component is mounted and no overlay covers it. */
-export function useHardwareBack(onBack: () => void, { isEnabled = true } = {}): void {
-  const isActive = !use(IsCoveredContext) && isEnabled;
+export function useHardwareBack(onBack: () => void): void {
+  const isCovered = use(IsCoveredContext);
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isActive) {
+    if (isCovered) {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -18,5 +18,5 @@ export function useHardwareBack(onBack: () => void, { isEnabled = true } = {}): 
       return true;
     });
     return () => subscription.remove();
-  }, [isActive]);
+  }, [isCovered]);
 }

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DayDraft } from '@/domain/dayDraft';
+import type { MarkerDraft } from '@/domain/changeMarker';
+import type { DayDraft } from '@/domain/dayRecord';
 import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import type { EntryDraft } from '@/domain/entryDraft';
@@ -18,6 +20,7 @@ export interface SheetDrafts {
   daySheet: DayDraft;
   /** `medicine` is null while a new one is added. */
   medicineSheet: { medicine: Medicine | null; name: string };
+  markerSheet: MarkerDraft;
 }
 
 export type OpenForms = { [Name in keyof FormDrafts]?: { href: string; draft: FormDrafts[Name] } };

@@ -1,15 +1,14 @@
 import type { Repos } from '@/database/types';
+import { sortMarkers } from '@/domain/changeMarker';
 import { createTrailingRange, shiftDayKey, type DayKey } from '@/domain/days';
-import { listMovements } from '@/domain/diaryDay';
+import { listDailyCounts, listStrips } from '@/domain/insights/dailySeries';
+import { isComparable } from '@/domain/insights/frequency';
 import { summarizeLoggedDays } from '@/domain/insights/rates';
-import {
-  computeNormalTypePercent,
-  countStoolTypes,
-  listStoolTypePoints,
-} from '@/domain/insights/stoolTypes';
+import { countStoolGroups, countStoolTypes } from '@/domain/insights/stoolTypes';
+import { computeMeanPoints } from '@/domain/insights/symptomPoints';
 import { summarizeSymptoms } from '@/domain/symptoms';
 
-import { readDays } from './dayReads';
+import { readMarkerComparison } from './markerReads';
 import { readPeriod } from './periodReads';
 
 /** The `dayCount` calendar days that end on `todayKey`. */
@@ -20,24 +19,36 @@ export interface TrendsRequest {
 
 export type Trends = Awaited<ReturnType<typeof readTrends>>;
 
-export async function readTrends(repos: Repos, { todayKey, dayCount }: TrendsRequest) {
+/** Returns the figures of the `dayCount` days before the range, or null if they are too sparse. */
+async function readPreviousFigures(repos: Repos, { todayKey, dayCount }: TrendsRequest) {
+  const range = createTrailingRange(shiftDayKey(todayKey, -dayCount), dayCount);
+  const { days, frequency } = await readPeriod(repos, range, todayKey);
+  return frequency && isComparable(frequency)
+    ? { frequency, loggedDays: summarizeLoggedDays(days), meanPoints: computeMeanPoints(days) }
+    : null;
+}
+
+export async function readTrends(repos: Repos, request: TrendsRequest) {
+  const { todayKey, dayCount } = request;
   const range = createTrailingRange(todayKey, dayCount);
   const { days, frequency, longestGap } = await readPeriod(repos, range, todayKey);
-  const previousDays = await readDays(
-    repos,
-    createTrailingRange(shiftDayKey(todayKey, -dayCount), dayCount),
-  );
+  const markers = sortMarkers(await repos.changeMarkers.listAll());
+  const [latestMarker] = markers;
   return {
-    dayCount,
-    firstDayKey: range.firstDayKey,
-    loggedDays: summarizeLoggedDays(days),
-    previousLoggedDays: summarizeLoggedDays(previousDays),
     frequency,
-    movementCount: listMovements(days).length,
-    normalTypePercent: computeNormalTypePercent(days),
-    stoolTypePoints: listStoolTypePoints(days, range.firstDayKey),
-    stoolTypeCounts: countStoolTypes(days),
+    loggedDays: summarizeLoggedDays(days),
+    meanPoints: computeMeanPoints(days),
+    previous:
+      frequency && isComparable(frequency) ? await readPreviousFigures(repos, request) : null,
     longestGap,
-    symptoms: summarizeSymptoms(days),
+    dailyCounts: listDailyCounts(days, range),
+    strips: listStrips(days, range, await repos.medicines.listAll()),
+    stoolTypeCounts: countStoolTypes(days),
+    stoolGroups: countStoolGroups(days),
+    symptoms: summarizeSymptoms(days).filter((symptom) => symptom.dayKeys.length > 0),
+    markers,
+    latestComparison: latestMarker
+      ? await readMarkerComparison(repos, latestMarker, markers, todayKey)
+      : null,
   };
 }

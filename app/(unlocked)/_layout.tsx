@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { DaySheetContainer } from '@/components/day/DaySheet';
 import { DietSheetContainer } from '@/components/diet/DietSheet';
 import { MedicineSheetContainer } from '@/components/medicines/MedicineSheet';
+import { MarkerSheetContainer } from '@/components/insights/markers/MarkerSheet';
 import { PendingRoute } from '@/components/navigation/PendingRoute';
 import { ToastContainer } from '@/components/navigation/ToastContainer';
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -29,6 +30,7 @@ export default function UnlockedLayout() {
       <DaySheetContainer />
       <MedicineSheetContainer />
       <DietSheetContainer />
+      <MarkerSheetContainer />
       <PendingRoute />
     </OverlayHost>
   );

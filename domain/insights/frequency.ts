@@ -15,6 +15,8 @@ const MIN_LOGGED_PERCENT = 80;
 const MIN_COMPARABLE_DAY_COUNT = 7;
 const MIN_DAILY_RATE = 2;
 
+type RateUnit = 'day' | 'week';
+
 export interface Frequency {
   movementCount: number;
   loggedDayCount: number;
@@ -86,16 +88,20 @@ export function isComparable(frequency: Frequency): boolean {
   return !isLowerBound(frequency) && frequency.countedDayCount >= MIN_COMPARABLE_DAY_COUNT;
 }
 
-export function getRateUnit(frequency: Frequency): 'day' | 'week' {
+export function getRateUnit(frequency: Frequency): RateUnit {
   return computeRate(frequency) >= MIN_DAILY_RATE ? 'day' : 'week';
 }
 
-/** Returns "3.8 a day", "5.0 a week" or "At least 0.9 a week". A minimum is rounded down. */
-export function formatRate(frequency: Frequency, unit = getRateUnit(frequency)): string {
+/** Returns the movements per `unit` with one decimal. A minimum is rounded down. */
+export function formatRateValue(frequency: Frequency, unit: RateUnit): string {
   const tenths = computeRate(frequency, 10 * (unit === 'day' ? 1 : DAYS_PER_WEEK));
-  return isLowerBound(frequency)
-    ? `At least ${(Math.floor(tenths) / 10).toFixed(1)} a ${unit}`
-    : `${(Math.round(tenths) / 10).toFixed(1)} a ${unit}`;
+  return ((isLowerBound(frequency) ? Math.floor(tenths) : Math.round(tenths)) / 10).toFixed(1);
+}
+
+/** Returns "3.8 a day", "5.0 a week" or "At least 0.9 a week". */
+export function formatRate(frequency: Frequency, unit = getRateUnit(frequency)): string {
+  const rate = `${formatRateValue(frequency, unit)} a ${unit}`;
+  return isLowerBound(frequency) ? `At least ${rate}` : rate;
 }
 
 /** Returns "106 on 28 logged days" or "4 in 30 days, 26 days not logged". */
@@ -130,4 +136,14 @@ export function findLongestGap(days: readonly DiaryDay[], range: DayRange): Move
   }
   closeGap(getEpochDay(range.firstDayKey) - 1);
   return longestGap;
+}
+
+/** Returns "up from 1.4 a day", in the unit of `frequency`. Both must be comparable. */
+export function formatRateChange(frequency: Frequency, previousFrequency: Frequency): string {
+  const previousRate = formatRate(previousFrequency, getRateUnit(frequency));
+  if (previousRate === formatRate(frequency)) {
+    return 'the same as before';
+  }
+  const direction = computeRate(frequency) > computeRate(previousFrequency) ? 'up' : 'down';
+  return `${direction} from ${previousRate}`;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { DisclaimerFooter } from '@/components/insights/DisclaimerFooter';
 import { FoodsView } from '@/components/insights/foods/FoodsView';
+import { InsightsLinks } from '@/components/insights/InsightsLinks';
 import { DEFAULT_RANGE_DAY_COUNT } from '@/components/insights/RangeSelector';
 import { TrendsView } from '@/components/insights/trends/TrendsView';
 import { ViewSelector, type InsightsView } from '@/components/insights/ViewSelector';
@@ -22,6 +23,7 @@ export default function InsightsRoute() {
         ) : (
           <TrendsView dayCount={dayCount} onDayCountChange={setDayCount} />
         )}
+        <InsightsLinks />
       </TabScrollView>
       <DisclaimerFooter />
     </TabScreen>

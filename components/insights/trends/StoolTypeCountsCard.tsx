@@ -3,15 +3,23 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { BristolPictogram } from '@/components/entry/BristolPictogram';
 import { AppText } from '@/components/ui/AppText';
+import { BarRow } from '@/components/ui/BarRow';
 import { Card } from '@/components/ui/Card';
 import { RADII, SPACING } from '@/constants/layout';
 import { formatBristolType } from '@/domain/entryLabels';
-import type { StoolTypeCount } from '@/domain/insights/stoolTypes';
+import { formatPercent } from '@/domain/insights/rates';
+import {
+  computeGroupPercent,
+  getStoolGroup,
+  type StoolGroup,
+  type StoolTypeCount,
+} from '@/domain/insights/stoolTypes';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { Trends } from '@/usecases/trendReads';
 
-import { LabelledBar } from '../LabelledBar';
-import { getStoolTypeColor } from './stoolTypeColor';
+import { CardSummary } from './CardSummary';
+import { SERIES_COLORS } from './ChartSeries';
 
 const BAR_WIDTH = 32;
 const MIN_BAR_HEIGHT = 2;
@@ -25,7 +33,7 @@ function formatChartSentence(counts: StoolTypeCount[]): string {
 function CountColumn({ bristol, movementCount, maxCount }: StoolTypeCount & { maxCount: number }) {
   const { colors } = useAppTheme();
   const height = Math.max(MIN_BAR_HEIGHT, Math.round((MAX_BAR_HEIGHT * movementCount) / maxCount));
-  const fill = colors[movementCount === 0 ? 'divider' : getStoolTypeColor(bristol)];
+  const fill = colors[movementCount === 0 ? 'divider' : SERIES_COLORS[getStoolGroup(bristol)]];
   return (
     <View style={styles.column}>
       <AppText variant="captionStrong">{movementCount}</AppText>
@@ -45,21 +53,27 @@ function CountColumn({ bristol, movementCount, maxCount }: StoolTypeCount & { ma
   );
 }
 
-/** At least one of `counts` must be above 0. */
-export function StoolTypeCountsCard({ counts }: { counts: StoolTypeCount[] }) {
+/** `trends` must have at least one movement. */
+export function StoolTypeCountsCard({ trends }: { trends: Trends }) {
+  const { stoolTypeCounts: counts, stoolGroups } = trends;
+  const formatShare = (group: StoolGroup) => formatPercent(computeGroupPercent(stoolGroups, group));
   const isLargeText = useIsLargeText();
   const maxCount = Math.max(...counts.map((count) => count.movementCount));
   return (
     <Card label="How often each type">
+      <CardSummary
+        heading={`${formatShare('normal')} were types 3 to 5`}
+        caption={`${formatShare('hard')} hard · ${formatShare('loose')} loose`}
+      />
       {isLargeText ? (
         counts.map(({ bristol, movementCount }) => (
-          <LabelledBar
+          <BarRow
             key={bristol}
             label={formatBristolType(bristol)}
             value={String(movementCount)}
             count={movementCount}
             totalCount={maxCount}
-            color={getStoolTypeColor(bristol)}
+            color={SERIES_COLORS[getStoolGroup(bristol)]}
           />
         ))
       ) : (

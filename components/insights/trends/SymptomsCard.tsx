@@ -1,18 +1,35 @@
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { View } from 'react-native';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { RowContent } from '@/components/ui/RowContent';
+import { listSymptomDetails } from '@/domain/insights/trendLabels';
 import type { SymptomSummary } from '@/domain/symptoms';
 import { formatCount } from '@/domain/text';
 
+function SymptomRow({ symptom }: { symptom: SymptomSummary }) {
+  const dayCount = formatCount(symptom.dayKeys.length, 'day');
+  const details = listSymptomDetails(symptom);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${symptom.label}: ${[dayCount, ...details].join(', ')}`}
+    >
+      <RowContent
+        title={symptom.label}
+        value={dayCount}
+        description={details.join(' · ') || undefined}
+      />
+    </View>
+  );
+}
+
 export function SymptomsCard({ symptoms }: { symptoms: SymptomSummary[] }) {
   return (
-    <Card label="Symptoms">
-      {symptoms
-        .filter(({ levels }) => levels.length > 0)
-        .map(({ id, label, scope, levels }) => (
-          <AppText key={id}>
-            {label}: {formatCount(levels.length, scope)}
-          </AppText>
-        ))}
-    </Card>
+    <ListCard label="Symptoms">
+      {symptoms.map((symptom) => (
+        <SymptomRow key={symptom.id} symptom={symptom} />
+      ))}
+    </ListCard>
   );
 }

@@ -1,45 +1,74 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { TwoColumnGrid } from '@/components/ui/Grid';
-import { formatRate, formatRateBase, type MovementGap } from '@/domain/insights/frequency';
+import { SPACING } from '@/constants/layout';
 import { formatAbnormalRate, formatAbnormalShare } from '@/domain/insights/rates';
+import { formatGapDetail } from '@/domain/insights/trendLabels';
 import { formatCount } from '@/domain/text';
 import type { Trends } from '@/usecases/trendReads';
 
-import { MetricCard } from './MetricCard';
+interface MetricCardProps {
+  label: string;
+  value: string;
+  /** Null lines are left out. */
+  captionLines: (string | null)[];
+}
 
-export function PeriodMetrics({ trends }: { trends: Trends }) {
-  const { loggedDays, previousLoggedDays, frequency } = trends;
-
-  function formatPreviousValue(value: string): string {
-    return previousLoggedDays.dayCount === 0 ? 'no earlier figure' : `${value} before`;
-  }
-
+function MetricCard({ label, value, captionLines }: MetricCardProps) {
+  const lines = captionLines.filter((line) => line !== null);
   return (
-    <TwoColumnGrid>
-      {frequency && (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${[value, ...lines].join(', ')}`}
+      label={label}
+      style={styles.card}
+    >
+      <AppText variant="title">{value}</AppText>
+      <AppText variant="caption" color="foregroundMuted">
+        {lines.join('\n')}
+      </AppText>
+    </Card>
+  );
+}
+
+export function TrendMetrics({ trends }: { trends: Trends }) {
+  const { loggedDays, meanPoints, previous, longestGap } = trends;
+  return (
+    <>
+      {loggedDays.dayCount > 0 && (
+        <TwoColumnGrid>
+          <MetricCard
+            label="Abnormal days"
+            value={formatAbnormalRate(loggedDays)}
+            captionLines={[
+              formatAbnormalShare(loggedDays),
+              previous && `${formatAbnormalRate(previous.loggedDays)} before`,
+            ]}
+          />
+          <MetricCard
+            label="Symptom points"
+            value={formatMean(meanPoints)}
+            captionLines={[
+              'a logged day',
+              previous && `${formatMean(previous.meanPoints)} before`,
+            ]}
+          />
+        </TwoColumnGrid>
+      )}
+      {longestGap && longestGap.dayCount > 0 && (
         <MetricCard
-          label="Movements"
-          value={formatRate(frequency)}
-          captionLines={[formatRateBase(frequency)]}
+          label="Longest gap"
+          value={formatCount(longestGap.dayCount, 'day')}
+          captionLines={[`without a movement: ${formatGapDetail(longestGap)}`]}
         />
       )}
-      <MetricCard
-        label="Abnormal days"
-        value={formatAbnormalRate(loggedDays)}
-        captionLines={[
-          formatAbnormalShare(loggedDays),
-          formatPreviousValue(formatAbnormalRate(previousLoggedDays)),
-        ]}
-      />
-    </TwoColumnGrid>
+    </>
   );
 }
 
-export function LongestGapCard({ gap }: { gap: MovementGap }) {
-  return (
-    <MetricCard
-      label="Longest gap"
-      value={formatCount(gap.dayCount, 'day')}
-      captionLines={[`${gap.noPoopDayCount} marked no poop`]}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  card: { justifyContent: 'space-between', flexGrow: 1, gap: SPACING.xs },
+});

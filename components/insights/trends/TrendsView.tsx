@@ -1,31 +1,39 @@
+import { MarkersCard } from '@/components/insights/markers/MarkersCard';
+import { AddMarkerButton } from '@/components/insights/markers/MarkerSheet';
+import { NoEntriesCard } from '@/components/insights/NoEntriesCard';
+import { RangeSelector, type RangeProps } from '@/components/insights/RangeSelector';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetTrendsQuery } from '@/store/trendsApi';
 import type { Trends } from '@/usecases/trendReads';
 
-import { StoolTypeByDayCard } from './StoolTypeByDayCard';
+import { MovementsCard } from './MovementsCard';
 import { StoolTypeCountsCard } from './StoolTypeCountsCard';
 import { SymptomsCard } from './SymptomsCard';
-import { LongestGapCard, PeriodMetrics } from './TrendMetrics';
-import { NoEntriesCard } from '../NoEntriesCard';
-import { RangeSelector, type RangeProps } from '../RangeSelector';
+import { TrendMetrics } from './TrendMetrics';
 
 function TrendCards({ trends }: { trends: Trends }) {
-  if (trends.loggedDays.dayCount === 0) {
-    return <NoEntriesCard dayCount={trends.dayCount} />;
+  const { loggedDays, dailyCounts, strips, symptoms, markers, latestComparison } = trends;
+  const markersCard = latestComparison && (
+    <MarkersCard comparison={latestComparison} earlierMarkers={markers.slice(1)} />
+  );
+  if (loggedDays.dayCount === 0 && strips.length === 0) {
+    return (
+      <>
+        <NoEntriesCard dayCount={dailyCounts.length} />
+        {markersCard}
+        <AddMarkerButton variant="secondary" />
+      </>
+    );
   }
   return (
     <>
-      <PeriodMetrics trends={trends} />
-      {trends.movementCount > 0 && (
-        <>
-          <StoolTypeByDayCard trends={trends} />
-          <StoolTypeCountsCard counts={trends.stoolTypeCounts} />
-          <SymptomsCard symptoms={trends.symptoms} />
-        </>
-      )}
-      {trends.longestGap && <LongestGapCard gap={trends.longestGap} />}
+      <MovementsCard trends={trends} />
+      {markersCard}
+      <TrendMetrics trends={trends} />
+      {symptoms.length > 0 && <SymptomsCard symptoms={symptoms} />}
+      {dailyCounts.some((day) => day.movementCount > 0) && <StoolTypeCountsCard trends={trends} />}
     </>
   );
 }

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { DateTimeRow } from '@/components/ui/DateTimeRow';
+import { ErrorText } from '@/components/ui/ErrorNotice';
+import { ListCard } from '@/components/ui/ListCard';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
+import {
+  findMarkerLabelError,
+  normalizeMarkerLabel,
+  type MarkerDraft,
+} from '@/domain/changeMarker';
+import type { DayKey } from '@/domain/days';
+import { getDayKey } from '@/domain/timestamps';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useServices } from '@/hooks/useServices';
+import { useTodayKey } from '@/hooks/useTodayKey';
+import { useWriteRecordsMutation } from '@/store/diaryApi';
+import { closeSheet, setSheetDraft } from '@/store/draftSlice';
+import { openToast } from '@/store/toastSlice';
+
+interface AddMarkerButtonProps {
+  variant: 'text' | 'secondary';
+  /** The day that the sheet proposes. It defaults to today. */
+  dayKey?: DayKey;
+}
+
+export function AddMarkerButton({ variant, dayKey }: AddMarkerButtonProps) {
+  const dispatch = useAppDispatch();
+  const todayKey = useTodayKey();
+  const markerSheet = { savedMarker: null, dayKey: dayKey ?? todayKey, label: '' };
+  return (
+    <Button
+      variant={variant}
+      icon="flag-outline"
+      label="Mark a change"
+      onPress={() => dispatch(setSheetDraft({ markerSheet }))}
+    />
+  );
+}
+
+function MarkerSheet({ draft }: { draft: MarkerDraft }) {
+  const { savedMarker, dayKey, label } = draft;
+  const dispatch = useAppDispatch();
+  const { clock, crypto, haptics } = useServices();
+  const { formatRelativeDate, formatDayMessage } = useDateFormatter();
+  const isFutureDay = dayKey > useTodayKey();
+  const [writeRecords, { isLoading, isError }] = useWriteRecordsMutation();
+  const [hasPressedSave, setHasPressedSave] = useState(false);
+  const labelError = findMarkerLabelError(label);
+
+  const closeMarkerSheet = () => dispatch(closeSheet('markerSheet'));
+  const updateDraft = (changes: Partial<MarkerDraft>) =>
+    dispatch(setSheetDraft({ markerSheet: { ...draft, ...changes } }));
+
+  const saveMarker = useExclusiveAction(async () => {
+    setHasPressedSave(true);
+    if (labelError !== null || isFutureDay) {
+      return;
+    }
+    const marker = {
+      id: savedMarker?.id ?? crypto.createUuid(),
+      dayKey,
+      label: normalizeMarkerLabel(label),
+      updatedAt: clock.getTimestamp(),
+    };
+    const { data: undoableChange } = await writeRecords({ saved: { changeMarkers: [marker] } });
+    if (undoableChange) {
+      haptics.playImpact();
+      dispatch(
+        openToast({
+          kind: 'success',
+          message: formatDayMessage('Change saved', dayKey),
+          undoableChange,
+        }),
+      );
+      closeMarkerSheet();
+    }
+  });
+
+  return (
+    <Sheet
+      title={savedMarker ? 'Edit change' : 'Mark a change'}
+      subtitle="See the weeks before it beside the weeks since"
+      dismissLabel="Cancel"
+      hasUnsavedChanges={
+        savedMarker
+          ? label !== savedMarker.label || dayKey !== savedMarker.dayKey
+          : label.trim() !== ''
+      }
+      confirmsDismissButton
+      isSaving={isLoading}
+      errorMessage={isError ? SAVE_ERROR_MESSAGE : null}
+      footer={<Button label="Save" onPress={saveMarker} />}
+      onDismiss={closeMarkerSheet}
+    >
+      <TextField
+        label="What changed?"
+        placeholder="Started psyllium"
+        returnKeyType="done"
+        value={label}
+        errorMessage={hasPressedSave ? labelError : null}
+        onChangeText={(text) => updateDraft({ label: text })}
+      />
+      <ListCard>
+        <DateTimeRow
+          mode="date"
+          label="First day"
+          value={`${dayKey}T12:00:00`}
+          formattedValue={formatRelativeDate(dayKey, 'short')}
+          onChange={(pickedTime) => updateDraft({ dayKey: getDayKey(pickedTime) })}
+        />
+      </ListCard>
+      {isFutureDay && <ErrorText message="Pick today or an earlier day" />}
+    </Sheet>
+  );
+}
+
+/** Shows the marker sheet while it has a draft. */
+export function MarkerSheetContainer() {
+  const draft = useAppSelector((state) => state.drafts.sheets.markerSheet);
+  return draft ? <MarkerSheet draft={draft} /> : null;
+}

@@ -1,8 +1,7 @@
-import { clickControl, DENSE_SAMPLE, restoreDays, SAMPLE, type ScreenState } from './stateActions';
+import { clickControl, restoreDays, SAMPLE, type ScreenState } from './stateActions';
 import { repeatDays } from '../support/diaryFactory';
 
 const openInsights = clickControl('tab', 'Insights');
-const openTrends = clickControl('radio', 'Trends');
 
 export const REVIEW_STATES: Record<string, ScreenState> = {
   'insights-empty': { url: '/insights', expectedText: 'Go to Home' },
@@ -36,12 +35,5 @@ export const REVIEW_STATES: Record<string, ScreenState> = {
     url: `/insights?${SAMPLE}`,
     steps: [/^Fried\./],
     expectedText: 'Last 30 days',
-  },
-  'trends-empty': { url: '/insights', steps: [openTrends], expectedText: 'Go to Home' },
-  trends: { url: `/insights?${SAMPLE}`, steps: [openTrends], expectedText: 'were types 3 to 5' },
-  'trends-very-full': {
-    url: `/insights?${DENSE_SAMPLE}`,
-    steps: [clickControl('radio', '90 days'), openTrends],
-    expectedText: 'were types 3 to 5',
   },
 };

@@ -7,6 +7,7 @@ import { PRIVACY_STATES } from './privacyStates';
 import { REVIEW_STATES } from './reviewStates';
 import { NOW, waitForTransitions, type ScreenState } from './stateActions';
 import { TRANSFER_STATES } from './transferStates';
+import { TREND_STATES } from './trendStates';
 import { getControl } from '../e2e/pageActions';
 
 /** The screenshots and the accessibility checks both cover this list. */
@@ -17,6 +18,7 @@ export const SCREEN_STATES = {
   ...REVIEW_STATES,
   ...PRIVACY_STATES,
   ...TRANSFER_STATES,
+  ...TREND_STATES,
 };
 
 export async function openScreenState(

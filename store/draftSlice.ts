@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DayDraft } from '@/domain/dayDraft';
 import type { MarkerDraft } from '@/domain/changeMarker';
-import type { DayDraft } from '@/domain/dayRecord';
 import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import type { EntryDraft } from '@/domain/entryDraft';

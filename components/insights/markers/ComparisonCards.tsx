@@ -5,6 +5,7 @@ import { DailyChart } from '@/components/insights/trends/DailyChart';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
+import { formatMean } from '@/domain/insights/foodLabels';
 import {
   listSymptomPairs,
   type MarkerComparison,

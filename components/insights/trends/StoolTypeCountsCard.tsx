@@ -53,36 +53,45 @@ function CountColumn({ bristol, movementCount, maxCount }: StoolTypeCount & { ma
   );
 }
 
-/** `trends` must have at least one movement. */
-export function StoolTypeCountsCard({ trends }: { trends: Trends }) {
-  const { stoolTypeCounts: counts, stoolGroups } = trends;
-  const formatShare = (group: StoolGroup) => formatPercent(computeGroupPercent(stoolGroups, group));
+/** At least one of `counts` must be above 0. */
+export function StoolTypeBars({ counts }: { counts: StoolTypeCount[] }) {
   const isLargeText = useIsLargeText();
   const maxCount = Math.max(...counts.map((count) => count.movementCount));
+  if (isLargeText) {
+    return counts.map(({ bristol, movementCount }) => (
+      <BarRow
+        key={bristol}
+        label={formatBristolType(bristol)}
+        value={String(movementCount)}
+        count={movementCount}
+        totalCount={maxCount}
+        color={SERIES_COLORS[getStoolGroup(bristol)]}
+      />
+    ));
+  }
+  return (
+    <View accessible role="img" aria-label={formatChartSentence(counts)} style={styles.chart}>
+      {counts.map((count) => (
+        <CountColumn key={count.bristol} {...count} maxCount={maxCount} />
+      ))}
+    </View>
+  );
+}
+
+/** `trends` must have at least one movement. */
+export function StoolTypeCountsCard({
+  trends: { stoolTypeCounts, stoolGroups },
+}: {
+  trends: Trends;
+}) {
+  const formatShare = (group: StoolGroup) => formatPercent(computeGroupPercent(stoolGroups, group));
   return (
     <Card label="How often each type">
       <CardSummary
         heading={`${formatShare('normal')} were types 3 to 5`}
         caption={`${formatShare('hard')} hard · ${formatShare('loose')} loose`}
       />
-      {isLargeText ? (
-        counts.map(({ bristol, movementCount }) => (
-          <BarRow
-            key={bristol}
-            label={formatBristolType(bristol)}
-            value={String(movementCount)}
-            count={movementCount}
-            totalCount={maxCount}
-            color={SERIES_COLORS[getStoolGroup(bristol)]}
-          />
-        ))
-      ) : (
-        <View accessible role="img" aria-label={formatChartSentence(counts)} style={styles.chart}>
-          {counts.map((count) => (
-            <CountColumn key={count.bristol} {...count} maxCount={maxCount} />
-          ))}
-        </View>
-      )}
+      <StoolTypeBars counts={stoolTypeCounts} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { TwoColumnGrid } from '@/components/ui/Grid';
 import { SPACING } from '@/constants/layout';
+import { formatMean } from '@/domain/insights/foodLabels';
 import { formatAbnormalRate, formatAbnormalShare } from '@/domain/insights/rates';
 import { formatGapDetail } from '@/domain/insights/trendLabels';
 import { formatCount } from '@/domain/text';
@@ -51,10 +52,7 @@ export function TrendMetrics({ trends }: { trends: Trends }) {
           <MetricCard
             label="Symptom points"
             value={formatMean(meanPoints)}
-            captionLines={[
-              'a logged day',
-              previous && `${formatMean(previous.meanPoints)} before`,
-            ]}
+            captionLines={['a logged day', previous && `${formatMean(previous.meanPoints)} before`]}
           />
         </TwoColumnGrid>
       )}

@@ -1,17 +1,45 @@
 import { SECONDS_PER_MINUTE } from './timestamps';
 
-/** The limit of the toilet timer and of the form's duration stepper. */
+/** The limit of the toilet timer. */
 export const MAX_DURATION_SEC = 3600;
 
-/** Returns the next whole minute above `durationSec`, in seconds. */
-export function incrementDuration(durationSec: number | null): number {
-  return (Math.floor((durationSec ?? 0) / SECONDS_PER_MINUTE) + 1) * SECONDS_PER_MINUTE;
+/** The typed text of the form's two duration fields. */
+export interface DurationInput {
+  minutes: string;
+  seconds: string;
 }
 
-/** Returns the next whole minute below `durationSec`, in seconds, or null instead of zero. */
-export function decrementDuration(durationSec: number): number | null {
-  const minutes = Math.ceil(durationSec / SECONDS_PER_MINUTE) - 1;
-  return minutes > 0 ? minutes * SECONDS_PER_MINUTE : null;
+export const MAX_DURATION_PARTS = { minutes: 180, seconds: 59 };
+
+/** A number pad types these in Arabic and Persian. The low four bits of each are its value. */
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+export function createDurationInput(durationSec: number | null): DurationInput {
+  if (durationSec === null) {
+    return { minutes: '', seconds: '' };
+  }
+  return {
+    minutes: String(Math.floor(durationSec / SECONDS_PER_MINUTE)),
+    seconds: String(durationSec % SECONDS_PER_MINUTE),
+  };
+}
+
+/** Returns 0 for a blank part, and null unless it is an integer within `MAX_DURATION_PARTS`. */
+export function parseDurationPart(input: DurationInput, part: keyof DurationInput): number | null {
+  const digits = input[part]
+    .trim()
+    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  return /^\d*$/.test(digits) && Number(digits) <= MAX_DURATION_PARTS[part] ? Number(digits) : null;
+}
+
+/** Returns the duration in seconds, null if it is blank or zero, or `invalid`. */
+export function parseDuration(input: DurationInput): number | null | 'invalid' {
+  const minutes = parseDurationPart(input, 'minutes');
+  const seconds = parseDurationPart(input, 'seconds');
+  if (minutes === null || seconds === null) {
+    return 'invalid';
+  }
+  return minutes * SECONDS_PER_MINUTE + seconds || null;
 }
 
 /** Returns "45 s", "6 min" or "4 min 32 s". */

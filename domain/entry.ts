@@ -103,6 +103,11 @@ export function isNoPoopEntry(entry: Entry): entry is NoPoopEntry {
   return entry.kind === 'no_poop';
 }
 
+/** Returns whether the time of day of `entry` may be shown. */
+export function hasKnownTime(entry: Entry): boolean {
+  return isMovement(entry) && !entry.timeUnknown;
+}
+
 /** Returns `entries` by instant, oldest first. `createdAt` and `id` make the order total. */
 export function sortEntries<Item extends Entry>(entries: readonly Item[]): Item[] {
   // Each `occurredAt` is parsed once, not once per comparison.

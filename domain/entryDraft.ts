@@ -1,4 +1,5 @@
-import type { Entry } from './entry';
+import { parseDuration, type DurationInput } from './duration';
+import { hasKnownTime, type Entry } from './entry';
 import {
   compareTimestamps,
   getDayKey,
@@ -15,39 +16,77 @@ export interface EntryDraft {
   source: 'new' | 'timer' | 'existing';
   initialEntry: Entry;
   entry: Entry;
+  /** Absent until the user types a duration, so a stored one of any length stays valid. */
+  durationInput?: DurationInput;
 }
 
 export function createEntryDraft(source: EntryDraft['source'], entry: Entry): EntryDraft {
   return { source, initialEntry: entry, entry };
 }
 
-/** Converts a value from the date-time picker to the `occurredAt` of the draft's entry. */
-export function resolvePickedTime(
-  { initialEntry }: EntryDraft,
+/** Returns the draft's entry at `pickedTime`, which makes its time known. */
+export function applyPickedTime(
+  { initialEntry, entry }: EntryDraft,
   pickedTime: LocalDateTime,
   now: Timestamp,
   timeZone: TimeZone,
-): Timestamp {
-  if (initialEntry.kind === 'no_poop') {
-    const dayKey = getDayKey(pickedTime);
-    return dayKey === initialEntry.dayKey
+): Entry {
+  const occurredAt = replaceLocalDateTime(initialEntry.occurredAt, pickedTime, now, timeZone);
+  return { ...entry, occurredAt, timeUnknown: false };
+}
+
+/** Returns the draft's entry on the day of `pickedTime`. An entry without a time gains none. */
+export function applyPickedDate(
+  draft: EntryDraft,
+  pickedTime: LocalDateTime,
+  now: Timestamp,
+  timeZone: TimeZone,
+): Entry {
+  const { initialEntry, entry } = draft;
+  if (hasKnownTime(entry)) {
+    return applyPickedTime(draft, pickedTime, now, timeZone);
+  }
+  const dayKey = getDayKey(pickedTime);
+  const occurredAt =
+    dayKey === initialEntry.dayKey
       ? initialEntry.occurredAt
       : getTimestampForDay(dayKey, now, timeZone);
-  }
-  return replaceLocalDateTime(initialEntry.occurredAt, pickedTime, now, timeZone);
+  return { ...entry, occurredAt };
+}
+
+/** While `durationInput` is invalid, the entry keeps its last valid duration. */
+export function applyDurationInput(draft: EntryDraft, durationInput: DurationInput): EntryDraft {
+  const durationSec = parseDuration(durationInput);
+  const entry = durationSec === 'invalid' ? draft.entry : { ...draft.entry, durationSec };
+  return { ...draft, entry, durationInput };
 }
 
 function isTimeNewOrEdited({ source, initialEntry, entry }: EntryDraft): boolean {
-  return source !== 'existing' || entry.occurredAt !== initialEntry.occurredAt;
+  return (
+    source !== 'existing' ||
+    entry.occurredAt !== initialEntry.occurredAt ||
+    entry.timeUnknown !== initialEntry.timeUnknown
+  );
 }
 
 /** An unchanged stored time is exempt, so an entry stays editable after the clock is set back. */
-export function hasFutureTime(draft: EntryDraft, now: Timestamp): boolean {
+function hasFutureTime(draft: EntryDraft, now: Timestamp): boolean {
   return isTimeNewOrEdited(draft) && compareTimestamps(draft.entry.occurredAt, now) > 0;
 }
 
-export function hasUnsavedNotes({ initialEntry, entry }: EntryDraft): boolean {
-  return entry.notes !== initialEntry.notes;
+/** Returns the message that explains why `draft` cannot be saved, or null if it can. */
+export function validateEntryDraft(draft: EntryDraft, now: Timestamp): string | null {
+  if (hasFutureTime(draft, now)) {
+    return `That ${hasKnownTime(draft.entry) ? 'time' : 'day'} is in the future. Choose an earlier one.`;
+  }
+  if (draft.durationInput && parseDuration(draft.durationInput) === 'invalid') {
+    return 'Correct the duration, or leave it empty.';
+  }
+  return null;
+}
+
+export function hasUnsavedText({ initialEntry, entry, durationInput }: EntryDraft): boolean {
+  return entry.notes !== initialEntry.notes || durationInput !== undefined;
 }
 
 /** Returns the entry to store. `dayKey` is recomputed only if the time is new or edited. */

@@ -1,34 +1,31 @@
-import { getDayStatus, isAbnormalMovement, type DayStatus } from './abnormality';
-import type { DiaryDay } from './diaryDay';
-import { isMovement } from './entry';
+import { getDayStatus, isAbnormalDay, isAbnormalMovement } from './abnormality';
+import { isLoggedDay, listMovements, type DiaryDay } from './diaryDay';
 import { formatCount } from './text';
-
-function countDaysWithStatus(days: readonly DiaryDay[], status: DayStatus): number {
-  return days.filter((day) => getDayStatus(day.entries) === status).length;
-}
-
-function formatAbnormalCount(movementCount: number, dayCount: number): string {
-  return dayCount < movementCount
-    ? `${movementCount} abnormal on ${formatCount(dayCount, 'day')}`
-    : `${movementCount} abnormal`;
-}
 
 /** Returns the summary line of Home. `days` are the diary days of the last 7 calendar days. */
 export function formatWeekSummary(days: readonly DiaryDay[]): string {
-  const entries = days.flatMap((day) => day.entries);
-  if (entries.length === 0) {
+  if (!days.some(isLoggedDay)) {
     return 'No entries in the last 7 days';
   }
 
-  const movements = entries.filter(isMovement);
-  const abnormalCount = movements.filter(isAbnormalMovement).length;
-  const noPoopDayCount = countDaysWithStatus(days, 'noPoop');
+  const movements = listMovements(days);
+  const noPoopDayCount = days.filter((day) => getDayStatus(day.entries) === 'noPoop').length;
   const counts = [
     formatCount(movements.length, 'movement'),
-    formatAbnormalCount(abnormalCount, countDaysWithStatus(days, 'abnormal')),
+    formatCount(movements.filter(isAbnormalMovement).length, 'abnormal', 'abnormal'),
   ];
   if (noPoopDayCount > 0) {
     counts.push(formatCount(noPoopDayCount, 'no-poop day'));
   }
   return `${counts.join(', ')} in the last 7 days`;
+}
+
+/** Returns the count of abnormal days, or null if the summary line already has the same number. */
+export function formatAbnormalDays(days: readonly DiaryDay[]): string | null {
+  const loggedDays = days.filter(isLoggedDay);
+  const abnormalDayCount = loggedDays.filter((day) => isAbnormalDay(day.entries)).length;
+  if (abnormalDayCount === listMovements(days).filter(isAbnormalMovement).length) {
+    return null;
+  }
+  return `${formatCount(abnormalDayCount, 'abnormal day')} out of ${loggedDays.length} logged`;
 }

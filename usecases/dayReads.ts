@@ -7,8 +7,8 @@ import {
   type DayRange,
 } from '@/domain/days';
 import type { Diary } from '@/domain/diary';
-import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
-import type { MovementEntry } from '@/domain/entry';
+import { groupByDay, listMovements, type DiaryDay } from '@/domain/diaryDay';
+import { sortEntries, type MovementEntry } from '@/domain/entry';
 import { getYearRange, summarizeCalendarDays, type CalendarDays } from '@/domain/history/calendar';
 import { findPreviousMovement } from '@/domain/history/previousMovement';
 import type { SearchCriteria } from '@/domain/history/search';
@@ -137,10 +137,20 @@ export async function readSearchPage(
 
 export interface WeekOverview {
   days: DiaryDay[];
+  /** Null if the last movement is older than the week. */
+  lastMovement: MovementEntry | null;
   isDiaryEmpty: boolean;
 }
 
 export async function readWeekOverview(repos: Repos, todayKey: DayKey): Promise<WeekOverview> {
-  const days = await readDays(repos, createTrailingRange(todayKey, DAYS_PER_WEEK));
-  return { days, isDiaryEmpty: days.length === 0 && (await isDiaryEmpty(repos)) };
+  // After a flight west, the last movement can be dated later than today.
+  const days = await readDays(repos, {
+    ...createTrailingRange(todayKey, DAYS_PER_WEEK),
+    lastDayKey: shiftDayKey(todayKey, MAX_DAY_KEY_SKEW),
+  });
+  return {
+    days: days.filter(({ dayKey }) => dayKey <= todayKey),
+    lastMovement: sortEntries(listMovements(days)).at(-1) ?? null,
+    isDiaryEmpty: days.length === 0 && (await isDiaryEmpty(repos)),
+  };
 }

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
 import { isAbnormalMovement } from '@/domain/abnormality';
-import { isMovement, type Entry } from '@/domain/entry';
+import { hasKnownTime, isMovement, type Entry } from '@/domain/entry';
 import { formatEntryTitle, listEntryDetails } from '@/domain/entryLabels';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -47,7 +47,7 @@ export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
   // The elements depend only on primitives, so a refetched, equal entry renders no child again.
   const { id, bristol } = entry;
   const title = formatEntryTitle(entry);
-  const time = isMovement(entry) && !entry.timeUnknown ? formatTime(entry.occurredAt) : '';
+  const time = hasKnownTime(entry) ? formatTime(entry.occurredAt) : '';
   const details = listEntryDetails(entry).join(' · ');
   const notes = entry.notes.trim().replace(/\s+/g, ' ');
   const isAbnormal = isMovement(entry) && isAbnormalMovement(entry);

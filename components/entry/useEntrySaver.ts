@@ -22,12 +22,19 @@ const DOUBLE_TAP_TIMEOUT_MS = 500;
 interface EntrySaverOptions {
   /** Whether a saved entry opens the diet sheet of its day, as far as the setting allows. */
   asksAboutFoods: (entry: Entry) => boolean;
+  /** Called with true before each write and with false after it. */
+  onSavingChange?: (isSaving: boolean) => void;
   onSaved?: () => void;
   onFailure: (failure: ToastContent) => void;
 }
 
 /** Saves an entry, offers Undo and opens the diet sheet. Every screen saves entries through this. */
-export function useEntrySaver({ asksAboutFoods, onSaved, onFailure }: EntrySaverOptions) {
+export function useEntrySaver({
+  asksAboutFoods,
+  onSavingChange,
+  onSaved,
+  onFailure,
+}: EntrySaverOptions) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const services = useServices();
@@ -51,9 +58,11 @@ export function useEntrySaver({ asksAboutFoods, onSaved, onFailure }: EntrySaver
   }
 
   async function saveEntry(request: SaveEntryRequest): Promise<void> {
+    onSavingChange?.(true);
     const { data: result } = await dispatch(
       diaryApi.endpoints.saveEntry.initiate(request, { track: false }),
     );
+    onSavingChange?.(false);
     setUnconfirmedRequest(null);
     if (!result) {
       onFailure({ kind: 'error', message: SAVE_ERROR_MESSAGE });

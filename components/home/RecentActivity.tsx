@@ -1,32 +1,93 @@
+import { DayCard } from '@/components/entry/DayCard';
+import { RepeatMovementCard } from '@/components/entry/RepeatMovementCard';
+import { useQuickLog } from '@/components/entry/useEntrySaver';
 import { WarningSignNotice } from '@/components/entry/WarningSignNotice';
+import { usePickImportFile } from '@/components/transfer/usePickImportFile';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
-import { getDay } from '@/domain/diaryDay';
+import { countMovements, getDay } from '@/domain/diaryDay';
+import { createNormalMovement, type MovementEntry } from '@/domain/entry';
+import {
+  copyObservations,
+  formatCopiedObservations,
+  isRecentMovement,
+} from '@/domain/history/previousMovement';
+import { formatCount } from '@/domain/text';
 import { findWeekWarning } from '@/domain/warningSigns';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetWeekOverviewQuery } from '@/store/diaryApi';
 
 import { CompletenessNudge } from './CompletenessNudge';
-import { TodayCard } from './TodayCard';
 import { WeekCard } from './WeekCard';
-import { WelcomeCard } from './WelcomeCard';
+
+function WelcomeCard() {
+  const pickFile = usePickImportFile();
+  return (
+    <MessageCard
+      icon="leaf-outline"
+      title="Welcome to Fennel"
+      message="Log every time you go: one tap is enough. Everything stays on this phone, with no account and no cloud."
+    >
+      <Button variant="text" label="Restore a backup" onPress={pickFile} />
+    </MessageCard>
+  );
+}
+
+/** Logs a copy of `movement` in one tap, for as long as it is recent. */
+function RepeatShortcut({ movement, summary }: { movement: MovementEntry; summary: string }) {
+  const { logEntry, replacementDialog } = useQuickLog();
+  const isRecent = useClockValue(useIsActiveTab(), (nowMs) => isRecentMovement(movement, nowMs));
+  return (
+    <>
+      {isRecent && (
+        <RepeatMovementCard
+          bristol={movement.bristol}
+          summary={summary}
+          icon="add-circle"
+          onPress={() =>
+            logEntry((params) => copyObservations(movement, createNormalMovement(params)))
+          }
+        />
+      )}
+      {replacementDialog && <ConfirmDialog {...replacementDialog} />}
+    </>
+  );
+}
+
+function formatTodayLabel(movementCount: number): string {
+  return movementCount > 0
+    ? `Today · ${formatCount(movementCount, 'movement')}`
+    : 'Today’s entries';
+}
 
 export function RecentActivity() {
   const todayKey = useTodayKey();
-  const query = useGetWeekOverviewQuery(todayKey, { skip: !useIsActiveTab() });
+  const query = useGetWeekOverviewQuery(todayKey, {
+    skip: !useIsActiveTab(),
+    // Without `isFetching`, the start of a refetch renders nothing.
+    selectFromResult: ({ data, isError }) => ({ data, isError }),
+  });
   if (!query.data || query.isError) {
     return <QueryPlaceholder query={query} />;
   }
 
-  const { days, isDiaryEmpty } = query.data;
+  const { days, lastMovement, isDiaryEmpty } = query.data;
   const today = getDay(days, todayKey);
+  const repeatSummary = lastMovement && formatCopiedObservations(lastMovement);
   const warning = findWeekWarning(days, todayKey);
   return (
     <>
-      <WeekCard days={days} />
-      {isDiaryEmpty && <WelcomeCard />}
+      {lastMovement && repeatSummary !== null && (
+        <RepeatShortcut movement={lastMovement} summary={repeatSummary} />
+      )}
       {warning && <WarningSignNotice {...warning} />}
-      <TodayCard key={todayKey} day={today} />
+      {isDiaryEmpty && <WelcomeCard />}
+      <WeekCard days={days} />
+      <DayCard day={today} label={formatTodayLabel(countMovements(today))} offersDayRecord />
       <CompletenessNudge />
     </>
   );

@@ -1,45 +1,57 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DAY_STATUS_LABELS, DayStatusTile } from '@/components/entry/DayStatusTile';
+import { DayTile } from '@/components/entry/DayTile';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
-import { getDayStatus, type DayStatus } from '@/domain/abnormality';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
+import { formatDayDegree, getDayDegree, type DayDegree } from '@/domain/dayDegree';
 import {
   createTrailingRange,
   DAYS_PER_WEEK,
   listCalendarDayKeys,
   type DayKey,
 } from '@/domain/days';
-import { getDay, type DiaryDay } from '@/domain/diaryDay';
-import { formatWeekSummary } from '@/domain/weekSummary';
+import { countMovements, getDay, type DiaryDay } from '@/domain/diaryDay';
+import { formatAbnormalDays, formatWeekSummary } from '@/domain/weekSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
-interface WeekStripDayProps {
+/** Below this window width, seven 44 pt targets do not fit the card's usual padding. */
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+/** "Today" outgrows its column above this font scale. */
+const MAX_WEEKDAY_FONT_SCALE = 1.1;
+
+interface WeekDayProps {
   dayKey: DayKey;
-  status: DayStatus;
+  degree: DayDegree;
+  movementCount: number;
   isToday: boolean;
 }
 
-function WeekStripDay({ dayKey, status, isToday }: WeekStripDayProps) {
+function WeekDay({ dayKey, degree, movementCount, isToday }: WeekDayProps) {
   const { formatDate, formatRelativeDate } = useDateFormatter();
   const isLargeText = useIsLargeText();
   const weekday = isToday ? 'Today' : formatDate(dayKey, 'weekday');
   return (
     <Touchable
-      aria-label={`${formatRelativeDate(dayKey, 'full')}: ${DAY_STATUS_LABELS[status]}`}
-      accessibilityHint="Opens this day in the calendar"
-      onPress={() => router.navigate({ pathname: '/history', params: { dayKey } })}
+      aria-label={`${formatRelativeDate(dayKey, 'full')}: ${formatDayDegree(degree, movementCount)}`}
+      accessibilityHint="Opens this day"
+      onPress={() => router.navigate({ pathname: '/day/[dayKey]', params: { dayKey } })}
       style={styles.day}
     >
-      <DayStatusTile status={status} isHighlighted={isToday} />
+      <View style={styles.tile}>
+        <DayTile degree={degree} movementCount={movementCount} isToday={isToday} />
+      </View>
       <AppText
         variant={isToday ? 'captionStrong' : 'caption'}
         color={isToday ? 'foreground' : 'foregroundMuted'}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={isLargeText ? MAX_CHROME_FONT_SCALE : MAX_WEEKDAY_FONT_SCALE}
       >
         {isLargeText ? formatDate(dayKey, 'weekdayInitial') : weekday}
       </AppText>
@@ -49,25 +61,40 @@ function WeekStripDay({ dayKey, status, isToday }: WeekStripDayProps) {
 
 export function WeekCard({ days }: { days: DiaryDay[] }) {
   const todayKey = useTodayKey();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const abnormalDaysLabel = formatAbnormalDays(days);
   return (
-    <Card label="Last 7 days">
+    <Card label="Last 7 days" style={isNarrow && styles.narrowCard}>
       <View style={styles.strip}>
-        {listCalendarDayKeys(createTrailingRange(todayKey, DAYS_PER_WEEK)).map((dayKey) => (
-          <WeekStripDay
-            key={dayKey}
-            dayKey={dayKey}
-            status={getDayStatus(getDay(days, dayKey).entries)}
-            isToday={dayKey === todayKey}
-          />
-        ))}
+        {listCalendarDayKeys(createTrailingRange(todayKey, DAYS_PER_WEEK)).map((dayKey) => {
+          const day = getDay(days, dayKey);
+          return (
+            <WeekDay
+              key={dayKey}
+              dayKey={dayKey}
+              degree={getDayDegree(day)}
+              movementCount={countMovements(day)}
+              isToday={dayKey === todayKey}
+            />
+          );
+        })}
       </View>
-      <AppText variant="bodyStrong">{formatWeekSummary(days)}</AppText>
+      <View>
+        <AppText variant="bodyStrong">{formatWeekSummary(days)}</AppText>
+        {abnormalDaysLabel !== null && (
+          <AppText variant="caption" color="foregroundMuted">
+            {abnormalDaysLabel}
+          </AppText>
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  narrowCard: { paddingHorizontal: SPACING.sm },
+  strip: { flexDirection: 'row' },
   // Seven 44 pt targets overflow a window narrower than 360 pt.
-  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACING.xs },
+  day: { flex: 1, minWidth: 0, gap: SPACING.xs },
+  tile: { marginHorizontal: SPACING.xs / 2 },
 });

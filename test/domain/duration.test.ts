@@ -1,4 +1,4 @@
-import { decrementDuration, formatDuration, incrementDuration } from '@/domain/duration';
+import { createDurationInput, formatDuration, parseDuration } from '@/domain/duration';
 
 test.each([
   [45, '45 s'],
@@ -9,17 +9,29 @@ test.each([
 });
 
 test.each([
-  [null, 60],
-  [272, 300],
-  [300, 360],
-])('increments %s to %s', (durationSec, expected) => {
-  expect(incrementDuration(durationSec)).toBe(expected);
+  ['4', '32', 272],
+  ['12', '', 720],
+  ['', '45', 45],
+  [' 5 ', '0', 300],
+  ['180', '59', 10_859],
+  ['١٢', '۳', 723],
+  ['', '', null],
+  ['0', '0', null],
+])('parses minutes "%s" and seconds "%s" as %s', (minutes, seconds, expected) => {
+  expect(parseDuration({ minutes, seconds })).toBe(expected);
 });
 
 test.each([
-  [272, 240],
-  [240, 180],
-  [60, null],
-])('decrements %s to %s', (durationSec, expected) => {
-  expect(decrementDuration(durationSec)).toBe(expected);
+  ['181', ''],
+  ['', '60'],
+  ['-1', ''],
+  ['1.5', ''],
+  ['1e2', ''],
+  ['five', ''],
+])('rejects minutes "%s" and seconds "%s"', (minutes, seconds) => {
+  expect(parseDuration({ minutes, seconds })).toBe('invalid');
+});
+
+test('splits a duration into minutes and seconds', () => {
+  expect(createDurationInput(272)).toEqual({ minutes: '4', seconds: '32' });
 });

@@ -1,4 +1,10 @@
-import { createEntryDraft, resolvePickedTime } from '@/domain/entryDraft';
+import {
+  applyDurationInput,
+  applyPickedDate,
+  applyPickedTime,
+  createEntryDraft,
+  validateEntryDraft,
+} from '@/domain/entryDraft';
 import { createTimeZone } from '@/services/clock';
 
 import { buildMovement } from '../support/factories';
@@ -10,7 +16,7 @@ function pickTime(occurredAt: string, pickedTime: string, now: string) {
     'existing',
     buildMovement(occurredAt.slice(0, 10), { occurredAt }),
   );
-  return resolvePickedTime(draft, pickedTime, now, NEW_YORK);
+  return applyPickedTime(draft, pickedTime, now, NEW_YORK).occurredAt;
 }
 
 test.each([
@@ -46,4 +52,57 @@ test.each([
   ],
 ])('a time picked %s gets the right offset', (_name, occurredAt, now, expected) => {
   expect(pickTime(occurredAt, expected.slice(0, 19), now)).toBe(expected);
+});
+
+describe('a movement with an unknown time', () => {
+  const now = '2027-01-09T09:00:00-05:00';
+  const draft = createEntryDraft(
+    'existing',
+    buildMovement('2027-01-09', { occurredAt: '2027-01-09T12:00:00-05:00', timeUnknown: true }),
+  );
+
+  test('keeps it unknown when a date is picked', () => {
+    expect(applyPickedDate(draft, '2027-01-05T12:00:00', now, NEW_YORK)).toMatchObject({
+      occurredAt: '2027-01-05T12:00:00-05:00',
+      timeUnknown: true,
+    });
+  });
+
+  test('gains the picked time', () => {
+    expect(applyPickedTime(draft, '2027-01-09T07:30:00', now, NEW_YORK)).toMatchObject({
+      occurredAt: '2027-01-09T07:30:00-05:00',
+      timeUnknown: false,
+    });
+  });
+
+  test('keeps a picked time when a date is picked afterwards', () => {
+    const entry = applyPickedTime(draft, '2027-01-09T07:30:00', now, NEW_YORK);
+
+    expect(
+      applyPickedDate({ ...draft, entry }, '2027-01-05T07:30:00', now, NEW_YORK).occurredAt,
+    ).toBe('2027-01-05T07:30:00-05:00');
+  });
+
+  test('rejects a future time that equals the stored one', () => {
+    const entry = applyPickedTime(draft, '2027-01-09T12:00:00', now, NEW_YORK);
+
+    expect(validateEntryDraft({ ...draft, entry }, now)).toBe(
+      'That time is in the future. Choose an earlier one.',
+    );
+  });
+});
+
+describe('an imported duration of five hours', () => {
+  const now = '2027-01-09T13:00:00-08:00';
+  const draft = createEntryDraft('existing', buildMovement('2027-01-09', { durationSec: 18_000 }));
+
+  test('is valid while it is not edited', () => {
+    expect(validateEntryDraft(draft, now)).toBeNull();
+  });
+
+  test('cannot be typed', () => {
+    const editedDraft = applyDurationInput(draft, { minutes: '300', seconds: '' });
+
+    expect(validateEntryDraft(editedDraft, now)).toBe('Correct the duration, or leave it empty.');
+  });
 });

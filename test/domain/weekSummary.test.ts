@@ -1,5 +1,5 @@
 import { groupByDay } from '@/domain/diaryDay';
-import { formatWeekSummary } from '@/domain/weekSummary';
+import { formatAbnormalDays, formatWeekSummary } from '@/domain/weekSummary';
 
 import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factories';
 
@@ -27,12 +27,27 @@ test('counts no-poop days separately from abnormal movements', () => {
   );
 });
 
-test('adds the abnormal days when they are fewer than the abnormal movements', () => {
-  const entries = ['2027-01-09', '2027-01-09', '2027-01-08'].map((dayKey) =>
-    buildMovement(dayKey, { bristol: 7 }),
-  );
+describe('3 abnormal movements on 2 of 3 logged days', () => {
+  const days = groupByDay({
+    entries: [
+      ...['2027-01-09', '2027-01-09', '2027-01-08'].map((dayKey) =>
+        buildMovement(dayKey, { bristol: 7 }),
+      ),
+      buildMovement('2027-01-07'),
+    ],
+  });
 
-  expect(formatWeekSummary(groupByDay({ entries }))).toBe(
-    '3 movements, 3 abnormal on 2 days in the last 7 days',
-  );
+  test('are counted as movements in the summary line', () => {
+    expect(formatWeekSummary(days)).toBe('4 movements, 3 abnormal in the last 7 days');
+  });
+
+  test('are counted as days below it', () => {
+    expect(formatAbnormalDays(days)).toBe('2 abnormal days out of 3 logged');
+  });
+});
+
+test('omits the abnormal days when the summary line has the same number', () => {
+  const entries = [buildMovement('2027-01-09', { bristol: 7 }), buildMovement('2027-01-08')];
+
+  expect(formatAbnormalDays(groupByDay({ entries }))).toBeNull();
 });

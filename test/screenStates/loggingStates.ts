@@ -22,7 +22,7 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
   },
   'home-warning-sign': {
     url: '/entry/new',
-    steps: [clickControl('switch', 'Blood'), 'Save', /^Logged at/, 'Skip'],
+    steps: [clickControl('checkbox', 'Blood'), 'Save', /^Logged at/, 'Skip'],
     expectedText: 'Worth keeping an eye on',
   },
   'home-write-error': { url: '/?failWrites=1', steps: ['Normal'], expectedText: 'Could not save' },
@@ -70,7 +70,7 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
   'entry-discard': {
     url: '/entry/new',
     steps: [fillField('Notes', 'Draft'), 'Cancel'],
-    expectedText: 'Discard your notes?',
+    expectedText: 'Discard what you typed?',
   },
   'entry-no-poop': { url: '/', steps: [...MARK_TODAY, 'No poop'], expectedText: 'Delete entry' },
   'entry-delete': {

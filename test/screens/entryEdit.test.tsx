@@ -1,11 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildMovement, buildNoPoopEntry } from '../support/factories';
 import { NOW, renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { pickDateTime, pressButton, openTab, pressControl } from '../support/userActions';
+import {
+  flushUpdates,
+  pickDateTime,
+  pressButton,
+  openTab,
+  pressControl,
+} from '../support/userActions';
 
 const movement = buildMovement(TODAY);
-const mark = buildNoPoopEntry(YESTERDAY);
+const noPoopEntry = buildNoPoopEntry(YESTERDAY);
 
 test('an edit changes the field and updatedAt only', async () => {
   const { database } = await renderApp(`/entry/${movement.id}`, { entries: [movement] });
@@ -36,8 +42,10 @@ test('reopening an edited entry shows the saved values', async () => {
   expect(screen.getByRole('radio', { name: 'Type 7 · Liquid' })).toBeChecked();
 });
 
-test('moving a movement onto a no-poop day replaces the mark after confirmation', async () => {
-  const { database } = await renderApp(`/entry/${movement.id}`, { entries: [movement, mark] });
+test('moving a movement onto a no-poop day replaces the no-poop entry after confirmation', async () => {
+  const { database } = await renderApp(`/entry/${movement.id}`, {
+    entries: [movement, noPoopEntry],
+  });
   pickDateTime('Time', '2027-01-08T21:00:00');
 
   await pressButton('Save');
@@ -86,15 +94,25 @@ test('a link to a missing entry says so', async () => {
 
 describe('a no-poop entry', () => {
   test('has only a date and notes', async () => {
-    await renderApp(`/entry/${mark.id}`, { entries: [mark] });
+    await renderApp(`/entry/${noPoopEntry.id}`, { entries: [noPoopEntry] });
 
     expect(screen.getByLabelText('Date')).toBeVisible();
     expect(screen.getByLabelText('Notes')).toBeVisible();
     expect(screen.queryAllByRole('radio')).toEqual([]);
   });
 
+  test('survives a double tap on Delete', async () => {
+    const { database } = await renderApp(`/entry/${noPoopEntry.id}`, { entries: [noPoopEntry] });
+    await pressButton('Delete entry');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    await flushUpdates();
+
+    expect(database.tables.entries).toEqual([noPoopEntry]);
+  });
+
   test('moves to local noon of a past day', async () => {
-    const { database } = await renderApp(`/entry/${mark.id}`, { entries: [mark] });
+    const { database } = await renderApp(`/entry/${noPoopEntry.id}`, { entries: [noPoopEntry] });
     pickDateTime('Date', '2027-01-05T00:00:00');
 
     await pressButton('Save');
@@ -109,13 +127,43 @@ describe('a no-poop entry', () => {
     ['2027-01-09', /^Today already has a movement/],
     ['2027-01-07', /^Thursday, January 7 is already marked/],
   ])('cannot move to %s', async (dayKey, expectedMessage) => {
-    const entries = [movement, mark, buildNoPoopEntry('2027-01-07')];
-    const { database } = await renderApp(`/entry/${mark.id}`, { entries });
+    const entries = [movement, noPoopEntry, buildNoPoopEntry('2027-01-07')];
+    const { database } = await renderApp(`/entry/${noPoopEntry.id}`, { entries });
     pickDateTime('Date', `${dayKey}T12:00:00`);
 
     await pressButton('Save');
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
     expect(database.tables.entries).toEqual(entries);
+  });
+});
+
+describe('a movement with an unknown time', () => {
+  const entry = buildMovement(YESTERDAY, { timeUnknown: true });
+
+  test('shows no time', async () => {
+    await renderApp(`/entry/${entry.id}`, { entries: [entry] });
+
+    expect(screen.getByRole('button', { name: 'Time, Not known' })).toBeVisible();
+  });
+
+  test('keeps it unknown when its date changes', async () => {
+    const { database } = await renderApp(`/entry/${entry.id}`, { entries: [entry] });
+    pickDateTime('Date', '2027-01-05T08:00:00');
+
+    await pressButton('Save');
+
+    expect(database.tables.entries).toMatchObject([{ dayKey: '2027-01-05', timeUnknown: true }]);
+  });
+
+  test('stores a picked time', async () => {
+    const { database } = await renderApp(`/entry/${entry.id}`, { entries: [entry] });
+    pickDateTime('Time', '2027-01-08T21:30:00');
+
+    await pressButton('Save');
+
+    expect(database.tables.entries).toMatchObject([
+      { occurredAt: '2027-01-08T21:30:00-08:00', timeUnknown: false },
+    ]);
   });
 });

@@ -34,5 +34,5 @@ test('Back asks before it discards typed notes', async () => {
 
   await pressHardwareBack();
 
-  expect(screen.getByText('Discard your notes?')).toBeVisible();
+  expect(screen.getByText('Discard what you typed?')).toBeVisible();
 });

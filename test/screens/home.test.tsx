@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildMovement, buildNoPoopEntry } from '../support/factories';
-import { NOW, renderApp, TODAY } from '../support/renderApp';
-import { flushUpdates, pressButton } from '../support/userActions';
+import { buildDayRecord, buildMovement, buildNoPoopEntry } from '../support/factories';
+import { NOW, renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/userActions';
 
 test('the first launch shows the welcome card', async () => {
   await renderApp();
@@ -101,13 +107,13 @@ test('No poop today marks the day and opens the diet sheet', async () => {
 });
 
 test('acceptance 3: No poop today on a marked day adds nothing and says so', async () => {
-  const mark = buildNoPoopEntry(TODAY);
-  const { database } = await renderApp('/', { entries: [mark] });
+  const noPoopEntry = buildNoPoopEntry(TODAY);
+  const { database } = await renderApp('/', { entries: [noPoopEntry] });
 
   await pressButton('No poop today');
 
   expect(screen.getByText('Today is already marked as a no-poop day')).toBeVisible();
-  expect(database.tables.entries).toEqual([mark]);
+  expect(database.tables.entries).toEqual([noPoopEntry]);
 });
 
 test('No poop today on a day with a movement adds nothing and says why', async () => {
@@ -121,10 +127,10 @@ test('No poop today on a day with a movement adds nothing and says why', async (
 });
 
 describe('Normal on a no-poop day', () => {
-  const mark = buildNoPoopEntry(TODAY);
+  const noPoopEntry = buildNoPoopEntry(TODAY);
 
-  test('replaces the mark after confirmation', async () => {
-    const { database } = await renderApp('/', { entries: [mark] });
+  test('replaces the no-poop entry after confirmation', async () => {
+    const { database } = await renderApp('/', { entries: [noPoopEntry] });
 
     await pressButton('Normal');
     await pressButton('Remove and save');
@@ -133,22 +139,22 @@ describe('Normal on a no-poop day', () => {
   });
 
   test('writes nothing after Cancel', async () => {
-    const { database } = await renderApp('/', { entries: [mark] });
+    const { database } = await renderApp('/', { entries: [noPoopEntry] });
 
     await pressButton('Normal');
     await pressButton('Cancel');
 
-    expect(database.tables.entries).toEqual([mark]);
+    expect(database.tables.entries).toEqual([noPoopEntry]);
   });
 
-  test('keeps the mark when the movement fails to save', async () => {
-    const { database } = await renderApp('/', { entries: [mark] });
+  test('keeps the no-poop entry when the movement fails to save', async () => {
+    const { database } = await renderApp('/', { entries: [noPoopEntry] });
     await pressButton('Normal');
     database.failNextWrite({ skipCount: 1 });
 
     await pressButton('Remove and save');
 
-    expect(database.tables.entries).toEqual([mark]);
+    expect(database.tables.entries).toEqual([noPoopEntry]);
   });
 });
 
@@ -172,25 +178,121 @@ test('the week strip names the status of each day', async () => {
   expect(screen.getByLabelText('Thursday, January 7: Abnormal')).toBeVisible();
 });
 
-test('a day with many movements shows the earlier ones on request', async () => {
-  await renderApp('/', { entries: Array.from({ length: 7 }, () => buildMovement(TODAY)) });
+test('a tile gives the degree and the count of a bad day', async () => {
+  const entries = Array.from({ length: 8 }, () => buildMovement(YESTERDAY, { bristol: 7 }));
 
-  await pressButton('Show 2 earlier entries');
+  await renderApp('/', { entries });
 
-  expect(screen.getAllByText('Type 4 · Smooth')).toHaveLength(7);
+  expect(screen.getByLabelText('Yesterday: Abnormal, high degree, 8 movements')).toBeVisible();
 });
 
-test('a one-tap log is shown before the refetch completes', async () => {
-  const { database } = await renderApp();
-  database.runQuery.mockReturnValue(new Promise(jest.fn()));
+test('a tile opens its day', async () => {
+  await renderApp();
+
+  await pressButton('Thursday, January 7: Not logged');
+
+  expect(screen).toHavePathname('/day/2027-01-07');
+});
+
+test('a one-tap log renders no other tile and no earlier row again', async () => {
+  await renderApp('/', {
+    entries: [buildMovement(TODAY, { bristol: 3 }), buildMovement(YESTERDAY)],
+    settings: { foodPromptMode: 'daily' },
+  });
+  // A render creates new props objects, so unchanged identities prove that none happened.
+  const listProps = () =>
+    screen.getAllByRole('button', { name: /^(Yesterday:|Type 3)/ }).map((button) => button.props);
+  const [tileProps, rowProps] = listProps();
 
   await pressButton('Normal');
 
-  expect(screen.getByText('1 movement, 0 abnormal in the last 7 days')).toBeVisible();
+  expect(listProps()[0]).toBe(tileProps);
+  expect(listProps()[1]).toBe(rowProps);
 });
 
-test('an entry with blood shows the advice under today', async () => {
-  await renderApp('/', { entries: [buildMovement(TODAY, { blood: true })] });
+test('a row shows the text of a note that starts with blank lines', async () => {
+  await renderApp('/', { entries: [buildMovement(TODAY, { notes: '\n\n\nAfter lunch' })] });
 
-  expect(screen.getByText(/Get emergency help for heavy bleeding/)).toBeVisible();
+  expect(screen.getByText(/After lunch/).props.children).toBe('After lunch');
+});
+
+test('a row shows no time if the time is unknown', async () => {
+  await renderApp('/', { entries: [buildMovement(TODAY, { bristol: 7, timeUnknown: true })] });
+
+  expect(screen.getByRole('button', { name: 'Type 7 · Liquid, Abnormal' })).not.toHaveTextContent(
+    /8:00/,
+  );
+});
+
+describe('the warning note', () => {
+  test('follows an entry with blood', async () => {
+    await renderApp('/', { entries: [buildMovement(TODAY, { blood: true })] });
+
+    expect(screen.getByText(/Get emergency help for heavy bleeding/)).toBeVisible();
+  });
+
+  test('follows severe belly pain without a movement', async () => {
+    await renderApp('/', { dayRecords: [buildDayRecord(TODAY, { bellyPain: 3 })] });
+
+    expect(screen.getByText('Worth keeping an eye on')).toBeVisible();
+  });
+
+  test('counts repeated bleeding above the entries', async () => {
+    const entries = ['2027-01-04', '2027-01-06', TODAY].map((dayKey) =>
+      buildMovement(dayKey, { blood: true }),
+    );
+
+    await renderApp('/', { entries });
+
+    expect(screen.root).toHaveTextContent(/Blood on 3 of the last 7 days.*Today · 1 movement/);
+  });
+});
+
+describe('with "Ask about foods" set to once a day', () => {
+  const settings = { foodPromptMode: 'daily' };
+
+  test('the choice in Settings is stored', async () => {
+    const { database } = await renderApp();
+    await openTab('Settings');
+
+    await pressControl('radio', 'Once a day');
+
+    expect(database.tables.settings.foodPromptMode).toBe('daily');
+  });
+
+  test('the first log of the day opens the diet sheet', async () => {
+    await renderApp('/', { settings, entries: [buildMovement(YESTERDAY)] });
+
+    await pressButton('Normal');
+
+    expect(screen.getByText('What did you eat today?')).toBeVisible();
+  });
+
+  test('a later log opens no sheet', async () => {
+    await renderApp('/', { settings, entries: [buildMovement(TODAY)] });
+
+    await pressButton('Normal');
+
+    expect(screen.getByText('Today · 2 movements')).toBeVisible();
+    expect(screen.queryByText('What did you eat today?')).toBeNull();
+  });
+
+  test('a double tap logs one movement although no sheet opens', async () => {
+    const { database } = await renderApp('/', { settings, entries: [buildMovement(TODAY)] });
+
+    await pressButton('Normal');
+    await pressButton('Normal');
+
+    expect(database.tables.entries).toHaveLength(2);
+  });
+
+  test('two taps a second apart log two movements', async () => {
+    const { database } = await renderApp('/', { settings, entries: [buildMovement(TODAY)] });
+    await pressButton('Normal');
+    await advanceTime(1000);
+
+    await pressButton('Normal');
+
+    expect(database.tables.entries).toHaveLength(3);
+  });
 });

@@ -137,7 +137,7 @@ describe('after a relock', () => {
     const entry = buildMovement(TODAY);
     const { database } = await renderUnlockedApp({ entries: [entry] });
     await pressButton(/^Type 4 · Smooth/);
-    await pressControl('switch', 'Mucus');
+    await pressControl('checkbox', 'Mucus');
 
     await relockAndUnlock();
     await pressButton('Save');

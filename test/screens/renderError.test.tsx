@@ -18,7 +18,7 @@ async function triggerRenderErrorInForm() {
   DateTimeField.mockImplementation(() => {
     throw new Error('render failed');
   });
-  await pressControl('switch', 'Mucus');
+  await pressControl('checkbox', 'Mucus');
   DateTimeField.mockImplementation(FakeDateTimeField);
 }
 

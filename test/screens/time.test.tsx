@@ -125,7 +125,7 @@ test('an entry stays editable after the clock is set back', async () => {
   const entry = buildMovement('2027-01-12');
   const { database } = await renderApp(`/entry/${entry.id}`, { entries: [entry] });
 
-  await pressControl('switch', 'Mucus');
+  await pressControl('checkbox', 'Mucus');
   await pressButton('Save');
 
   expect(database.tables.entries).toMatchObject([{ mucus: true, dayKey: '2027-01-12' }]);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { suspendApp } from '../support/deviceEvents';
 import { NOW, renderApp, restartApp } from '../support/renderApp';
@@ -79,11 +79,37 @@ test('saving the log clears the timer', async () => {
   expect(database.tables.timerSession).toBeNull();
 });
 
+describe('when clearing the timer fails after the entry is written', () => {
+  async function failToSaveLog() {
+    const { database } = await stopTimerAfter(272);
+    await pressButton('Save as log');
+    database.failNextWrite({ skipCount: 1 });
+    await pressButton('Save');
+    return database;
+  }
+
+  test('the entry is rolled back and the timer stays', async () => {
+    const database = await failToSaveLog();
+
+    expect(screen.getByText('Could not save, try again')).toBeVisible();
+    expect(database.tables).toMatchObject({ entries: [], timerSession: { running: false } });
+  });
+
+  test('a retry logs the sit once', async () => {
+    const database = await failToSaveLog();
+
+    await pressButton('Save');
+
+    expect(database.tables).toMatchObject({ entries: [{ durationSec: 272 }], timerSession: null });
+  });
+});
+
 test('the form can clear the duration', async () => {
   const { database } = await stopTimerAfter(272);
   await pressButton('Save as log');
 
-  await pressButton('Clear duration');
+  fireEvent.changeText(screen.getByLabelText('Duration, minutes'), '');
+  fireEvent.changeText(screen.getByLabelText('Duration, seconds'), '');
   await pressButton('Save');
 
   expect(database.tables.entries).toMatchObject([{ durationSec: null }]);

@@ -1,9 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
 import { buildMovement, buildNoPoopEntry } from '../support/factories';
 import { renderApp, TODAY } from '../support/renderApp';
-import { advanceTime, pressButton } from '../support/userActions';
+import {
+  advanceTime,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/userActions';
 
 test('Undo of a log removes the entry and closes its diet sheet', async () => {
   const { database } = await renderApp();
@@ -78,6 +84,78 @@ test('Undo stays when a form opens', async () => {
   await pressButton('Skip');
 
   await pressButton('Detailed log');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('Undo of a log stays after Done on its diet sheet', async () => {
+  const { database } = await renderApp();
+  await pressButton('Normal');
+  await pressControl('checkbox', 'Spicy');
+  await pressButton('Done');
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([]);
+});
+
+test('Undo works from another tab', async () => {
+  const { database } = await renderApp();
+  await pressButton('Normal');
+  await pressButton('Skip');
+  await openTab('History');
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([]);
+});
+
+test('Undo stays beside another message', async () => {
+  await renderApp();
+  await pressButton('Normal');
+  await pressButton('Skip');
+
+  await pressButton('No poop today');
+
+  expect(screen.getByText(/^Today already has a movement/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('Undo of a delete stays when the second tap of a double tap opens another entry', async () => {
+  const entry = buildMovement(TODAY);
+  const otherEntry = buildMovement(TODAY, { bristol: 3 });
+  const { database } = await renderApp(`/entry/${entry.id}`, { entries: [otherEntry, entry] });
+  await pressButton('Delete entry');
+  await pressButton('Delete');
+  await pressButton(/^Type 3/);
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([otherEntry, entry]);
+});
+
+test('Undo of a delete works after a second tap during the write', async () => {
+  const entry = buildMovement(TODAY);
+  const { database } = await renderApp(`/entry/${entry.id}`, { entries: [entry] });
+  await pressButton('Delete entry');
+  await advanceTime(1000);
+  const deleteButton = screen.getByRole('button', { name: 'Delete' });
+  fireEvent.press(deleteButton);
+  fireEvent.press(deleteButton);
+  await flushUpdates();
+
+  await pressButton('Undo');
+
+  expect(database.tables.entries).toEqual([entry]);
+});
+
+test('a failed Undo does not expire', async () => {
+  const { database } = await renderApp();
+  await pressButton('Normal');
+  database.failNextWrite();
+  await pressButton('Undo');
+
+  await advanceTime(60_000);
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });

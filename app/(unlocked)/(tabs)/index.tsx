@@ -1,12 +1,10 @@
 import { BackupPromptCard } from '@/components/home/BackupPromptCard';
 import { QuickLogButtons } from '@/components/home/QuickLogButtons';
 import { RecentActivity } from '@/components/home/RecentActivity';
-import { ShortcutCard } from '@/components/home/ShortcutCard';
-import { TimerShortcut } from '@/components/home/TimerShortcut';
+import { Shortcuts } from '@/components/home/Shortcuts';
 import { LockNowButton } from '@/components/lock/LockTriggers';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
-import { TwoColumnGrid } from '@/components/ui/Grid';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
@@ -20,10 +18,7 @@ export default function HomeRoute() {
           <LockNowButton />
         </TabHeader>
         <QuickLogButtons />
-        <TwoColumnGrid>
-          <ShortcutCard icon="create-outline" label="Detailed log" href="/entry/new" />
-          <TimerShortcut />
-        </TwoColumnGrid>
+        <Shortcuts />
         <RecentActivity />
         <BackupPromptCard />
       </TabScrollView>

@@ -2,9 +2,11 @@ import Constants from 'expo-constants';
 
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
-import { AbnormalityCard } from '@/components/settings/about/AbnormalityCard';
-import { BristolGuideCard } from '@/components/settings/about/BristolGuideCard';
-import { StorageCard } from '@/components/settings/about/StorageCard';
+import {
+  AbnormalityCard,
+  BristolGuideCard,
+  StorageCard,
+} from '@/components/settings/about/AboutCards';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MessageCard } from '@/components/ui/MessageCard';

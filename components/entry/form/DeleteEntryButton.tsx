@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { Entry } from '@/domain/entry';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -11,7 +13,7 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useWriteRecordsMutation } from '@/store/diaryApi';
 import { openToast } from '@/store/toastSlice';
 
-export function DeleteEntryButton({ entry }: { entry: Entry }) {
+export function DeleteEntryButton({ entry, isDisabled }: { entry: Entry; isDisabled: boolean }) {
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
   const [writeRecords, { isError, reset }] = useWriteRecordsMutation();
@@ -41,8 +43,10 @@ export function DeleteEntryButton({ entry }: { entry: Entry }) {
     <>
       <Button
         variant="destructive"
-        icon="trash-outline"
-        label="Delete entry"
+        label="Delete"
+        aria-label="Delete entry"
+        disabled={isDisabled}
+        style={styles.button}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
@@ -59,3 +63,7 @@ export function DeleteEntryButton({ entry }: { entry: Entry }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: SPACING.xl },
+});

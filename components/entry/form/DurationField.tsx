@@ -1,72 +1,50 @@
-import { StyleSheet, View } from 'react-native';
-
-import { IconButton } from '@/components/ui/IconButton';
-import { RowContent } from '@/components/ui/RowContent';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { TwoColumnGrid } from '@/components/ui/Grid';
+import { TextField } from '@/components/ui/TextField';
 import {
-  decrementDuration,
-  formatDuration,
-  incrementDuration,
-  MAX_DURATION_SEC,
+  createDurationInput,
+  MAX_DURATION_PARTS,
+  parseDurationPart,
+  type DurationInput,
 } from '@/domain/duration';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useServices } from '@/hooks/useServices';
+import { applyDurationInput, type EntryDraft } from '@/domain/entryDraft';
+
+const PART_LABELS = { minutes: 'Minutes', seconds: 'Seconds' };
 
 interface DurationFieldProps {
-  value: number | null;
-  onChange: (durationSec: number | null) => void;
+  draft: EntryDraft;
+  onChange: (draft: EntryDraft) => void;
 }
 
-function formatOptionalDuration(durationSec: number | null): string {
-  return durationSec === null ? 'Not set' : formatDuration(durationSec);
-}
+export function DurationField({ draft, onChange }: DurationFieldProps) {
+  const input = draft.durationInput ?? createDurationInput(draft.entry.durationSec);
 
-export function DurationField({ value, onChange }: DurationFieldProps) {
-  const { accessibility } = useServices();
-  const isLargeText = useIsLargeText();
-
-  function changeDuration(durationSec: number | null) {
-    accessibility.announceMessage(formatOptionalDuration(durationSec));
-    onChange(durationSec);
+  function renderPart(part: keyof DurationInput) {
+    const isInvalid = draft.durationInput && parseDurationPart(input, part) === null;
+    return (
+      <TextField
+        label={PART_LABELS[part]}
+        aria-label={`Duration, ${part}`}
+        value={input[part]}
+        placeholder="0"
+        inputMode="numeric"
+        selectTextOnFocus
+        errorMessage={isInvalid ? `Use a whole number up to ${MAX_DURATION_PARTS[part]}.` : null}
+        onChangeText={(text) => onChange(applyDurationInput(draft, { ...input, [part]: text }))}
+      />
+    );
   }
 
-  const stepper = (
-    <View style={styles.stepper}>
-      {value !== null && (
-        <>
-          <IconButton
-            icon="close"
-            label="Clear duration"
-            color="foregroundMuted"
-            onPress={() => changeDuration(null)}
-          />
-          <IconButton
-            icon="remove-circle-outline"
-            label="Shorter duration"
-            color="accent"
-            onPress={() => changeDuration(decrementDuration(value))}
-          />
-        </>
-      )}
-      <IconButton
-        icon="add-circle-outline"
-        label="Longer duration"
-        color="accent"
-        disabled={value !== null && value >= MAX_DURATION_SEC}
-        onPress={() => changeDuration(incrementDuration(value))}
-      />
-    </View>
-  );
-
   return (
-    <>
-      <RowContent icon="timer-outline" title="Duration" description={formatOptionalDuration(value)}>
-        {!isLargeText && stepper}
-      </RowContent>
-      {isLargeText && stepper}
-    </>
+    <Card>
+      <AppText role="heading" variant="bodyStrong">
+        Duration
+      </AppText>
+      <TwoColumnGrid>
+        {renderPart('minutes')}
+        {renderPart('seconds')}
+      </TwoColumnGrid>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', justifyContent: 'flex-end' },
-});

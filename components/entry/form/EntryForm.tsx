@@ -1,32 +1,70 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
+import { RepeatMovementCard } from '@/components/entry/RepeatMovementCard';
 import { useEntrySaver } from '@/components/entry/useEntrySaver';
 import { StackScreen } from '@/components/navigation/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import type { Entry } from '@/domain/entry';
+import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/layout';
+import { isMovement, MAX_NOTES_LENGTH, type Entry, type MovementEntry } from '@/domain/entry';
 import {
   finalizeEntryDraft,
-  hasFutureTime,
-  hasUnsavedNotes,
+  hasUnsavedText,
+  validateEntryDraft,
   type EntryDraft,
 } from '@/domain/entryDraft';
+import { copyObservations, formatCopiedObservations } from '@/domain/history/previousMovement';
 import type { Timestamp } from '@/domain/timestamps';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useServices } from '@/hooks/useServices';
+import { useGetPreviousMovementQuery } from '@/store/diaryApi';
 
 import { DeleteEntryButton } from './DeleteEntryButton';
+import { DurationField } from './DurationField';
 import { EntryFormHeader } from './EntryFormHeader';
 import { MovementFields } from './MovementFields';
-import { NotesField } from './NotesField';
-import { RepeatMovementButton } from './RepeatMovementButton';
 import { TimeField } from './TimeField';
 
-const FUTURE_TIME_MESSAGES = {
-  movement: 'That time is in the future. Choose an earlier one.',
-  no_poop: 'That day is in the future. Choose an earlier one.',
-};
+interface RepeatFieldProps {
+  movement: MovementEntry;
+  /** The initial `occurredAt` of the draft. The latest movement up to this time is copied. */
+  initialTime: Timestamp;
+  onChange: (movement: MovementEntry) => void;
+}
+
+function RepeatField({ movement, initialTime, onChange }: RepeatFieldProps) {
+  const { accessibility, haptics } = useServices();
+  const { currentData: previousMovement } = useGetPreviousMovementQuery(initialTime);
+  const summary = previousMovement && formatCopiedObservations(previousMovement);
+  if (!previousMovement || !summary) {
+    return null;
+  }
+
+  const repeatedMovement = copyObservations(previousMovement, movement);
+
+  function repeatMovement() {
+    haptics.playSelection();
+    accessibility.announceMessage(`Filled in: ${summary}`);
+    onChange(repeatedMovement);
+  }
+
+  return (
+    <RepeatMovementCard
+      bristol={previousMovement.bristol}
+      summary={summary}
+      icon={
+        shallowEqual(movement, repeatedMovement) ? 'checkmark-circle' : 'arrow-down-circle-outline'
+      }
+      onPress={repeatMovement}
+    />
+  );
+}
 
 interface EntryFormProps {
   /** The form's own route, which reopens it. */
@@ -39,34 +77,35 @@ export function EntryForm({ href, createDraft }: EntryFormProps) {
   const closeScreen = useCloseScreen();
   const [draft, setDraft] = useFormDraft('entryForm', href, createDraft);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { entry } = draft;
+  const [isSaving, setIsSaving] = useState(false);
+  const { entry, initialEntry } = draft;
   const isEditing = draft.source === 'existing';
   const { saveEntry, replacementDialog } = useEntrySaver({
     asksAboutFoods: () => !isEditing,
+    onSavingChange: setIsSaving,
     onSaved: closeScreen,
     onFailure: ({ message }) => setErrorMessage(message),
   });
 
-  function setEntry(changedEntry: Entry) {
-    setDraft({ ...draft, entry: changedEntry });
+  function changeDraft(changedDraft: EntryDraft) {
+    setErrorMessage(null);
+    setDraft(changedDraft);
   }
 
-  function changeTime(occurredAt: Timestamp) {
-    setErrorMessage(null);
-    setEntry({ ...entry, occurredAt, timeUnknown: false });
+  function changeEntry(changedEntry: Entry) {
+    changeDraft({ ...draft, entry: changedEntry });
   }
 
   const submitDraft = useExclusiveAction(async () => {
     const now = clock.getTimestamp();
-    if (hasFutureTime(draft, now)) {
-      setErrorMessage(FUTURE_TIME_MESSAGES[entry.kind]);
-      return;
+    const validationMessage = validateEntryDraft(draft, now);
+    setErrorMessage(validationMessage);
+    if (validationMessage === null) {
+      await saveEntry({
+        entry: finalizeEntryDraft(draft, now),
+        shouldClearTimer: draft.source === 'timer',
+      });
     }
-    setErrorMessage(null);
-    await saveEntry({
-      entry: finalizeEntryDraft(draft, now),
-      shouldClearTimer: draft.source === 'timer',
-    });
   });
 
   return (
@@ -74,24 +113,49 @@ export function EntryForm({ href, createDraft }: EntryFormProps) {
       header={
         <EntryFormHeader
           title={isEditing ? 'Edit entry' : 'Detailed log'}
-          errorMessage={errorMessage}
-          hasUnsavedNotes={hasUnsavedNotes(draft)}
-          onSave={submitDraft}
+          hasUnsavedText={hasUnsavedText(draft)}
+          isSaving={isSaving}
         />
       }
+      footer={
+        <View style={styles.footer}>
+          {isEditing && <DeleteEntryButton entry={initialEntry} isDisabled={isSaving} />}
+          <Button label="Save" onPress={submitDraft} style={styles.saveButton} />
+        </View>
+      }
+      errorMessage={errorMessage}
+      isSaving={isSaving}
     >
-      <TimeField draft={draft} onChange={changeTime} />
-      {!isEditing && entry.kind === 'movement' && (
-        <RepeatMovementButton
-          movement={entry}
-          initialTime={draft.initialEntry.occurredAt}
-          onChange={setEntry}
-        />
+      <TimeField draft={draft} onChange={changeEntry} />
+      {isMovement(entry) && (
+        <>
+          {!isEditing && (
+            <RepeatField
+              movement={entry}
+              initialTime={initialEntry.occurredAt}
+              onChange={changeEntry}
+            />
+          )}
+          <MovementFields movement={entry} onChange={changeEntry} />
+          <DurationField draft={draft} onChange={changeDraft} />
+        </>
       )}
-      {entry.kind === 'movement' && <MovementFields movement={entry} onChange={setEntry} />}
-      <NotesField notes={entry.notes} onChange={(notes) => setEntry({ ...entry, notes })} />
-      {isEditing && <DeleteEntryButton entry={draft.initialEntry} />}
+      <Card>
+        <TextField
+          label="Notes"
+          multiline
+          value={entry.notes}
+          maxCharacterCount={MAX_NOTES_LENGTH}
+          placeholder="Anything worth remembering"
+          onChangeText={(notes) => changeEntry({ ...entry, notes })}
+        />
+      </Card>
       {replacementDialog && <ConfirmDialog {...replacementDialog} />}
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: SPACING.sm },
+  saveButton: { flex: 1 },
+});

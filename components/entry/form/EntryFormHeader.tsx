@@ -4,53 +4,54 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { PAGE_GUTTER, SPACING } from '@/constants/layout';
+import { HEADER_HEIGHT, PAGE_GUTTER, SPACING } from '@/constants/layout';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface EntryFormHeaderProps {
   title: string;
-  /** Shown below Save, where it is visible at any scroll position. */
-  errorMessage: string | null;
-  hasUnsavedNotes: boolean;
-  onSave: () => void;
+  hasUnsavedText: boolean;
+  isSaving: boolean;
 }
 
-export function EntryFormHeader({
-  title,
-  errorMessage,
-  hasUnsavedNotes,
-  onSave,
-}: EntryFormHeaderProps) {
+export function EntryFormHeader({ title, hasUnsavedText, isSaving }: EntryFormHeaderProps) {
   const closeScreen = useCloseScreen();
   const isLargeText = useIsLargeText();
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
 
-  const cancelForm = hasUnsavedNotes ? () => setIsDiscardDialogOpen(true) : closeScreen;
+  function cancelForm() {
+    // The form stays until the write ends, because it shows the error if the write fails.
+    if (isSaving) {
+      return;
+    }
+    if (hasUnsavedText) {
+      setIsDiscardDialogOpen(true);
+    } else {
+      closeScreen();
+    }
+  }
 
   useHardwareBack(cancelForm);
 
-  const heading = (
-    <AppText role="heading" variant={isLargeText ? 'control' : 'cardHeading'}>
-      {title}
-    </AppText>
-  );
-
   return (
     <View style={styles.header}>
-      <View style={styles.actions}>
-        <Button variant="text" label="Cancel" onPress={cancelForm} style={styles.cancelButton} />
-        {!isLargeText && heading}
-        <Button variant="pill" label="Save" onPress={onSave} />
+      <View style={[styles.side, isLargeText && styles.largeTextSide]}>
+        <Button variant="text" label="Cancel" onPress={cancelForm} />
       </View>
-      {isLargeText && heading}
-      {errorMessage !== null && <ErrorNotice message={errorMessage} />}
+      <AppText
+        role="heading"
+        variant={isLargeText ? 'control' : 'cardHeading'}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      {!isLargeText && <View style={styles.side} />}
       {isDiscardDialogOpen && (
         <ConfirmDialog
-          title="Discard your notes?"
-          message="What you typed has not been saved."
+          title="Discard what you typed?"
+          message="It has not been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           isDestructive
@@ -63,12 +64,14 @@ export function EntryFormHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingHorizontal: PAGE_GUTTER, paddingVertical: SPACING.sm },
-  actions: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: PAGE_GUTTER,
   },
-  cancelButton: { paddingEnd: SPACING.lg },
+  // Two sides of equal width center the title.
+  side: { flexGrow: 1, flexBasis: 0, alignItems: 'flex-start' },
+  largeTextSide: { flexBasis: 'auto' },
 });

@@ -5,7 +5,8 @@ import { SEVERITY_LABELS } from '@/domain/entryLabels';
 
 interface SeverityFieldProps {
   label: string;
-  value: Severity;
+  /** Null while unanswered. */
+  value: Severity | null;
   onChange: (severity: Severity) => void;
 }
 

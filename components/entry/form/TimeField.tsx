@@ -1,48 +1,62 @@
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
 import { ListCard } from '@/components/ui/ListCard';
-import { resolvePickedTime, type EntryDraft } from '@/domain/entryDraft';
-import {
-  getDayKey,
-  getLocalDateTime,
-  type LocalDateTime,
-  type Timestamp,
-} from '@/domain/timestamps';
+import { hasKnownTime, isMovement, type Entry } from '@/domain/entry';
+import { applyPickedDate, applyPickedTime, type EntryDraft } from '@/domain/entryDraft';
+import { getDayKey, getLocalDateTime, type LocalDateTime } from '@/domain/timestamps';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/hooks/useServices';
 
 interface TimeFieldProps {
   draft: EntryDraft;
-  onChange: (occurredAt: Timestamp) => void;
+  onChange: (entry: Entry) => void;
 }
 
 export function TimeField({ draft, onChange }: TimeFieldProps) {
   const { clock } = useServices();
   const { formatRelativeDate, formatTime } = useDateFormatter();
-  const { kind, occurredAt } = draft.entry;
-  const value = getLocalDateTime(occurredAt);
-  const date = formatRelativeDate(getDayKey(occurredAt), 'short');
+  const { entry, initialEntry } = draft;
+  const value = getLocalDateTime(entry.occurredAt);
+  const date = formatRelativeDate(getDayKey(entry.occurredAt), 'short');
+  const time = hasKnownTime(entry) ? formatTime(entry.occurredAt) : 'Not known';
 
-  function handleChange(pickedTime: LocalDateTime) {
-    onChange(resolvePickedTime(draft, pickedTime, clock.getTimestamp(), clock.getTimeZone()));
+  function changeDate(pickedTime: LocalDateTime) {
+    onChange(applyPickedDate(draft, pickedTime, clock.getTimestamp(), clock.getTimeZone()));
   }
 
-  return (
-    <ListCard>
-      {kind === 'no_poop' ? (
-        <DateTimeRow
-          mode="date"
-          label="Date"
-          value={value}
-          formattedValue={date}
-          onChange={handleChange}
-        />
-      ) : (
+  function changeTime(pickedTime: LocalDateTime) {
+    onChange(applyPickedTime(draft, pickedTime, clock.getTimestamp(), clock.getTimeZone()));
+  }
+
+  // The rows follow `initialEntry`, so that an open picker stays mounted when a time is picked.
+  if (hasKnownTime(initialEntry)) {
+    return (
+      <ListCard>
         <DateTimeRow
           mode="datetime"
           label="Time"
           value={value}
-          formattedValue={`${date}, ${formatTime(occurredAt)}`}
-          onChange={handleChange}
+          formattedValue={`${date}, ${time}`}
+          onChange={changeTime}
+        />
+      </ListCard>
+    );
+  }
+  return (
+    <ListCard>
+      <DateTimeRow
+        mode="date"
+        label="Date"
+        value={value}
+        formattedValue={date}
+        onChange={changeDate}
+      />
+      {isMovement(entry) && (
+        <DateTimeRow
+          mode="time"
+          label="Time"
+          value={value}
+          formattedValue={time}
+          onChange={changeTime}
         />
       )}
     </ListCard>

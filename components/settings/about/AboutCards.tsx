@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BristolTile } from '@/components/entry/BristolTile';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
+import { RowContent } from '@/components/ui/RowContent';
 import { SPACING } from '@/constants/layout';
 import { BRISTOL_TYPES, type BristolType } from '@/domain/entry';
 import { formatBristolType } from '@/domain/entryLabels';
@@ -16,6 +17,23 @@ const DESCRIPTIONS: Record<BristolType, string> = {
   6: 'Loose, with little shape',
   7: 'Watery, with nothing solid',
 };
+
+export function AbnormalityCard() {
+  return (
+    <ListCard label="What counts as abnormal">
+      <RowContent
+        icon="alert-circle-outline"
+        title="A movement"
+        description="Type 1, 2, 6 or 7; blood or mucus; moderate or severe pain; or a black, red or pale color."
+      />
+      <RowContent
+        icon="calendar-outline"
+        title="A day"
+        description="Any abnormal movement, or a no-poop mark. A day you didn’t log is never counted."
+      />
+    </ListCard>
+  );
+}
 
 export function BristolGuideCard() {
   return (
@@ -31,6 +49,28 @@ export function BristolGuideCard() {
           </View>
         </View>
       ))}
+    </ListCard>
+  );
+}
+
+export function StorageCard() {
+  return (
+    <ListCard label="What is stored where">
+      <RowContent
+        icon="phone-portrait-outline"
+        title="Your diary"
+        description="Only on this phone. Fennel never goes online, and it keeps the diary out of your phone’s cloud backup."
+      />
+      <RowContent
+        icon="keypad-outline"
+        title="Your pattern"
+        description="Never stored as drawn, only as a scrambled code. It keeps people out of the app; it doesn’t encrypt the diary."
+      />
+      <RowContent
+        icon="share-outline"
+        title="Files you share"
+        description="Backups, exports and reports go only where you send them. Anyone who has one can read it, unless it is a backup with a password."
+      />
     </ListCard>
   );
 }

@@ -1,11 +1,14 @@
 import { router, type Href } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { useElapsedSec, useTimerPhase } from '@/components/timer/useTimer';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { TwoColumnGrid } from '@/components/ui/Grid';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
+import { formatElapsedTime } from '@/domain/timer';
 
 interface ShortcutCardProps {
   icon: IconName;
@@ -14,7 +17,7 @@ interface ShortcutCardProps {
   href: Href;
 }
 
-export function ShortcutCard({ icon, label, status, href }: ShortcutCardProps) {
+function ShortcutCard({ icon, label, status, href }: ShortcutCardProps) {
   return (
     <Touchable
       aria-label={status ? `${label}, ${status}` : label}
@@ -33,6 +36,30 @@ export function ShortcutCard({ icon, label, status, href }: ShortcutCardProps) {
         </View>
       </Card>
     </Touchable>
+  );
+}
+
+const PHASE_LABELS = {
+  running: 'Running',
+  overdue: 'Running',
+  stopped: 'Stopped',
+  autoStopped: 'Stopped',
+};
+
+function TimerShortcut() {
+  const phase = useTimerPhase();
+  const elapsedSec = useElapsedSec();
+  const status =
+    phase === 'idle' ? undefined : `${PHASE_LABELS[phase]} · ${formatElapsedTime(elapsedSec)}`;
+  return <ShortcutCard icon="timer-outline" label="Toilet timer" status={status} href="/timer" />;
+}
+
+export function Shortcuts() {
+  return (
+    <TwoColumnGrid>
+      <ShortcutCard icon="create-outline" label="Detailed log" href="/entry/new" />
+      <TimerShortcut />
+    </TwoColumnGrid>
   );
 }
 

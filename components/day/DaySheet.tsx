@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SeverityField } from '@/components/entry/form/SeverityField';
 import { DraftWarningNotice } from '@/components/entry/WarningSignNotice';
 import { MedicinePicker } from '@/components/medicines/MedicinePicker';
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
@@ -28,8 +28,7 @@ import {
   toggleFactor,
   type DayAnswers,
 } from '@/domain/dayRecord';
-import { SEVERITIES, type Severity } from '@/domain/entry';
-import { SEVERITY_LABELS } from '@/domain/entryLabels';
+import type { Severity } from '@/domain/entry';
 import { isOverlongMedicineName, MAX_MEDICINE_NAME_LENGTH } from '@/domain/medicine';
 import { DAY_SYMPTOM_IDS, SYMPTOM_LABELS } from '@/domain/symptoms';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -54,22 +53,23 @@ interface LevelFieldProps {
 /** Pressing the selected level makes the field unanswered again. */
 function LevelField({ label, severity, onChange }: LevelFieldProps) {
   const isLargeText = useIsLargeText();
-  const hint = severity !== null && (
-    <AppText variant="caption" color="foregroundMuted" style={!isLargeText && styles.inlineHint}>
-      Tap again to clear
-    </AppText>
-  );
   return (
-    <Section label={label}>
-      <SegmentedControl
+    <View>
+      <SeverityField
         label={label}
-        values={SEVERITIES}
-        selectedValue={severity}
-        getLabel={(value) => SEVERITY_LABELS[value]}
+        value={severity}
         onChange={(value) => onChange(value === severity ? null : value)}
       />
-      {hint}
-    </Section>
+      {severity !== null && (
+        <AppText
+          variant="caption"
+          color="foregroundMuted"
+          style={!isLargeText && styles.inlineHint}
+        >
+          Tap again to clear
+        </AppText>
+      )}
+    </View>
   );
 }
 
@@ -177,7 +177,6 @@ function DaySheet({ draft, dayRecord, medicines, onClose }: DaySheetProps) {
       <TextField
         label="Note"
         multiline
-        placeholder="Anything else about the day"
         value={answers.note}
         maxCharacterCount={getMaxNoteLength(stored.note)}
         onChangeText={(note) => editAnswers({ note })}

@@ -11,6 +11,7 @@ import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import { FOOD_TAG_IDS, FOOD_TAG_LABELS, toggleTag } from '@/domain/diet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetCheckinQuery } from '@/store/diaryApi';
 import { closeSheet } from '@/store/draftSlice';
@@ -24,7 +25,8 @@ function DietSheet(props: DietSheetProps) {
   const isToday = useTodayKey() === dayKey;
   const sheet = useDietSheet(props);
   const { selectedTags } = sheet;
-  const date = isToday ? formatDate(dayKey, 'full') : formatRelativeDate(dayKey, 'full');
+  const dateStyle = useIsLargeText() ? 'short' : 'full';
+  const date = isToday ? formatDate(dayKey, dateStyle) : formatRelativeDate(dayKey, dateStyle);
 
   const footer = (
     <>

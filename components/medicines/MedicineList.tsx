@@ -38,7 +38,7 @@ export function MedicineList() {
     return (
       <MessageCard
         icon="medkit-outline"
-        message="List the medicines and supplements you take, then tick them on the days you take them."
+        message="List your medicines and supplements, then tick them day by day."
       >
         <Button label="Add a medicine" onPress={() => openSheet(null)} />
       </MessageCard>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { TwoColumnGrid } from '@/components/ui/Grid';
 import { Sheet } from '@/components/ui/Sheet';
@@ -25,7 +26,6 @@ export function MedicineNameField({ onSubmit, ...fieldProps }: MedicineNameField
     <TextField
       {...fieldProps}
       label="Name"
-      placeholder="Such as psyllium"
       autoFocus={fieldProps.value === ''}
       autoCorrect={false}
       returnKeyType="done"
@@ -69,7 +69,6 @@ function MedicineSheet({ medicine, name }: SheetDrafts['medicineSheet']) {
   return (
     <Sheet
       title={medicine ? 'Edit medicine' : 'Add a medicine'}
-      subtitle={medicine ? 'A new name shows on past days too.' : 'Or a supplement'}
       dismissLabel="Cancel"
       hasUnsavedChanges={name.trim() !== (medicine?.name ?? '')}
       confirmsDismissButton
@@ -99,6 +98,11 @@ function MedicineSheet({ medicine, name }: SheetDrafts['medicineSheet']) {
         onChangeText={changeName}
         onSubmit={submitName}
       />
+      {medicine && (
+        <AppText variant="caption" color="foregroundMuted">
+          A new name shows on past days too.
+        </AppText>
+      )}
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useServices } from '@/hooks/useServices';
 import { selectIsBiometricUnlockEnabled, setLockStatus } from '@/store/lock/lockSlice';
@@ -20,6 +21,7 @@ const BIOMETRIC_FAILURE_MESSAGE = 'That didn’t work. Draw your pattern.';
 function BiometricUnlockButton({ onResult }: { onResult: (hasFailed: boolean) => void }) {
   const dispatch = useAppDispatch();
   const { icon, name } = useBiometricMethod();
+  const isLargeText = useIsLargeText();
   const isLockedOut = useLockoutCountdown() > 0;
   const isPromptPending = useAppSelector((state) => state.lock.isBiometricPromptPending);
 
@@ -41,12 +43,12 @@ function BiometricUnlockButton({ onResult }: { onResult: (hasFailed: boolean) =>
 
   return (
     <Button
-      variant="pill"
-      icon={icon}
+      variant={isLargeText ? 'primary' : 'pill'}
+      icon={isLargeText ? undefined : icon}
       label={`Use ${name}`}
       disabled={isLockedOut}
       onPress={() => openPrompt()}
-      style={styles.biometricButton}
+      style={!isLargeText && styles.pillButton}
     />
   );
 }
@@ -84,5 +86,5 @@ export function UnlockPrompt() {
 }
 
 const styles = StyleSheet.create({
-  biometricButton: { alignSelf: 'center', maxWidth: '100%' },
+  pillButton: { alignSelf: 'center' },
 });

@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
-
 import type { Reminder } from '@/domain/reminders';
 import { MS_PER_SECOND } from '@/domain/timestamps';
 import type { NotificationPermission, NotificationService, ReminderTap } from '@/services/types';
+import dayjs from 'dayjs';
 
 import { showBanner } from './systemUi';
 

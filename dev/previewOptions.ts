@@ -1,9 +1,11 @@
 import type { BiometricMethod, NotificationPermission } from '@/services/types';
 
 import { SAMPLE_PROFILES, type SampleDiaryOptions } from './sampleDiary';
+import { SAMPLE_TRIAL_NAMES, type SampleTrialName } from './sampleTrials';
 
 export interface PreviewOptions {
   sampleDiary: SampleDiaryOptions;
+  sampleTrial: SampleTrialName | undefined;
   fontScale: number;
   notificationPermission: NotificationPermission;
   biometricMethod: BiometricMethod | null;
@@ -26,6 +28,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
       entriesPerDay: readNumber('sampleEntriesPerDay', 1.25),
       seed: readNumber('sampleSeed', 1),
     },
+    sampleTrial: SAMPLE_TRIAL_NAMES.find((name) => name === params.get('sampleTrial')),
     fontScale: readNumber('fontScale', 1),
     notificationPermission: params.get('notifications') === 'denied' ? 'denied' : 'granted',
     biometricMethod: params.get('biometrics') === 'none' ? null : 'faceOrFingerprint',

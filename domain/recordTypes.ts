@@ -13,6 +13,7 @@ import {
 } from './transfer/recordSchemas';
 import { ENTRY_CONTENT_FIELDS } from './transfer/recordVersions';
 import type { Imported, ImportedDiary, RecordValidator } from './transfer/types';
+import { stopConcurrentTrials } from './trial/concurrentTrials';
 
 /** What backup, merge, summary and Undo need to know about one type of record. */
 export interface RecordType<Item> {
@@ -94,6 +95,7 @@ export const RECORD_TYPES: { [Name in RecordName]: RecordType<DiaryRecords[Name]
       'stoppedOn',
     ],
     createValidator: defineValidator(createFoodTrialSchema),
+    reconcileFile: stopConcurrentTrials,
   },
 };
 

@@ -27,7 +27,7 @@ function countBloodyMovements({ entries }: DiaryDay): number {
   return entries.filter((entry) => entry.blood).length;
 }
 
-function hasDayWarningSign({ entries, dayRecord }: DiaryDay): boolean {
+export function hasDayWarningSign({ entries, dayRecord }: DiaryDay): boolean {
   return (
     entries.some(hasWarningSign) || hasBleeding(dayRecord) || dayRecord?.bellyPain === SEVERE_PAIN
   );

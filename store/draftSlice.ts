@@ -6,10 +6,12 @@ import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import type { EntryDraft } from '@/domain/entryDraft';
 import type { Medicine } from '@/domain/medicine';
+import type { TrialDraft } from '@/domain/trial/trialDraft';
 
 /** The unsaved state of each form that is a route. */
 export interface FormDrafts {
   entryForm: EntryDraft;
+  trialForm: TrialDraft;
 }
 
 /** The unsaved state of each sheet. A sheet is open exactly while it has a draft. */

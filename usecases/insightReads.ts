@@ -3,6 +3,7 @@ import { createTrailingRange, shiftDayKey, type DayKey } from '@/domain/days';
 import { computeCompleteness, findNudge, NUDGE_DAY_COUNT } from '@/domain/insights/completeness';
 import { findFoodSignals, SIGNAL_DAY_COUNT } from '@/domain/insights/foodSignal';
 import { buildFoodTable } from '@/domain/insights/foodTable';
+import { listObservations } from '@/domain/insights/observations';
 import { summarizeLoggedDays } from '@/domain/insights/rates';
 
 import { readDays } from './dayReads';
@@ -23,6 +24,10 @@ export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: Ins
     loggedDays: summarizeLoggedDays(days),
     completeness: computeCompleteness(days),
     tables: { sameDay: buildFoodTable(days, 'sameDay'), nextDay: buildFoodTable(days, 'nextDay') },
+    observations: {
+      sameDay: listObservations(days, 'sameDay'),
+      nextDay: listObservations(days, 'nextDay'),
+    },
   };
 }
 

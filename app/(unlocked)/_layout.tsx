@@ -24,6 +24,7 @@ export default function UnlockedLayout() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="entry/new" options={FORM_OPTIONS} />
         <Stack.Screen name="entry/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="trial/new" options={FORM_OPTIONS} />
         {/* The swipe-back gesture would compete with drawing a pattern. */}
         <Stack.Screen name="settings/pattern-lock" options={{ gestureEnabled: false }} />
       </Stack>

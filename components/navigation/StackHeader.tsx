@@ -7,12 +7,13 @@ import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-export function StackHeader({ title }: { title: string }) {
+/** `onBack` replaces closing the screen, for a form with steps or unsaved text. */
+export function StackHeader({ title, onBack }: { title: string; onBack?: () => void }) {
   const closeScreen = useCloseScreen();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-back" label="Back" onPress={closeScreen} />
+      <IconButton icon="chevron-back" label="Back" onPress={onBack ?? closeScreen} />
       <AppText
         role="heading"
         variant={isLargeText ? 'bodyStrong' : 'heading'}

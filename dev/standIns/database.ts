@@ -2,26 +2,35 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
 import type { DiaryDatabase, Repos } from '@/database/types';
+import { addSampleTrial } from '@/dev/sampleTrials';
 import { createClock } from '@/services/clock';
 import { isDiaryEmpty } from '@/usecases/dayReads';
 import { applyChange } from '@/usecases/diaryRecords';
 
 import type { PreviewOptions } from '../previewOptions';
-import { createSampleDiary, type SampleDiaryOptions } from '../sampleDiary';
+import { createSampleDiary } from '../sampleDiary';
 
 const DATABASE_NAME = 'fennel.db';
 
-async function seedEmptyDiary(repos: Repos, options: SampleDiaryOptions): Promise<void> {
+async function seedEmptyDiary(
+  repos: Repos,
+  { sampleDiary, sampleTrial }: Pick<PreviewOptions, 'sampleDiary' | 'sampleTrial'>,
+): Promise<void> {
   if (await isDiaryEmpty(repos)) {
     const clock = createClock();
-    const diary = createSampleDiary(options, clock.getTimestamp(), clock.getTimeZone());
-    await applyChange(repos, { before: {}, after: diary });
+    const now = clock.getTimestamp();
+    const diary = createSampleDiary(sampleDiary, now, clock.getTimeZone());
+    await applyChange(repos, {
+      before: {},
+      after: sampleTrial ? addSampleTrial(diary, sampleTrial, now) : diary,
+    });
   }
 }
 
 /** The app's own database on the browser build of expo-sqlite, with seeding and fault injection. */
 export function createPreviewDatabase({
   sampleDiary,
+  sampleTrial,
   shouldFailWrites,
   databaseFault,
 }: PreviewOptions): DiaryDatabase {
@@ -45,7 +54,9 @@ export function createPreviewDatabase({
       const openResult = await database.openDatabase();
       if (isSeedPending) {
         isSeedPending = false;
-        await database.runTransaction((repos) => seedEmptyDiary(repos, sampleDiary));
+        await database.runTransaction((repos) =>
+          seedEmptyDiary(repos, { sampleDiary, sampleTrial }),
+        );
       }
       return openResult;
     },

@@ -12,6 +12,12 @@ export interface FoodComparison {
   difference: number | null;
 }
 
+/** The mean of a daily figure on each side. A side without a logged day is null. */
+export interface FoodMeans {
+  withFood: number | null;
+  withoutFood: number | null;
+}
+
 function computeComparableRate(group: DayGroup): number | null {
   return group.dayCount < MIN_DAYS_PER_GROUP ? null : computeAbnormalRate(group);
 }

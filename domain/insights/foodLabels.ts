@@ -9,6 +9,11 @@ export const FOOD_LAG_LABELS: Record<FoodLag, string> = {
   nextDay: 'Next day',
 };
 
+export const POINTS_CAPTIONS: Record<FoodLag, string> = {
+  sameDay: 'Symptom points on the same day',
+  nextDay: 'Symptom points on the next day',
+};
+
 export const MIN_DAYS_MESSAGE = `A comparison needs ${MIN_DAYS_PER_GROUP} days with a food and ${MIN_DAYS_PER_GROUP} without.`;
 
 const LAG_PREPOSITIONS: Record<FoodLag, string> = { sameDay: 'with', nextDay: 'after' };

@@ -1,16 +1,11 @@
 import type { DiaryDay } from '../diaryDay';
 import { FOOD_TAG_IDS } from '../diet';
-import { computeAbnormalBreakdown, type AbnormalBreakdown } from './abnormalBreakdown';
 import { compareFood, type FoodComparison } from './foodComparison';
 import { listObservations, type FoodLag } from './observations';
 
-export interface FoodRow extends FoodComparison {
-  breakdown: AbnormalBreakdown;
-}
-
 type FoodTableStatus = 'insufficientData' | 'allAbnormal' | 'comparable';
 
-function compareRows(left: FoodRow, right: FoodRow): number {
+function compareRows(left: FoodComparison, right: FoodComparison): number {
   return (
     Number(left.difference === null) - Number(right.difference === null) ||
     (right.difference ?? 0) - (left.difference ?? 0) ||
@@ -19,12 +14,9 @@ function compareRows(left: FoodRow, right: FoodRow): number {
 }
 
 /** Returns a row for each tag: by descending difference, then tag order, null differences last. */
-export function buildFoodTable(days: readonly DiaryDay[], lag: FoodLag): FoodRow[] {
+export function buildFoodTable(days: readonly DiaryDay[], lag: FoodLag): FoodComparison[] {
   const observations = listObservations(days, lag);
-  return FOOD_TAG_IDS.map((tagId) => ({
-    ...compareFood(observations, tagId),
-    breakdown: computeAbnormalBreakdown(observations, tagId),
-  })).sort(compareRows);
+  return FOOD_TAG_IDS.map((tagId) => compareFood(observations, tagId)).sort(compareRows);
 }
 
 export function getFoodTableStatus(rows: readonly FoodComparison[]): FoodTableStatus {

@@ -1,30 +1,32 @@
+import { sumValues } from './rates';
+
+/** The scores of one stratum's days. */
 export interface Stratum {
-  dayCount: number;
-  taggedCount: number;
-  abnormalCount: number;
-  taggedAbnormalCount: number;
+  taggedScores: number[];
+  untaggedScores: number[];
 }
 
-const MIN_STRATUM_DAY_COUNT = 2;
-const CONTINUITY_CORRECTION = 0.5;
+/** Equal scores can leave a variance this small through rounding. */
+const MIN_VARIANCE = 1e-9;
 
 /**
- * Returns the one-sided Cochran–Mantel–Haenszel statistic, or null if its variance is 0. It is large
- * when tagged days are abnormal more often than the other days of their own stratum.
+ * Returns the Cochran–Mantel–Haenszel mean-score statistic without continuity correction, or null if
+ * its variance is 0. It is large when tagged days score higher than the other days of their stratum.
  */
 export function computeZScore(strata: readonly Stratum[]): number | null {
   let excess = 0;
   let variance = 0;
-  for (const { dayCount, taggedCount, abnormalCount, taggedAbnormalCount } of strata) {
-    if (dayCount < MIN_STRATUM_DAY_COUNT) {
+  for (const { taggedScores, untaggedScores } of strata) {
+    const scores = taggedScores.concat(untaggedScores);
+    const dayCount = scores.length;
+    if (dayCount < 2) {
       continue;
     }
-    const untaggedCount = dayCount - taggedCount;
-    const normalCount = dayCount - abnormalCount;
-    excess += taggedAbnormalCount - (taggedCount * abnormalCount) / dayCount;
+    const meanScore = sumValues(scores) / dayCount;
+    const squareSum = sumValues(scores.map((score) => (score - meanScore) ** 2));
+    excess += sumValues(taggedScores) - taggedScores.length * meanScore;
     variance +=
-      (taggedCount * untaggedCount * abnormalCount * normalCount) /
-      (dayCount ** 2 * (dayCount - 1));
+      (taggedScores.length * untaggedScores.length * squareSum) / (dayCount * (dayCount - 1));
   }
-  return variance === 0 ? null : (excess - CONTINUITY_CORRECTION) / Math.sqrt(variance);
+  return variance < MIN_VARIANCE ? null : excess / Math.sqrt(variance);
 }

@@ -7,10 +7,13 @@ export const BLOCK_DAY_COUNTS = [3, 2] as const;
 export const MAX_PORTION_LENGTH = 60;
 
 /** The app never asks anyone to drink alcohol. */
-export const TRIAL_TAG_IDS = FOOD_TAG_IDS.filter((tagId) => tagId !== 'alcohol');
+export const TRIAL_TAG_IDS: readonly FoodTagId[] = FOOD_TAG_IDS.filter(
+  (tagId) => tagId !== 'alcohol',
+);
 
 /** The day after the last block is still an outcome day, so the result follows one day later. */
 const RESULT_DELAY_DAY_COUNT = 2;
+const NEW_RESULT_DAY_COUNT = 3;
 
 export type BlockDayCount = (typeof BLOCK_DAY_COUNTS)[number];
 
@@ -96,4 +99,12 @@ export function sortTrials(trials: readonly FoodTrial[]): FoodTrial[] {
 
 export function findOpenTrial(trials: readonly FoodTrial[], todayKey: DayKey): FoodTrial | null {
   return sortTrials(trials).find((trial) => !hasTrialEnded(trial, todayKey)) ?? null;
+}
+
+/** Returns the open trial, or else one whose result is under `NEW_RESULT_DAY_COUNT` days old. */
+export function findCurrentTrial(trials: readonly FoodTrial[], todayKey: DayKey): FoodTrial | null {
+  const hasNewResult = (trial: FoodTrial) =>
+    getTrialStatus(trial, todayKey) === 'finished' &&
+    countDaysBetween(getResultDayKey(trial), todayKey) < NEW_RESULT_DAY_COUNT;
+  return findOpenTrial(trials, todayKey) ?? trials.find(hasNewResult) ?? null;
 }

@@ -1,10 +1,12 @@
-import type { DayKey } from '@/domain/days';
+import { countDaysBetween, type DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
+import type { FoodMeans } from '@/domain/insights/foodComparison';
 import { FOOD_NOUNS } from '@/domain/insights/foodLabels';
 import { formatCount } from '@/domain/text';
 
-import { getTrialRange, type FoodTrial } from './foodTrial';
-import type { Adherence, MeanPoints, TrialVerdict } from './trialResult';
+import { countTrialDays, getTrialRange, isFoodDay, type FoodTrial } from './foodTrial';
+import type { OpenTrialOverview } from './trialOverview';
+import type { Adherence, TrialVerdict } from './trialResult';
 
 /** Accompanies every result. */
 export const TRIAL_CAUTION =
@@ -45,7 +47,7 @@ export function formatAdherence({ onPlanDayCount, dayCount }: Adherence): string
 }
 
 /** Returns "Worse in 6 of 7 rounds", over the rounds that have a logged day on both sides. */
-export function formatRoundSummary(rounds: readonly MeanPoints[]): string {
+export function formatRoundSummary(rounds: readonly FoodMeans[]): string {
   const differences = rounds.flatMap(({ withFood, withoutFood }) =>
     withFood === null || withoutFood === null ? [] : [withFood - withoutFood],
   );
@@ -53,4 +55,32 @@ export function formatRoundSummary(rounds: readonly MeanPoints[]): string {
   return differences.length === 0
     ? 'No round to compare'
     : `Worse in ${worseCount} of ${formatCount(differences.length, 'round')}`;
+}
+
+/** Returns the number of today within the plan, from 1. Only a running trial has one. */
+export function getDayNumber({ trial, todayKey }: OpenTrialOverview): number {
+  return countDaysBetween(trial.startDayKey, todayKey) + 1;
+}
+
+/** Returns "Have dairy" or "No dairy". */
+export function formatInstruction(trial: FoodTrial, dayKey: DayKey): string {
+  return `${isFoodDay(trial, dayKey) ? 'Have' : 'No'} ${FOOD_NOUNS[trial.tagId]}`;
+}
+
+/** Returns one line such as "Day 11 of 42 · Have dairy today". */
+export function formatProgress(
+  overview: OpenTrialOverview,
+  formatDay: (dayKey: DayKey) => string,
+): string {
+  const { status, trial, todayKey } = overview;
+  switch (status) {
+    case 'scheduled':
+      return countDaysBetween(todayKey, trial.startDayKey) === 1
+        ? 'Starts tomorrow'
+        : `Starts on ${formatDay(trial.startDayKey)}`;
+    case 'running':
+      return `Day ${getDayNumber(overview)} of ${countTrialDays(trial)} · ${formatInstruction(trial, todayKey)} today`;
+    case 'waiting':
+      return 'One more day to log';
+  }
 }

@@ -1,5 +1,6 @@
 import { countDaysBetween, isInRange, shiftDayKey } from '@/domain/days';
 import { isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
+import type { FoodMeans } from '@/domain/insights/foodComparison';
 import { LAG_DAY_COUNTS, type FoodLag } from '@/domain/insights/observations';
 import { computeMean, sumValues } from '@/domain/insights/rates';
 import { computeDayPoints, convertToScore } from '@/domain/insights/symptomPoints';
@@ -7,17 +8,11 @@ import { computeDayPoints, convertToScore } from '@/domain/insights/symptomPoint
 import { isFoodDay, TRIAL_ROUND_COUNT, type FoodTrial } from './foodTrial';
 
 const MAX_P_VALUE = 0.05;
-const MIN_ON_PLAN_PERCENT = 70;
+export const MIN_ON_PLAN_PERCENT = 70;
 /** Sums that are equal in exact arithmetic can differ by rounding. */
 const TOLERANCE = 1e-9;
 
 export type TrialVerdict = 'worse' | 'tooFewDays' | 'noClearDifference' | 'stopped';
-
-/** Mean symptom points a day. A side without a logged day is null. */
-export interface MeanPoints {
-  withFood: number | null;
-  withoutFood: number | null;
-}
 
 export interface Adherence {
   dayCount: number;
@@ -31,9 +26,9 @@ export interface TrialResult {
   pValue: number | null;
   /** The lag with the larger sum of differences. `meanPoints` and `rounds` belong to it. */
   lag: FoodLag;
-  meanPoints: MeanPoints;
+  meanPoints: FoodMeans;
   /** The finished rounds, in order. */
-  rounds: MeanPoints[];
+  rounds: FoodMeans[];
   /** Over the days of the finished rounds. */
   adherence: Adherence;
 }
@@ -108,7 +103,7 @@ function computeScoreDifference({ withFood, withoutFood }: RoundPoints): number 
   return scoreWith === null || scoreWithout === null ? 0 : scoreWith - scoreWithout;
 }
 
-function summarizeRounds(rounds: readonly RoundPoints[]): MeanPoints {
+function summarizeRounds(rounds: readonly RoundPoints[]): FoodMeans {
   return {
     withFood: computeMean(rounds.flatMap((round) => round.withFood)),
     withoutFood: computeMean(rounds.flatMap((round) => round.withoutFood)),

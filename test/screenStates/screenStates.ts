@@ -2,9 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { DAY_STATES } from './dayStates';
 import { HISTORY_STATES } from './historyStates';
+import { FOOD_STATES } from './foodStates';
 import { LOGGING_STATES } from './loggingStates';
 import { PRIVACY_STATES } from './privacyStates';
-import { REVIEW_STATES } from './reviewStates';
 import { NOW, waitForTransitions, type ScreenState } from './stateActions';
 import { TRANSFER_STATES } from './transferStates';
 import { TREND_STATES } from './trendStates';
@@ -15,7 +15,7 @@ export const SCREEN_STATES = {
   ...LOGGING_STATES,
   ...DAY_STATES,
   ...HISTORY_STATES,
-  ...REVIEW_STATES,
+  ...FOOD_STATES,
   ...PRIVACY_STATES,
   ...TRANSFER_STATES,
   ...TREND_STATES,

@@ -29,12 +29,20 @@ test('a next-day pair has both of its days in the range', async () => {
   expect(insights.tables.nextDay[0].withoutTag.dayCount).toBe(6);
 });
 
-test('signals use the last 365 days', async () => {
-  const daySpecs = repeatDays(200, WITH_CHECKIN, { types: [7], tags: ['fried'] });
+test.each([
+  [365, 1],
+  [366, 0],
+])('a signal that needs the last %i days is found %i times', async (dayCount, expectedCount) => {
+  const signalDays = repeatDays(
+    5,
+    { types: [7], tags: ['fried'] },
+    ...repeatDays(14, WITH_CHECKIN),
+  );
+  const emptyDays = repeatDays(dayCount - signalDays.length, {});
 
-  expect(await runRead(readFoodSignals, daySpecs)).toMatchObject([
-    { withTag: { dayCount: 183 }, withoutTag: { dayCount: 182 } },
-  ]);
+  const signals = await runRead(readFoodSignals, [...signalDays, ...emptyDays]);
+
+  expect(signals).toHaveLength(expectedCount);
 });
 
 test('the nudge excludes days before the last 30', async () => {

@@ -5,6 +5,7 @@ import { Shortcuts } from '@/components/home/Shortcuts';
 import { LockNowButton } from '@/components/lock/LockTriggers';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
+import { TrialHomeRow } from '@/components/trial/TrialLinks';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
@@ -19,6 +20,7 @@ export default function HomeRoute() {
         </TabHeader>
         <QuickLogButtons />
         <Shortcuts />
+        <TrialHomeRow />
         <RecentActivity />
         <BackupPromptCard />
       </TabScrollView>

@@ -1,24 +1,54 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Touchable } from '@/components/ui/Touchable';
-import { CARD_GAP, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import type { FoodTagId } from '@/domain/diet';
 import type { FoodComparison } from '@/domain/insights/foodComparison';
-import { FOOD_LAG_LABELS, formatFoodRow } from '@/domain/insights/foodLabels';
+import { FOOD_LAG_LABELS, MIN_DAYS_MESSAGE } from '@/domain/insights/foodLabels';
 import { hasMatchingSignal, type FoodSignal } from '@/domain/insights/foodSignal';
+import { getFoodTableStatus } from '@/domain/insights/foodTable';
 import { FOOD_LAGS, type FoodLag } from '@/domain/insights/observations';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-import { FoodCard } from './FoodCard';
-import { FoodTableHeader } from './FoodTableHeader';
-import { FoodTableNotice } from './FoodTableNotice';
-import { FoodTableRow } from './FoodTableRow';
+import { FoodRows } from './FoodRows';
 
-const NO_SIGNAL_CAPTION = 'No food stands out from chance yet. That doesn’t rule any out.';
-const SIGNAL_CAPTION = 'Differences without a highlight may be chance.';
+/** In points, at a font scale of 1. Without a definite width the segments fill the whole line. */
+const LAG_SELECTOR_WIDTH = 176;
+
+/** At most one message stands above the rows. */
+function TableNotice({ rows, hasSignal }: { rows: FoodComparison[]; hasSignal: boolean }) {
+  switch (getFoodTableStatus(rows)) {
+    case 'insufficientData':
+      return (
+        <Notice
+          icon="hourglass-outline"
+          tone="accent"
+          title="Too few days to compare yet"
+          message={MIN_DAYS_MESSAGE}
+        />
+      );
+    case 'allAbnormal':
+      return (
+        <Notice
+          icon="information-circle-outline"
+          tone="abnormal"
+          title="Every day compared was abnormal"
+          message="Tap a food to compare how bad the days were. A doctor can help if this goes on."
+        />
+      );
+    case 'comparable':
+      return hasSignal ? null : (
+        <AppText variant="caption" color="foregroundMuted">
+          No food stands out from chance yet. That doesn’t rule any out. Cut one out already? Use
+          “Mark a change” in Trends.
+        </AppText>
+      );
+  }
+}
 
 interface FoodTableProps {
   rows: FoodComparison[];
@@ -28,43 +58,33 @@ interface FoodTableProps {
   onSelect: (tagId: FoodTagId) => void;
 }
 
-/** A table in one card, or one card for each food at large text sizes. */
 export function FoodTable({ rows, signals, lag, onLagChange, onSelect }: FoodTableProps) {
   const isLargeText = useIsLargeText();
-  const RowLayout = isLargeText ? FoodCard : FoodTableRow;
-
-  function renderRow(row: FoodComparison) {
-    const isHighlighted = hasMatchingSignal(signals, row, lag);
-    return (
-      <Touchable
-        key={row.tagId}
-        aria-label={isHighlighted ? `${formatFoodRow(row)}. Stands out` : formatFoodRow(row)}
-        onPress={() => onSelect(row.tagId)}
-      >
-        <RowLayout row={row} isHighlighted={isHighlighted} />
-      </Touchable>
-    );
-  }
+  const { fontScale } = useWindowDimensions();
+  const hasSignal = signals.length > 0;
 
   const content = (
     <>
-      <SegmentedControl
-        label="Day to compare"
-        values={FOOD_LAGS}
-        selectedValue={lag}
-        getLabel={(value) => FOOD_LAG_LABELS[value]}
-        onChange={onLagChange}
-      />
-      <FoodTableNotice rows={rows} />
-      <AppText variant="caption" color="foregroundMuted">
-        {signals.length === 0 ? NO_SIGNAL_CAPTION : SIGNAL_CAPTION}
-      </AppText>
-      <View style={isLargeText && styles.cardList}>
-        {!isLargeText && <FoodTableHeader />}
-        {rows.map(renderRow)}
+      <View style={styles.heading}>
+        <SectionLabel>Abnormal days</SectionLabel>
+        <View style={{ width: isLargeText ? '100%' : LAG_SELECTOR_WIDTH * fontScale }}>
+          <SegmentedControl
+            label="Day to compare"
+            values={FOOD_LAGS}
+            selectedValue={lag}
+            getLabel={(value) => FOOD_LAG_LABELS[value]}
+            onChange={onLagChange}
+          />
+        </View>
       </View>
+      <TableNotice rows={rows} hasSignal={hasSignal} />
+      <FoodRows
+        rows={rows}
+        isHighlighted={(row) => hasMatchingSignal(signals, row, lag)}
+        onSelect={onSelect}
+      />
       <AppText variant="caption" color="foregroundMuted">
-        {!isLargeText && 'Abn. is the share of abnormal days. '}
+        {hasSignal && 'Differences without a highlight may be chance. '}
         Tap a food for details.
       </AppText>
     </>
@@ -74,5 +94,11 @@ export function FoodTable({ rows, signals, lag, onLagChange, onSelect }: FoodTab
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
-  cardList: { gap: CARD_GAP },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });

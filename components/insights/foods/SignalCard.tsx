@@ -1,38 +1,33 @@
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { TestFoodButton } from '@/components/trial/TrialLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/ListCard';
-import type { ColorToken } from '@/constants/colors';
-import { FOOD_LAG_LABELS, formatExposure } from '@/domain/insights/foodLabels';
+import { SPACING } from '@/constants/layout';
+import { formatExposure, POINTS_CAPTIONS } from '@/domain/insights/foodLabels';
 import type { FoodSignal } from '@/domain/insights/foodSignal';
-import { formatAbnormalRate, formatAbnormalShare, type DayGroup } from '@/domain/insights/rates';
 
-import { LabelledBar } from '../LabelledBar';
-
-function GroupBar({ label, group, color }: { label: string; group: DayGroup; color: ColorToken }) {
-  return (
-    <LabelledBar
-      label={`${label} · ${formatAbnormalShare(group)}`}
-      value={formatAbnormalRate(group)}
-      count={group.abnormalCount}
-      totalCount={group.dayCount}
-      color={color}
-    />
-  );
-}
+import { FoodMeanBars } from './FoodMeanBars';
 
 export function SignalCard({ signals }: { signals: FoodSignal[] }) {
   return (
-    <Card label="Stands out · Past year">
-      {signals.map(({ tagId, lag, withTag, withoutTag }, index) => (
+    <Card label="Stands out · Past year" style={styles.card}>
+      {signals.map(({ tagId, lag, meanPoints }, index) => (
         <Fragment key={tagId}>
           {index > 0 && <Divider />}
-          <AppText variant="cardHeading">More abnormal days {formatExposure(tagId, lag)}</AppText>
-          <GroupBar label={FOOD_LAG_LABELS[lag]} group={withTag} color="abnormalMark" />
-          <GroupBar label="Without it" group={withoutTag} color="foregroundMuted" />
+          <AppText variant="cardHeading">Worse days {formatExposure(tagId, lag)}</AppText>
+          <FoodMeanBars caption={POINTS_CAPTIONS[lag]} means={meanPoints} />
+          <TestFoodButton tagId={tagId} variant="text" style={styles.button} />
         </Fragment>
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  // The touch target is taller than the label and extends into the card's padding.
+  button: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+});

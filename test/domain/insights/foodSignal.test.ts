@@ -11,31 +11,64 @@ function findSignals(daySpecs) {
   return findFoodSignals(buildDiaryDays(daySpecs), LAST_DAY_KEY);
 }
 
-test('finds a same-day signal in 7 matching pairs of days', () => {
-  expect(findSignals(repeatDays(7, FRIED_ABNORMAL, UNTAGGED_NORMAL))).toMatchObject([
-    { tagId: 'fried', lag: 'sameDay', difference: 100 },
-  ]);
-});
+/** Runs of 1, 2 and 3 days, so that the day before does not predict the tag. */
+const FRIED_PATTERN = [1, 0, 0, 1, 1, 0, 1, 0, 0, 0, 1, 1, 1, 0, 0];
 
-test('5 matching pairs of days are below the z-score threshold', () => {
-  expect(findSignals(repeatDays(5, FRIED_ABNORMAL, UNTAGGED_NORMAL))).toEqual([]);
+/** Returns `cycleCount` repetitions of FRIED_PATTERN. `getTypes` receives the tag at each lag. */
+function buildCycles(cycleCount: number, getTypes) {
+  const cycle = FRIED_PATTERN.map((isFried, index) => ({
+    tags: isFried ? ['fried'] : [],
+    types: getTypes(isFried, FRIED_PATTERN.at(index - 1)),
+  }));
+  return repeatDays(cycleCount, ...cycle);
+}
+
+test('finds a same-day signal with the mean points of both sides', () => {
+  expect(findSignals(buildCycles(2, (isFried) => (isFried ? [7] : [4])))).toMatchObject([
+    { tagId: 'fried', lag: 'sameDay', meanPoints: { withFood: 2, withoutFood: 0 } },
+  ]);
 });
 
 test('finds a next-day signal', () => {
-  expect(findSignals(repeatDays(7, FRIED_NORMAL, UNTAGGED_ABNORMAL))).toMatchObject([
-    { tagId: 'fried', lag: 'nextDay' },
+  const daySpecs = buildCycles(2, (_isFried, wasFried) => (wasFried ? [7] : [4]));
+
+  expect(findSignals(daySpecs)).toMatchObject([{ tagId: 'fried', lag: 'nextDay' }]);
+});
+
+test('finds a signal in a diary whose days are all abnormal', () => {
+  const daySpecs = buildCycles(2, (isFried) => (isFried ? [7, 7, 6] : [6]));
+
+  expect(findSignals(daySpecs)).toMatchObject([
+    { tagId: 'fried', meanPoints: { withFood: 5, withoutFood: 1 } },
   ]);
 });
 
-test('a tag that is significant at both lags is listed once, at the higher z-score', () => {
-  const cycle = [
-    FRIED_NORMAL,
-    ...repeatDays(4, FRIED_ABNORMAL),
-    UNTAGGED_ABNORMAL,
-    ...repeatDays(9, UNTAGGED_NORMAL),
-  ];
+test('15 matching days are below the z-score threshold', () => {
+  expect(findSignals(buildCycles(1, (isFried) => (isFried ? [7] : [4])))).toEqual([]);
+});
 
-  expect(findSignals(repeatDays(6, ...cycle))).toMatchObject([{ tagId: 'fried', lag: 'nextDay' }]);
+test('a tag that passes at both lags is listed once, at the higher z-score', () => {
+  const daySpecs = buildCycles(12, (isFried, wasFried) => [
+    isFried ? 6 : 4,
+    ...(wasFried ? [7, 7] : []),
+  ]);
+
+  expect(findSignals(daySpecs)).toMatchObject([{ tagId: 'fried', lag: 'nextDay' }]);
+});
+
+test('a food that is eaten on bad weekends only is not a signal', () => {
+  const weekEndingOnSaturday = [FRIED_ABNORMAL, ...repeatDays(5, UNTAGGED_NORMAL), FRIED_ABNORMAL];
+
+  expect(findSignals(repeatDays(20, ...weekEndingOnSaturday))).toEqual([]);
+});
+
+test.each([
+  [4, 0],
+  [5, 1],
+])('%i days with a food give %i signals', (taggedDayCount, expectedCount) => {
+  const daySpecs = repeatDays(taggedDayCount, FRIED_ABNORMAL, ...repeatDays(14, UNTAGGED_NORMAL));
+
+  expect(findSignals(daySpecs)).toHaveLength(expectedCount);
 });
 
 test('a food eaten mostly during one abnormal month is not a signal', () => {
@@ -46,23 +79,16 @@ test('a food eaten mostly during one abnormal month is not a signal', () => {
 });
 
 test.each([
-  { difference: 25, normalDayCount: 3, signalCount: 1 },
-  { difference: 20, normalDayCount: 4, signalCount: 0 },
-])(
-  'a year with a difference of $difference points has $signalCount signals',
-  ({ normalDayCount, signalCount }) => {
-    const cycle = [
-      FRIED_ABNORMAL,
-      ...repeatDays(normalDayCount, FRIED_NORMAL),
-      ...repeatDays(10, UNTAGGED_NORMAL),
-    ];
+  [4, 1],
+  [5, 0],
+])('one point above a baseline of %i gives %i signals', (baselinePoints, expectedCount) => {
+  const daySpecs = buildCycles(6, (isFried) => Array(baselinePoints + isFried).fill(6));
 
-    expect(findSignals(repeatDays(24, ...cycle))).toHaveLength(signalCount);
-  },
-);
+  expect(findSignals(daySpecs)).toHaveLength(expectedCount);
+});
 
-test('a diary of abnormal days only has no signal', () => {
-  expect(findSignals(repeatDays(45, FRIED_ABNORMAL, UNTAGGED_ABNORMAL))).toEqual([]);
+test('a diary of equal days has no signal', () => {
+  expect(findSignals(buildCycles(6, () => [7]))).toEqual([]);
 });
 
 test.each([

@@ -1,11 +1,17 @@
 import { groupByDay } from '@/domain/diaryDay';
+import { computeFoodDetail } from '@/domain/insights/foodDetail';
 import { buildFoodTable } from '@/domain/insights/foodTable';
+import { listObservations } from '@/domain/insights/observations';
 
 import { buildDiaryDays, repeatDays } from '../../support/diaryFactory';
 import { buildCheckin, buildMovement } from '../../support/factories';
 
 function getFriedRow(days, lag = 'sameDay') {
   return buildFoodTable(days, lag).find((row) => row.tagId === 'fried');
+}
+
+function getFriedDetail(days) {
+  return computeFoodDetail(listObservations(days, 'sameDay'), 'fried');
 }
 
 test('counts only the days that have an entry and a check-in', () => {
@@ -76,7 +82,7 @@ test.each([
   [[1, 7], { hardOrNoneDayCount: 1, looseDayCount: 1, otherSymptomDayCount: 0 }],
   [[4], { hardOrNoneDayCount: 0, looseDayCount: 0, otherSymptomDayCount: 0 }],
 ])('a day with types %j has the breakdown %j', (types, expected) => {
-  expect(getFriedRow(buildDiaryDays([{ tags: ['fried'], types }])).breakdown).toEqual(expected);
+  expect(getFriedDetail(buildDiaryDays([{ tags: ['fried'], types }])).breakdown).toEqual(expected);
 });
 
 test('a normal type with blood counts as other symptoms', () => {
@@ -85,9 +91,22 @@ test('a normal type with blood counts as other symptoms', () => {
     checkins: [buildCheckin('2027-01-09', ['fried'])],
   });
 
-  expect(getFriedRow(days).breakdown).toEqual({
+  expect(getFriedDetail(days).breakdown).toEqual({
     hardOrNoneDayCount: 0,
     looseDayCount: 0,
     otherSymptomDayCount: 1,
+  });
+});
+
+test('a food’s detail has the mean points and abnormal movements a day of each side', () => {
+  const days = buildDiaryDays([
+    { tags: ['fried'], types: [7, 7, 6] },
+    { tags: ['fried'], types: [4] },
+    { tags: [], types: ['noPoop'] },
+  ]);
+
+  expect(getFriedDetail(days)).toMatchObject({
+    meanPoints: { withFood: 2.5, withoutFood: 2 },
+    meanAbnormalMovementCount: { withFood: 1.5, withoutFood: 0 },
   });
 });

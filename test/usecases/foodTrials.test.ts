@@ -1,0 +1,46 @@
+import { readEndedTrials, readTrialOverview, startTrial } from '@/usecases/foodTrials';
+
+import { createDiaryDatabase } from '../support/diaryDatabase';
+import { buildFoodTrial } from '../support/factories';
+import { buildTrialDiary } from '../support/trialFactory';
+
+const TRIAL = buildFoodTrial('2027-01-01');
+
+test.each([
+  ['2027-02-12', 'blocked'],
+  ['2027-02-13', 'started'],
+])('with a result due on 2027-02-13, a start on %s is %s', async (dayKey, expected) => {
+  const database = await createDiaryDatabase({ foodTrials: [TRIAL] });
+
+  const result = await database.runTransaction((repos) =>
+    startTrial(repos, buildFoodTrial(dayKey)),
+  );
+
+  expect(result).toBe(expected);
+});
+
+test('the result reads the day after the last block', async () => {
+  const trial = { ...TRIAL, startsWithFood: Array(7).fill(false) };
+  const diary = buildTrialDiary(trial, ({ dayIndex }) => (dayIndex === 42 ? [7, 6] : [4]));
+  const database = await createDiaryDatabase({ ...diary, foodTrials: [trial] });
+
+  const { result } = await database.runQuery((repos) =>
+    readTrialOverview(repos, { id: trial.id, todayKey: '2027-02-13' }),
+  );
+
+  expect(result.rounds[6].withFood).toBe(1);
+});
+
+test.each([
+  ['overlaps its last day', '2027-02-11', '2027-03-01', 1],
+  ['starts after its last day', '2027-02-12', '2027-03-01', 0],
+  ['ends before its result day', '2027-01-01', '2027-02-12', 0],
+])('a range that %s: the ended trials', async (_name, firstDayKey, todayKey, expectedCount) => {
+  const database = await createDiaryDatabase({ foodTrials: [TRIAL] });
+
+  const trials = await database.runQuery((repos) =>
+    readEndedTrials(repos, { firstDayKey, lastDayKey: todayKey }, todayKey),
+  );
+
+  expect(trials).toHaveLength(expectedCount);
+});

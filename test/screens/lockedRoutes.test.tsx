@@ -49,6 +49,7 @@ test('a relock unmounts the open sheet and toast', async () => {
   await pressButton('Normal');
 
   await suspendApp(61_000);
+  await pressButton('Draw the pattern instead');
 
   expect(listMountedTexts()).toEqual(LOCK_SCREEN_TEXTS);
 });

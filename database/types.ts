@@ -4,6 +4,7 @@ import type { DiaryRecords, RecordName } from '@/domain/diary';
 import type { DietCheckin } from '@/domain/diet';
 import type { Entry } from '@/domain/entry';
 import type { SearchCriteria } from '@/domain/history/search';
+import type { EntrySymptoms } from '@/domain/insights/symptomPoints';
 import type { PatternDigest } from '@/domain/lock';
 import type { Settings } from '@/domain/settings';
 import type { TimerSession } from '@/domain/timer';
@@ -29,8 +30,16 @@ export interface DayRepo<Item> extends RecordRepo<Item> {
   listDayKeys: (query: DayKeyQuery) => Promise<DayKey[]>;
 }
 
+export interface SymptomGroup {
+  symptoms: EntrySymptoms;
+  /** One item for each entry that has `symptoms`, so a day can repeat. */
+  dayKeys: DayKey[];
+}
+
 /** `saveAll` rejects a second no-poop entry on one day. */
 export interface EntryRepo extends DayRepo<Entry> {
+  /** Groups entries by equal symptoms, so that a year is a few rows instead of thousands. */
+  listSymptomGroups: (range: DayRange) => Promise<SymptomGroup[]>;
   findFirstDayKey: () => Promise<DayKey | null>;
   findLastMovementDayKey: (beforeDayKey: DayKey) => Promise<DayKey | null>;
 }

@@ -20,7 +20,7 @@ export function isLooseType(bristol: BristolType): boolean {
   return bristol >= 6;
 }
 
-export function hasAbnormalColor({ color }: Entry): boolean {
+export function hasAbnormalColor({ color }: Pick<Entry, 'color'>): boolean {
   return color !== null && ABNORMAL_COLORS.includes(color);
 }
 

@@ -14,7 +14,7 @@ export interface DiaryDay {
   dayRecord: DayRecord | null;
 }
 
-function createEmptyDay(dayKey: DayKey): DiaryDay {
+export function createEmptyDay(dayKey: DayKey): DiaryDay {
   return { dayKey, entries: [], checkin: null, dayRecord: null };
 }
 
@@ -54,7 +54,7 @@ export function getDay(days: readonly DiaryDay[], dayKey: DayKey): DiaryDay {
   return days.find((day) => day.dayKey === dayKey) ?? createEmptyDay(dayKey);
 }
 
-export function isLoggedDay(day: DiaryDay): boolean {
+export function isLoggedDay(day: { entries: readonly unknown[] }): boolean {
   return day.entries.length > 0;
 }
 

@@ -5,7 +5,6 @@ import { FOOD_ICONS } from '@/components/diet/foodIcons';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import { TRIAL_TAG_IDS, type FoodTrial } from '@/domain/trial/foodTrial';
@@ -20,7 +19,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { selectDataOnly } from '@/store/api';
-import { useGetCurrentTrialQuery, useGetTrialOverviewsQuery } from '@/store/trialApi';
+import { useGetCurrentTrialQuery } from '@/store/trialApi';
 
 export const TRIAL_ICON = 'flask-outline';
 
@@ -105,10 +104,8 @@ export function TrialHomeRow() {
   );
 }
 
-export function TrialList() {
+export function TrialList({ overviews }: { overviews: TrialOverview[] }) {
   const formatDay = useDayFormatter();
-  const query = useGetTrialOverviewsQuery(useTodayKey(), { skip: !useIsActiveTab() });
-  const overviews = query.data;
 
   function formatState(overview: TrialOverview) {
     const { trial } = overview;
@@ -117,9 +114,6 @@ export function TrialList() {
       : formatProgress(overview, formatDay);
   }
 
-  if (!overviews || query.isError) {
-    return <QueryPlaceholder query={query} />;
-  }
   return (
     <ListCard label="Food tests">
       {overviews.every(({ status }) => status === 'ended') && (

@@ -1,12 +1,12 @@
 import { countDaysBetween, type DayKey } from '@/domain/days';
-import { isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
+import { isLoggedDay } from '@/domain/diaryDay';
 import { FOOD_TAG_IDS, type FoodTagId } from '@/domain/diet';
 
 import type { FoodComparison, FoodMeans } from './foodComparison';
 import { computeZScore, type Stratum } from './mantelHaenszel';
 import { FOOD_LAGS, LAG_DAY_COUNTS, type FoodLag } from './observations';
 import { sumValues } from './rates';
-import { computeDayPoints, convertToScore } from './symptomPoints';
+import { computeDayPoints, convertToScore, type SymptomDay } from './symptomPoints';
 
 export const SIGNAL_DAY_COUNT = 365;
 
@@ -40,7 +40,7 @@ interface CheckinDay {
 }
 
 /** Returns the logged days by age. Centering keeps a long flare from counting against its foods. */
-function indexScoredDays(days: readonly DiaryDay[], todayKey: DayKey): Map<number, ScoredDay> {
+function indexScoredDays(days: readonly SymptomDay[], todayKey: DayKey): Map<number, ScoredDay> {
   const blocks: { ageInDays: number; points: number }[][] = Array.from(
     { length: Math.ceil(SIGNAL_DAY_COUNT / BLOCK_DAY_COUNT) },
     () => [],
@@ -63,7 +63,7 @@ function indexScoredDays(days: readonly DiaryDay[], todayKey: DayKey): Map<numbe
   return scoredDays;
 }
 
-function listCheckinDays(days: readonly DiaryDay[], todayKey: DayKey): CheckinDay[] {
+function listCheckinDays(days: readonly SymptomDay[], todayKey: DayKey): CheckinDay[] {
   const checkinsByAge = new Map(
     days
       .flatMap((day) => day.checkin ?? [])
@@ -121,7 +121,7 @@ function findSignal(
  * Returns each tag that stands out once, at the lag with its higher `zScore`, highest first. `days`
  * are the diary days of the `SIGNAL_DAY_COUNT` calendar days that end on `todayKey`.
  */
-export function findFoodSignals(days: readonly DiaryDay[], todayKey: DayKey): FoodSignal[] {
+export function findFoodSignals(days: readonly SymptomDay[], todayKey: DayKey): FoodSignal[] {
   const scoredDays = indexScoredDays(days, todayKey);
   const checkinDays = listCheckinDays(days, todayKey);
   const signals = FOOD_TAG_IDS.flatMap((tagId) =>

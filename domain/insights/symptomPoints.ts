@@ -1,6 +1,6 @@
 import { hasAbnormalColor } from '@/domain/abnormality';
 import { isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
-import { isMovement, type BristolType, type Entry } from '@/domain/entry';
+import type { BristolType, Entry } from '@/domain/entry';
 
 import { computeMean, sumValues } from './rates';
 
@@ -10,8 +10,27 @@ const MUCUS_POINTS = 1;
 const ACCIDENT_POINTS = 2;
 const NO_POOP_POINTS = 2;
 
-function computeEntryPoints(entry: Entry): number {
-  if (!isMovement(entry)) {
+export const ENTRY_SYMPTOM_FIELDS = [
+  'bristol',
+  'color',
+  'pain',
+  'strain',
+  'urgency',
+  'blood',
+  'mucus',
+  'accident',
+] as const;
+
+/** The fields of an entry that its points depend on. A null `bristol` is a no-poop entry. */
+export type EntrySymptoms = Pick<Entry, (typeof ENTRY_SYMPTOM_FIELDS)[number]>;
+
+/** A diary day whose entries need only their symptoms. */
+export interface SymptomDay extends Omit<DiaryDay, 'entries'> {
+  entries: EntrySymptoms[];
+}
+
+function computeEntryPoints(entry: EntrySymptoms): number {
+  if (entry.bristol === null) {
     return NO_POOP_POINTS;
   }
   return (
@@ -26,7 +45,7 @@ function computeEntryPoints(entry: Entry): number {
 }
 
 /** Returns the symptom points of a logged day. They measure degree and are no clinical score. */
-export function computeDayPoints({ entries, dayRecord }: DiaryDay): number {
+export function computeDayPoints({ entries, dayRecord }: SymptomDay): number {
   return (
     sumValues(entries.map(computeEntryPoints)) +
     (dayRecord?.bellyPain ?? 0) +

@@ -112,6 +112,36 @@ describe.each([
       ).toBe('2027-01-02');
     });
 
+    test('the symptom groups hold each entry of the range once', async () => {
+      const symptoms = {
+        bristol: 7,
+        color: 'red',
+        pain: 1,
+        strain: 2,
+        urgency: 3,
+        blood: true,
+        mucus: false,
+        accident: true,
+      };
+      await writeEntries(
+        ...['2027-01-02', '2027-01-02', '2027-02-01'].map((dayKey) =>
+          buildMovement(dayKey, symptoms),
+        ),
+        buildNoPoopEntry('2027-01-03'),
+      );
+
+      const groups = await database.runQuery((repos) => repos.entries.listSymptomGroups(JANUARY));
+
+      const rows = groups.flatMap((group) =>
+        group.dayKeys.map((dayKey) => [dayKey, group.symptoms]),
+      );
+      expect(rows.toSorted(([left], [right]) => left.localeCompare(right))).toMatchObject([
+        ['2027-01-02', symptoms],
+        ['2027-01-02', symptoms],
+        ['2027-01-03', { bristol: null, blood: false }],
+      ]);
+    });
+
     test('lists distinct days before the cursor, newest first', async () => {
       await writeEntries(
         ...['01', '02', '03', '03', '04'].map((day) => buildMovement(`2027-01-${day}`)),

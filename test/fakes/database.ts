@@ -107,6 +107,10 @@ export function createFakeDatabase() {
     ...mapRecordNames(createRepo),
     entries: {
       ...createRepo('entries'),
+      listSymptomGroups: async (range) =>
+        tables.entries
+          .filter(({ dayKey }) => isInRange(dayKey, range))
+          .map((entry) => ({ symptoms: entry, dayKeys: [entry.dayKey] })),
       findFirstDayKey: async () => tables.entries.map(({ dayKey }) => dayKey).sort()[0] ?? null,
       findLastMovementDayKey: async (beforeDayKey) =>
         listDayKeys(tables.entries.filter(isMovement), { beforeDayKey, limit: 1 })[0] ?? null,

@@ -23,7 +23,7 @@ export default function InsightsRoute() {
         ) : (
           <TrendsView dayCount={dayCount} onDayCountChange={setDayCount} />
         )}
-        <InsightsLinks />
+        {view === 'trends' && <InsightsLinks />}
       </TabScrollView>
       <DisclaimerFooter />
     </TabScreen>

@@ -14,7 +14,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText, useScaledWidth } from '@/hooks/useIsLargeText';
 
 /** In points, at a font scale of 1. */
-const COLUMN_WIDTHS = { dayCount: 34, rate: 40, difference: 66 };
+const COLUMN_WIDTHS = { dayCount: 32, rate: 40, difference: 66 };
 /** In a narrower window, divided by the font scale, the numbers move below the name. */
 const MIN_SINGLE_LINE_WIDTH = 360;
 /** The icon fits beside the longest name from this window width, divided by the font scale. */
@@ -135,7 +135,11 @@ function TableRow({ columns, ...rowProps }: FoodRowProps & { columns: ColumnStyl
       style={[styles.cells, styles.row, { borderColor: colors.divider }]}
     >
       {columns.hasIcon && <Icon name={FOOD_ICONS[row.tagId]} size={18} color="foregroundMuted" />}
-      <AppText variant="control" color={color} style={columns.name}>
+      <AppText
+        variant="control"
+        color={color}
+        style={[columns.name, columns.hasIcon && styles.nameBesideIcon]}
+      >
         {FOOD_TAG_LABELS[row.tagId]}
       </AppText>
       {renderGroup(row.withTag)}
@@ -203,7 +207,8 @@ const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
   cells: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   row: { flexWrap: 'wrap', alignContent: 'center', paddingVertical: SPACING.xs, borderTopWidth: 1 },
-  name: { flex: 1, paddingStart: SPACING.xs },
+  name: { flex: 1 },
+  nameBesideIcon: { paddingStart: SPACING.xs },
   stackedName: { width: '100%' },
   differenceCell: { alignItems: 'center' },
   badge: {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { CompletenessBar } from '@/components/insights/CompletenessBar';
+import { InsightsLinks } from '@/components/insights/InsightsLinks';
 import { NoEntriesCard } from '@/components/insights/NoEntriesCard';
 import { RangeSelector, type RangeProps } from '@/components/insights/RangeSelector';
 import { TrialList } from '@/components/trial/TrialLinks';
@@ -17,6 +18,7 @@ import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { openDietSheet } from '@/store/draftSlice';
 import { useGetFoodInsightsQuery, useGetFoodSignalsQuery } from '@/store/insightsApi';
+import { useGetTrialOverviewsQuery } from '@/store/trialApi';
 import type { FoodInsights } from '@/usecases/insightReads';
 
 import { FoodSheet } from './FoodSheet';
@@ -78,6 +80,22 @@ function RangeResults({ insights, signals }: { insights: FoodInsights; signals: 
   );
 }
 
+/** Shows nothing while it loads, so the links do not move when the list arrives. */
+function FoodsFooter() {
+  const query = useGetTrialOverviewsQuery(useTodayKey(), { skip: !useIsActiveTab() });
+  if (query.isError) {
+    return <QueryPlaceholder query={query} />;
+  }
+  return (
+    query.data && (
+      <>
+        <TrialList overviews={query.data} />
+        <InsightsLinks />
+      </>
+    )
+  );
+}
+
 export function FoodsView({ dayCount, onDayCountChange }: RangeProps) {
   const todayKey = useTodayKey();
   const skip = !useIsActiveTab();
@@ -98,7 +116,7 @@ export function FoodsView({ dayCount, onDayCountChange }: RangeProps) {
       ) : (
         <QueryPlaceholder query={insightsQuery} />
       )}
-      <TrialList />
+      <FoodsFooter />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { MAX_FONT_SCALES } from '@/constants/textStyles';
 
 const EXPLANATIONS = {
   Abnormal:
-    'A movement of type 1, 2, 6 or 7, or one with blood, mucus, moderate or severe pain, or a black, red or pale color. A day is abnormal if it has one, or is marked no poop. It is a label for sorting days, not a diagnosis.',
+    'A movement of type 1, 2, 6 or 7, or one with blood, mucus, moderate or severe pain, or a black, red or pale color. A day is abnormal if it has such a movement or is marked no poop. It is a label for sorting days, not a diagnosis.',
   'Symptom points':
     'They tell a slightly off day from a very bad one. Hard or loose stool, a no-poop day, blood, mucus, an odd color and accidents add 1 or 2 points each. Pain, strain, urgency, belly pain and bloating add 1 to 3. They are not a medical score.',
   'Stands out':

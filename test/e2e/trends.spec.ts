@@ -18,7 +18,7 @@ test('a tap on a bar shows its day and leads to the Day screen', async ({ page }
   await page.mouse.click(x + width - 12, y + 80);
 
   await expect(getControl(page, 'heading', 'Yesterday')).toBeVisible();
-  await clickButton(page, /Open day$/);
+  await clickButton(page, 'Open day');
   await expect(page).toHaveURL(/\/day\/2027-01-08/);
 });
 

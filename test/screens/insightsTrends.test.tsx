@@ -79,7 +79,7 @@ describe('a day picked with the stepper', () => {
   });
 
   test('leads to its Day screen', async () => {
-    await pressButton('2 movements, Open day');
+    await pressButton('Open day');
 
     expect(screen).toHavePathname('/day/2027-01-08');
   });

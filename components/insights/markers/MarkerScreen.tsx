@@ -11,7 +11,6 @@ import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import type { ChangeMarker } from '@/domain/changeMarker';
 import type { DayKey } from '@/domain/days';
 import { DISCLAIMER } from '@/domain/insights/disclaimer';
-import { formatRateBase } from '@/domain/insights/frequency';
 import {
   COMPARISON_CAVEAT,
   formatMissingDays,
@@ -21,6 +20,7 @@ import {
   type ComparisonSide,
   type MarkerComparison,
 } from '@/domain/insights/markerComparison';
+import { formatCount } from '@/domain/text';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -40,12 +40,11 @@ function MarkerSummaryCard({ comparison }: { comparison: MarkerComparison }) {
   const { marker } = comparison;
   const markerSheet = { savedMarker: marker, dayKey: marker.dayKey, label: marker.label };
 
-  function formatSide({ range, frequency }: ComparisonSide): string {
+  function formatSide({ range, loggedDays }: ComparisonSide): string {
     const dates = new Set(
       [range.firstDayKey, range.lastDayKey].map((dayKey) => formatRelativeDate(dayKey, 'short')),
     );
-    const base = frequency ? `Movements: ${formatRateBase(frequency)}` : 'No logged days';
-    return `${[...dates].join(' – ')}\n${base}`;
+    return `${[...dates].join(' – ')} · ${formatCount(loggedDays.dayCount, 'logged day')}`;
   }
 
   return (

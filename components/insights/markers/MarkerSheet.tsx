@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
-import { ErrorText } from '@/components/ui/ErrorNotice';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -17,6 +16,7 @@ import { getDayKey } from '@/domain/timestamps';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useWriteRecordsMutation } from '@/store/diaryApi';
@@ -32,11 +32,12 @@ interface AddMarkerButtonProps {
 export function AddMarkerButton({ variant, dayKey }: AddMarkerButtonProps) {
   const dispatch = useAppDispatch();
   const todayKey = useTodayKey();
+  const isLargeText = useIsLargeText();
   const markerSheet = { savedMarker: null, dayKey: dayKey ?? todayKey, label: '' };
   return (
     <Button
       variant={variant}
-      icon="flag-outline"
+      icon={isLargeText ? undefined : 'flag-outline'}
       label="Mark a change"
       onPress={() => dispatch(setSheetDraft({ markerSheet }))}
     />
@@ -48,7 +49,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
   const dispatch = useAppDispatch();
   const { clock, crypto, haptics } = useServices();
   const { formatRelativeDate, formatDayMessage } = useDateFormatter();
-  const isFutureDay = dayKey > useTodayKey();
+  const dayError = dayKey > useTodayKey() ? 'Pick today or an earlier day' : null;
   const [writeRecords, { isLoading, isError }] = useWriteRecordsMutation();
   const [hasPressedSave, setHasPressedSave] = useState(false);
   const labelError = findMarkerLabelError(label);
@@ -59,7 +60,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
 
   const saveMarker = useExclusiveAction(async () => {
     setHasPressedSave(true);
-    if (labelError !== null || isFutureDay) {
+    if (labelError !== null || dayError !== null) {
       return;
     }
     const marker = {
@@ -85,7 +86,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
   return (
     <Sheet
       title={savedMarker ? 'Edit change' : 'Mark a change'}
-      subtitle="See the weeks before it beside the weeks since"
+      subtitle="Compare before and after it"
       dismissLabel="Cancel"
       hasUnsavedChanges={
         savedMarker
@@ -94,7 +95,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
       }
       confirmsDismissButton
       isSaving={isLoading}
-      errorMessage={isError ? SAVE_ERROR_MESSAGE : null}
+      errorMessage={dayError ?? (isError ? SAVE_ERROR_MESSAGE : null)}
       footer={<Button label="Save" onPress={saveMarker} />}
       onDismiss={closeMarkerSheet}
     >
@@ -115,7 +116,6 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
           onChange={(pickedTime) => updateDraft({ dayKey: getDayKey(pickedTime) })}
         />
       </ListCard>
-      {isFutureDay && <ErrorText message="Pick today or an earlier day" />}
     </Sheet>
   );
 }

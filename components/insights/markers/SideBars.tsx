@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/layout';
 import {
   computeRate,
   formatRate,
+  formatRateBase,
   formatRateValue,
   getRateUnit,
   isComparable,
@@ -60,7 +61,9 @@ export function SideRates({ comparison }: { comparison: MarkerComparison }) {
   return (
     <View style={styles.bars}>
       <AppText variant="caption" color="foregroundMuted">
-        {hasBars ? `Movements a ${unit}` : 'Too many days not logged to compare movements'}
+        {hasBars
+          ? `Movements a ${unit}, on ${before.loggedDayCount} and ${after.loggedDayCount} logged days`
+          : 'Too many days not logged to compare movements'}
       </AppText>
       {hasBars ? (
         <SideBars
@@ -69,9 +72,14 @@ export function SideRates({ comparison }: { comparison: MarkerComparison }) {
         />
       ) : (
         SIDE_NAMES.map((sideName) => (
-          <AppText key={sideName} variant="detail">
-            {SIDE_LABELS[sideName]}: {formatRate(frequencies[sideName], unit).toLowerCase()}
-          </AppText>
+          <View key={sideName}>
+            <AppText variant="control">
+              {SIDE_LABELS[sideName]}: {formatRate(frequencies[sideName], unit).toLowerCase()}
+            </AppText>
+            <AppText variant="caption" color="foregroundMuted">
+              {formatRateBase(frequencies[sideName])}
+            </AppText>
+          </View>
         ))
       )}
     </View>

@@ -158,6 +158,6 @@ const styles = StyleSheet.create({
     height: BADGE_SIZE,
     borderRadius: RADII.pill,
   },
-  lines: { position: 'absolute', pointerEvents: 'none' },
+  lines: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

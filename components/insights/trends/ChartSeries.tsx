@@ -39,6 +39,7 @@ const PLOT_HEIGHT = 108;
 /** Room above and below the plot for half of an axis label. */
 const PLOT_INSET = 12;
 const STRIP_HEIGHT = 11;
+const STRIP_LABEL_LINE_HEIGHT = 15;
 const SWATCH_SIZE = 10;
 /** A longer word would break inside the label column. */
 const LONG_WORD_PATTERN = /\S{12}/;
@@ -165,10 +166,16 @@ const styles = StyleSheet.create({
   ticks: { justifyContent: 'space-between', paddingRight: SPACING.sm },
   tick: { alignItems: 'flex-end', justifyContent: 'center', height: 2 * PLOT_INSET },
   strip: { flexDirection: 'row', alignItems: 'center' },
-  stripLabel: { flexShrink: 0, paddingRight: SPACING.xs },
+  // The lines of a wrapped label are closer to each other than to the adjacent labels.
+  stripLabel: {
+    flexShrink: 0,
+    lineHeight: STRIP_LABEL_LINE_HEIGHT,
+    paddingVertical: SPACING.xs / 2,
+    paddingRight: SPACING.xs,
+  },
   // The label is opaque and above the marker lines, which would otherwise cross its text.
   stackedLabel: { zIndex: 1, alignSelf: 'flex-start', borderRadius: SPACING.xs },
-  stackedCells: { paddingTop: SPACING.xs / 2, paddingBottom: SPACING.xs },
+  stackedCells: { paddingBottom: SPACING.sm },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,17 +6,18 @@ import { AppText } from '@/components/ui/AppText';
 import { RADII, SPACING } from '@/constants/layout';
 import type { ChangeMarker } from '@/domain/changeMarker';
 import type { DayKey } from '@/domain/days';
-import type { DailyCount, Strip } from '@/domain/insights/dailySeries';
+import { computeAxisMax, type DailyCount, type Strip } from '@/domain/insights/dailySeries';
 import { formatChartSummary, formatDayCount } from '@/domain/insights/trendLabels';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTodayKey } from '@/hooks/useTodayKey';
 
-import { getDayIndexAt, getDayX } from './chartGeometry';
+import { getDayIndexAt, getDayX, type DayAxis } from './chartGeometry';
 import { MarkerHeader, MarkerLegend, MarkerLines, placeMarkers } from './ChartMarkers';
 import { Bars, MAX_CHART_FONT_SCALE, SeriesLegend, StripRow } from './ChartSeries';
 
-const TICK_GUTTER_WIDTH = 32;
+const DIGIT_WIDTH = 10;
 const LABEL_GUTTER_WIDTH = 84;
 /** A drag selects days once it is this far sideways, and scrolls once it is this far up or down. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
@@ -31,31 +32,36 @@ interface DailyChartProps {
   onSelectDay?: (dayKey: DayKey) => void;
 }
 
-function Selection({
-  day,
-  left,
-  width,
-  chartWidth,
-}: {
+function useFormatAxisDate(): (dayKey: DayKey) => string {
+  const { formatDate } = useDateFormatter();
+  const todayKey = useTodayKey();
+  return (dayKey) => (dayKey === todayKey ? 'Today' : formatDate(dayKey, 'short'));
+}
+
+interface SelectionProps {
   day: DailyCount;
-  left: number;
-  width: number;
-  chartWidth: number;
-}) {
+  dayIndex: number;
+  axis: DayAxis;
+  gutterWidth: number;
+}
+
+/** Shades the column of `day`, with a tooltip on the side that has more room. */
+function Selection({ day, dayIndex, axis, gutterWidth }: SelectionProps) {
   const { colors } = useAppTheme();
-  const { formatRelativeDate } = useDateFormatter();
+  const formatAxisDate = useFormatAxisDate();
+  const x = getDayX(axis, dayIndex);
+  const left = gutterWidth + x;
+  const width = getDayX(axis, 1);
   const position =
-    left > chartWidth / 2
-      ? { right: chartWidth - left + SPACING.xs }
+    2 * x + width > axis.width
+      ? { right: axis.width - x + SPACING.xs }
       : { left: left + width + SPACING.xs };
   return (
     <>
       <View style={[styles.selection, { left, width, backgroundColor: colors.foreground }]} />
       <View style={[styles.tooltip, position, { backgroundColor: colors.foreground }]}>
         <AppText variant="iconLabel" color="surface" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
-          {formatRelativeDate(day.dayKey, 'short')}
-          {'\n'}
-          {formatDayCount(day)}
+          {`${formatAxisDate(day.dayKey)}\n${formatDayCount(day)}`}
         </AppText>
       </View>
     </>
@@ -70,17 +76,18 @@ export function DailyChart({
   selectedDay,
   onSelectDay,
 }: DailyChartProps) {
-  const { formatRelativeDate } = useDateFormatter();
+  const formatAxisDate = useFormatAxisDate();
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const [headerHeight, setHeaderHeight] = useState(0);
 
   const dayKeys = dailyCounts.map((day) => day.dayKey);
   const hasBars = dailyCounts.some((day) => day.status !== 'unlogged');
+  const digitCount = String(computeAxisMax(dailyCounts)).length;
+  const tickWidth = digitCount * DIGIT_WIDTH * Math.min(fontScale, MAX_CHART_FONT_SCALE);
   const gutterWidth =
-    strips.length > 0 && !isLargeText
-      ? LABEL_GUTTER_WIDTH * fontScale
-      : TICK_GUTTER_WIDTH * Math.min(fontScale, MAX_CHART_FONT_SCALE);
+    strips.length > 0 && !isLargeText ? LABEL_GUTTER_WIDTH * fontScale : tickWidth + SPACING.sm;
   const axis = { width: Math.max(size.width - gutterWidth, 0), dayCount: dayKeys.length };
   const placedMarkers = placeMarkers(markers, dayKeys, axis, !isLargeText);
 
@@ -110,7 +117,9 @@ export function DailyChart({
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-          <MarkerHeader markers={placedMarkers} axis={axis} gutterWidth={gutterWidth} />
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+            <MarkerHeader markers={placedMarkers} axis={axis} gutterWidth={gutterWidth} />
+          </View>
           {hasBars && <Bars axis={axis} gutterWidth={gutterWidth} dailyCounts={dailyCounts} />}
           {strips.map((strip) => (
             <StripRow key={strip.id} axis={axis} gutterWidth={gutterWidth} strip={strip} />
@@ -122,12 +131,14 @@ export function DailyChart({
             height={size.height}
           />
           {selectedDay && (
-            <Selection
-              day={selectedDay}
-              left={gutterWidth + getDayX(axis, dayKeys.indexOf(selectedDay.dayKey))}
-              width={getDayX(axis, 1)}
-              chartWidth={size.width}
-            />
+            <View style={[styles.selectionArea, { top: headerHeight }]}>
+              <Selection
+                day={selectedDay}
+                dayIndex={dayKeys.indexOf(selectedDay.dayKey)}
+                axis={axis}
+                gutterWidth={gutterWidth}
+              />
+            </View>
           )}
         </View>
       </GestureDetector>
@@ -141,7 +152,7 @@ export function DailyChart({
                 color="foregroundMuted"
                 maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
               >
-                {formatRelativeDate(dayKey, 'short')}
+                {formatAxisDate(dayKey)}
               </AppText>
             ),
         )}
@@ -160,6 +171,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginTop: -SPACING.xs,
   },
+  selectionArea: { position: 'absolute', zIndex: 2, left: 0, right: 0, bottom: 0 },
   selection: {
     position: 'absolute',
     top: 0,
@@ -169,7 +181,7 @@ const styles = StyleSheet.create({
   },
   tooltip: {
     position: 'absolute',
-    zIndex: 2,
+    top: 0,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.small,

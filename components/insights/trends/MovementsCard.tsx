@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChoiceChip';
 import { Divider } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
+import { RowContent } from '@/components/ui/RowContent';
 import { Stepper } from '@/components/ui/Stepper';
 import { SPACING } from '@/constants/layout';
 import { shiftDayKey, type DayKey } from '@/domain/days';
@@ -25,6 +25,7 @@ import {
   listStripLabels,
 } from '@/domain/insights/trendLabels';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import type { Trends } from '@/usecases/trendReads';
 
@@ -52,6 +53,10 @@ function DayDetails({
   const dayIndex = dailyCounts.indexOf(day);
   const stripLabels = listStripLabels(strips, dayIndex);
   const dayMarkers = markers.filter((marker) => marker.dayKey === dayKey);
+  const isLargeText = useIsLargeText();
+  const openButton = (
+    <Button variant="pill" label="Open day" onPress={() => router.push(`/day/${dayKey}`)} />
+  );
   return (
     <>
       <Stepper
@@ -63,13 +68,13 @@ function DayDetails({
         onStep={(offset) => onSelectDay(shiftDayKey(dayKey, offset))}
       />
       <View style={styles.dayRow}>
-        <ListRow
+        <RowContent
           title={formatDayCount(day)}
           description={listStoolGroupLabels(day).join(' · ') || undefined}
-          value="Open day"
-          isValuePrompt
-          onPress={() => router.push(`/day/${dayKey}`)}
-        />
+        >
+          {!isLargeText && openButton}
+        </RowContent>
+        {isLargeText && openButton}
       </View>
       {stripLabels.length + dayMarkers.length > 0 && (
         <ChipGroup>
@@ -90,6 +95,8 @@ export function MovementsCard({ trends }: { trends: Trends }) {
   const todayKey = useTodayKey();
   const [selectedDayKey, setSelectedDayKey] = useState<DayKey | null>(null);
   const selectedDay = dailyCounts.find((day) => day.dayKey === selectedDayKey);
+  const isLargeText = useIsLargeText();
+  const toggleIcon = selectedDay ? 'chevron-up' : 'calendar-outline';
   const hasRate = frequency !== null && loggedDays.dayCount > 0;
   return (
     <Card label="Movements">
@@ -111,7 +118,7 @@ export function MovementsCard({ trends }: { trends: Trends }) {
       <View style={styles.actions}>
         <Button
           variant="text"
-          icon={selectedDay ? 'chevron-up' : 'calendar-outline'}
+          icon={isLargeText ? undefined : toggleIcon}
           label={selectedDay ? 'Hide day' : 'Pick a day'}
           aria-expanded={selectedDay !== undefined}
           onPress={() => setSelectedDayKey(selectedDay ? null : todayKey)}
@@ -137,5 +144,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     marginVertical: -SPACING.sm,
   },
-  dayRow: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  dayRow: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
 });

@@ -52,7 +52,10 @@ export function TrendMetrics({ trends }: { trends: Trends }) {
           <MetricCard
             label="Symptom points"
             value={formatMean(meanPoints)}
-            captionLines={['a logged day', previous && `${formatMean(previous.meanPoints)} before`]}
+            captionLines={[
+              'a day on average',
+              previous && `${formatMean(previous.meanPoints)} before`,
+            ]}
           />
         </TwoColumnGrid>
       )}

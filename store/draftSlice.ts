@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DayDraft } from '@/domain/dayDraft';
 import type { MarkerDraft } from '@/domain/changeMarker';
+import type { DayDraft } from '@/domain/dayDraft';
 import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import type { EntryDraft } from '@/domain/entryDraft';

@@ -2,8 +2,8 @@ import { Stack } from 'expo-router';
 
 import { DaySheetContainer } from '@/components/day/DaySheet';
 import { DietSheetContainer } from '@/components/diet/DietSheet';
-import { MedicineSheetContainer } from '@/components/medicines/MedicineSheet';
 import { MarkerSheetContainer } from '@/components/insights/markers/MarkerSheet';
+import { MedicineSheetContainer } from '@/components/medicines/MedicineSheet';
 import { PendingRoute } from '@/components/navigation/PendingRoute';
 import { ToastContainer } from '@/components/navigation/ToastContainer';
 import { OverlayHost } from '@/components/ui/OverlayHost';

@@ -58,12 +58,6 @@ export function countStoolTypes(days: readonly DiaryDay[]): StoolTypeCount[] {
   }));
 }
 
-/** Returns the percentage of movements with types 3 to 5, or null if there is no movement. */
-export function computeNormalTypePercent(days: readonly DiaryDay[]): number | null {
-  const types = listMovements(days).map((movement) => movement.bristol);
-  return computePercent(types.filter(isNormalType).length, types.length);
-}
-
 /** Returns one point for each type that occurs on a day, so a day has at most 7 points. */
 export function listStoolTypePoints(
   days: readonly DiaryDay[],
@@ -84,12 +78,4 @@ export function createDotRadiusScale(
 ): (movementCount: number) => number {
   const maxMovementCount = Math.max(...points.map((point) => point.movementCount));
   return (movementCount) => maxRadius * Math.cbrt(movementCount / maxMovementCount);
-}
-
-export function countDaysWithType(
-  points: readonly StoolTypePoint[],
-  isMatchingType: (bristol: BristolType) => boolean,
-): number {
-  const matchingPoints = points.filter((point) => isMatchingType(point.bristol));
-  return new Set(matchingPoints.map((point) => point.dayIndex)).size;
 }

@@ -19,7 +19,7 @@ const BADGE_SPACING = BADGE_SIZE + 2;
 const LEADER_HEIGHT = SPACING.sm;
 const LINE_DASHES = [3, 3];
 
-export interface PlacedMarker extends ChangeMarker {
+export interface MarkerLayout extends ChangeMarker {
   /** The position of the line on the day axis. */
   x: number;
   /** Present if the marker is named by a number, which the legend repeats. */
@@ -30,12 +30,12 @@ export interface PlacedMarker extends ChangeMarker {
  * Returns the markers that lie on `dayKeys`, oldest first. A single one is named on the chart if
  * `canShowLabel`; otherwise markers get numbered badges that never overlap.
  */
-export function placeMarkers(
+export function computeMarkerLayouts(
   markers: readonly ChangeMarker[],
   dayKeys: readonly DayKey[],
   axis: DayAxis,
   canShowLabel: boolean,
-): PlacedMarker[] {
+): MarkerLayout[] {
   const lines = sortMarkers(markers)
     .reverse()
     .filter(({ dayKey }) => dayKeys.includes(dayKey))
@@ -74,7 +74,7 @@ function NumberBadge({ number, left }: { number: number; left?: number }) {
 }
 
 interface MarkerProps {
-  markers: PlacedMarker[];
+  markers: MarkerLayout[];
   axis: DayAxis;
   gutterWidth: number;
 }
@@ -135,7 +135,7 @@ export function MarkerLines({
   );
 }
 
-export function MarkerLegend({ markers }: { markers: PlacedMarker[] }) {
+export function MarkerLegend({ markers }: { markers: MarkerLayout[] }) {
   return markers.map(
     ({ id, label, badge }) =>
       badge && (

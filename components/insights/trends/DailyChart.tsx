@@ -14,7 +14,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
 import { getDayIndexAt, getDayX, type DayAxis } from './chartGeometry';
-import { MarkerHeader, MarkerLegend, MarkerLines, placeMarkers } from './ChartMarkers';
+import { MarkerHeader, MarkerLegend, MarkerLines, computeMarkerLayouts } from './ChartMarkers';
 import { Bars, MAX_CHART_FONT_SCALE, SeriesLegend, StripRow } from './ChartSeries';
 
 const DIGIT_WIDTH = 10;
@@ -89,7 +89,7 @@ export function DailyChart({
   const gutterWidth =
     strips.length > 0 && !isLargeText ? LABEL_GUTTER_WIDTH * fontScale : tickWidth + SPACING.sm;
   const axis = { width: Math.max(size.width - gutterWidth, 0), dayCount: dayKeys.length };
-  const placedMarkers = placeMarkers(markers, dayKeys, axis, !isLargeText);
+  const markerLayouts = computeMarkerLayouts(markers, dayKeys, axis, !isLargeText);
 
   function selectDayAt({ x }: { x: number }) {
     const dayKey = dayKeys[getDayIndexAt(axis, x - gutterWidth)];
@@ -112,20 +112,20 @@ export function DailyChart({
     <View
       accessible
       role="img"
-      aria-label={formatChartSummary(dailyCounts, strips, placedMarkers)}
+      aria-label={formatChartSummary(dailyCounts, strips, markerLayouts)}
       style={styles.chart}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-            <MarkerHeader markers={placedMarkers} axis={axis} gutterWidth={gutterWidth} />
+            <MarkerHeader markers={markerLayouts} axis={axis} gutterWidth={gutterWidth} />
           </View>
           {hasBars && <Bars axis={axis} gutterWidth={gutterWidth} dailyCounts={dailyCounts} />}
           {strips.map((strip) => (
             <StripRow key={strip.id} axis={axis} gutterWidth={gutterWidth} strip={strip} />
           ))}
           <MarkerLines
-            markers={placedMarkers}
+            markers={markerLayouts}
             axis={axis}
             gutterWidth={gutterWidth}
             height={size.height}
@@ -158,7 +158,7 @@ export function DailyChart({
         )}
       </View>
       {hasBars && <SeriesLegend />}
-      <MarkerLegend markers={placedMarkers} />
+      <MarkerLegend markers={markerLayouts} />
     </View>
   );
 }

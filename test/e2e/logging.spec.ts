@@ -55,3 +55,47 @@ test('swiping the diet sheet down closes it without a check-in', async ({ page }
 
   await expect(getControl(page, 'button', 'Add foods, Today')).toBeVisible();
 });
+
+test('an error does not move Save', async ({ page }) => {
+  await page.goto('/entry/new?failWrites=1');
+  const saveButton = getControl(page, 'button', 'Save');
+  const boxBeforeError = await saveButton.boundingBox();
+
+  await saveButton.click();
+
+  await expect(page.getByText('Could not save, try again')).toBeVisible();
+  expect(await saveButton.boundingBox()).toEqual(boxBeforeError);
+});
+
+test('a double tap on "Same as last time" logs one copy', async ({ page }) => {
+  await page.goto('/settings');
+  await getControl(page, 'radio', 'Once a day').click();
+  await openTab(page, 'Home');
+  await clickButton(page, 'Detailed log');
+  await getControl(page, 'radio', 'Type 6 · Mushy').click();
+  await getControl(page, 'checkbox', 'Mucus').click();
+  await getControl(page, 'checkbox', 'Woke me up').click();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Skip');
+
+  await getControl(page, 'button', 'Same as last time: Type 6 · Mucus').dblclick({ delay: 80 });
+
+  await expect(getControl(page, 'button', /^Type 6 · Mushy, .*, Mucus$/)).toBeVisible();
+  await expect(page.getByText('Today · 2 movements')).toBeVisible();
+});
+
+test('Undo restores an entry after a double tap on Delete', async ({ page }) => {
+  await page.goto('/');
+  await clickButton(page, 'Normal');
+  await clickButton(page, 'Skip');
+  await clickButton(page, /^Type 4 · Smooth/);
+  await clickButton(page, 'Delete entry');
+
+  await getControl(page, 'button', 'Delete').dblclick({ delay: 80 });
+  await page.getByText('Entry deleted').waitFor();
+  await clickButton(page, 'Undo');
+  await page.getByText('Undone').waitFor();
+  await page.goto('/');
+
+  await expect(page.getByText('Today · 1 movement')).toBeVisible();
+});

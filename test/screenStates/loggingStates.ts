@@ -9,12 +9,19 @@ import {
 } from './stateActions';
 import { repeatDays } from '../support/diaryFactory';
 
+const FLARE = `${SAMPLE}&sampleProfile=flare`;
 const MARK_TODAY = ['No poop today', 'Marked as a no-poop day', 'Skip'];
 
 export const LOGGING_STATES: Record<string, ScreenState> = {
   'home-first-launch': { url: '/', expectedText: 'Welcome to Fennel' },
   home: { url: `/?${SAMPLE}`, expectedText: 'Time for a backup?' },
   'home-very-full': { url: `/?${DENSE_SAMPLE}`, expectedText: 'Time for a backup?' },
+  'home-flare': { url: `/?${FLARE}`, expectedText: 'Same as last time' },
+  'home-constipated': {
+    url: `/?${SAMPLE}&sampleProfile=constipated`,
+    expectedText: 'in the last 7 days',
+  },
+  'home-three-days': { url: '/?sampleDayCount=3', expectedText: 'in the last 7 days' },
   'home-nudge': {
     url: '/',
     steps: [restoreDays(repeatDays(3, { types: [4], tags: ['dairy'] }, { types: ['noPoop'] }))],
@@ -51,7 +58,22 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
     steps: ['Add foods, Today', 'Done'],
     expectedText: 'Could not save',
   },
-  'entry-new': { url: `/entry/new?${SAMPLE}`, expectedText: 'Same as last time' },
+  'entry-new': { url: '/entry/new', expectedText: 'Stool type' },
+  'entry-flare': {
+    url: `/entry/new?${FLARE}`,
+    steps: [/^Same as last time/],
+    expectedText: 'Same as last time',
+  },
+  'entry-blood': {
+    url: '/entry/new',
+    steps: [clickControl('checkbox', 'Blood'), clickControl('radio', 'Streaks')],
+    expectedText: 'How much blood',
+  },
+  'entry-invalid-duration': {
+    url: '/entry/new',
+    steps: [fillField('Duration, minutes', '500'), 'Save'],
+    expectedText: 'Correct the duration',
+  },
   'entry-future-time': {
     url: '/entry/new',
     steps: [fillField('Time', '2027-01-10T09:00'), 'Save'],
@@ -62,7 +84,7 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
     steps: [
       /^Type \d ·/,
       clickControl('radio', 'Black'),
-      'Longer duration',
+      fillField('Duration, minutes', '12'),
       fillField('Notes', 'Long note '.repeat(50)),
     ],
     expectedText: 'Limit reached',
@@ -72,7 +94,7 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
     steps: [fillField('Notes', 'Draft'), 'Cancel'],
     expectedText: 'Discard what you typed?',
   },
-  'entry-no-poop': { url: '/', steps: [...MARK_TODAY, 'No poop'], expectedText: 'Delete entry' },
+  'entry-no-poop': { url: '/', steps: [...MARK_TODAY, 'No poop'], expectedText: 'Edit entry' },
   'entry-delete': {
     url: `/?${SAMPLE}`,
     steps: [/^Type \d ·/, 'Delete entry'],

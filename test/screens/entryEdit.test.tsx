@@ -37,7 +37,7 @@ test('reopening an edited entry shows the saved values', async () => {
   await pressControl('radio', 'Type 7 · Liquid');
   await pressButton('Save');
 
-  await pressButton(/^Type 7/);
+  await pressButton(/^Type 7 · Liquid/);
 
   expect(screen.getByRole('radio', { name: 'Type 7 · Liquid' })).toBeChecked();
 });
@@ -57,12 +57,12 @@ test('moving a movement onto a no-poop day replaces the no-poop entry after conf
 test('acceptance 9: a confirmed delete removes the entry from History and the counts', async () => {
   await renderApp('/', { entries: [movement, buildMovement(YESTERDAY, { bristol: 7 })] });
   await openTab('History');
-  await pressButton(/^Type 7/);
+  await pressButton(/^Type 7 · Liquid/);
 
   await pressButton('Delete entry');
   await pressButton('Delete');
 
-  expect(screen.queryByRole('button', { name: /^Type 7/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Type 7 · Liquid/ })).toBeNull();
   await openTab('Home');
   expect(screen.getByText('1 movement, 0 abnormal in the last 7 days')).toBeVisible();
 });

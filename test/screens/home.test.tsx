@@ -201,13 +201,14 @@ test('a one-tap log renders no other tile and no earlier row again', async () =>
   });
   // A render creates new props objects, so unchanged identities prove that none happened.
   const listProps = () =>
-    screen.getAllByRole('button', { name: /^(Yesterday:|Type 3)/ }).map((button) => button.props);
-  const [tileProps, rowProps] = listProps();
+    screen
+      .getAllByRole('button', { name: /^(Yesterday:|Type 3 · Cracked)/ })
+      .map((button) => button.props);
+  const propsBeforeLog = listProps();
 
   await pressButton('Normal');
 
-  expect(listProps()[0]).toBe(tileProps);
-  expect(listProps()[1]).toBe(rowProps);
+  expect(listProps().map((props) => propsBeforeLog.includes(props))).toEqual([true, true]);
 });
 
 test('a row shows the text of a note that starts with blank lines', async () => {

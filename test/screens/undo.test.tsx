@@ -127,7 +127,7 @@ test('Undo of a delete stays when the second tap of a double tap opens another e
   const { database } = await renderApp(`/entry/${entry.id}`, { entries: [otherEntry, entry] });
   await pressButton('Delete entry');
   await pressButton('Delete');
-  await pressButton(/^Type 3/);
+  await pressButton(/^Type 3 · Cracked/);
 
   await pressButton('Undo');
 

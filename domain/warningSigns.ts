@@ -16,7 +16,7 @@ const EMERGENCY_ADVICE = 'Get emergency help for heavy bleeding, severe pain or 
 
 const SINGLE_SIGN_WARNING: Warning = {
   title: 'Worth keeping an eye on',
-  message: `Blood, black, red or pale stool, or severe pain is often harmless as a one-off, and a doctor can check it. Get advice soon for black stool or bloody diarrhea. ${EMERGENCY_ADVICE}`,
+  message: `Blood, black, red or pale stool, or severe pain is often harmless as a one-off, and a doctor can check it. Get advice soon for black stool or bloody diarrhea.\n${EMERGENCY_ADVICE}`,
 };
 
 function hasBleeding(record: DayRecord | null): boolean {
@@ -41,7 +41,7 @@ function findBleedingWarning(weekDays: readonly DiaryDay[], todayKey: DayKey): W
     if (movementCount >= MIN_URGENT_BLOODY_MOVEMENT_COUNT) {
       return {
         title: `Blood in ${movementCount} movements ${dayName}`,
-        message: `Please get medical advice today. ${EMERGENCY_ADVICE}`,
+        message: `Please get medical advice today.\n${EMERGENCY_ADVICE}`,
       };
     }
   }
@@ -54,7 +54,7 @@ function findBleedingWarning(weekDays: readonly DiaryDay[], todayKey: DayKey): W
   }
   return {
     title: `Blood on ${dayCount} of the last 7 days`,
-    message: `Please tell your doctor or care team. ${EMERGENCY_ADVICE}`,
+    message: `Please tell your doctor or care team.\n${EMERGENCY_ADVICE}`,
   };
 }
 

@@ -34,7 +34,7 @@ function formatSymbol(degree: DayDegree, movementCount: number): string {
   }
   const count =
     movementCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : `${movementCount}×`;
-  return degree === 'normal' ? count : `${symbol}\u200A${count}`;
+  return degree === 'normal' ? count : `${symbol}\u2009${count}`;
 }
 
 interface DayTileProps {

@@ -30,7 +30,7 @@ function WelcomeCard() {
     <MessageCard
       icon="leaf-outline"
       title="Welcome to Fennel"
-      message="Log every time you go: one tap is enough. Everything stays on this phone, with no account and no cloud."
+      message="Log each time you go. It takes one tap. Everything stays on this phone, with no account and no cloud."
     >
       <Button variant="text" label="Restore a backup" onPress={pickFile} />
     </MessageCard>

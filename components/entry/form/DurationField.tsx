@@ -29,7 +29,6 @@ export function DurationField({ draft, onChange }: DurationFieldProps) {
         value={input[part]}
         placeholder="0"
         inputMode="numeric"
-        selectTextOnFocus
         errorMessage={isInvalid ? `Use a whole number up to ${MAX_DURATION_PARTS[part]}.` : null}
         onChangeText={(text) => onChange(applyDurationInput(draft, { ...input, [part]: text }))}
       />

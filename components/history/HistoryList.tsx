@@ -37,6 +37,7 @@ export function HistoryList({ header }: { header: ReactElement }) {
     <PagedList
       items={history?.pages.flatMap((page) => page.days)}
       query={query}
+      screenItemCount={3}
       header={header}
       getKey={(day) => day.dayKey}
       renderItem={(day) => <HistoryDay day={day} />}

@@ -1,12 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { SPACING } from '@/constants/layout';
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'contentContainerStyle'> {
+const MOUNTED_SCREEN_COUNT = 5;
+
+interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'contentContainerStyle'> {
   /** Undefined until the first page is loaded. */
   items: Item[] | undefined;
   query: {
@@ -15,6 +16,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'contentContai
     fetchNextPage: () => unknown;
     refetch: () => unknown;
   };
+  /** How many typical items fill a screen. They are mounted in batches of this size. */
+  screenItemCount: number;
   header: ReactElement;
   emptyState: ReactNode;
   getKey: (item: Item) => string;
@@ -25,6 +28,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'contentContai
 export function PagedList<Item>({
   items,
   query,
+  screenItemCount,
   header,
   emptyState,
   getKey,
@@ -32,14 +36,16 @@ export function PagedList<Item>({
   contentContainerStyle,
 }: PagedListProps<Item>) {
   const isLoaded = items !== undefined;
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const wasLoadedRef = useRef(isLoaded);
+  const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
 
   // Loading restarts at the first page, where the previous scroll offset is meaningless.
   useEffect(() => {
-    if (!isLoaded) {
+    if (wasLoadedRef.current && !isLoaded) {
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
+    wasLoadedRef.current = isLoaded;
   }, [isLoaded]);
 
   function loadNextPage() {
@@ -49,14 +55,16 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={screenItemCount}
+      maxToRenderPerBatch={screenItemCount}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentContainerStyle}

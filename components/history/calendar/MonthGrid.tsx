@@ -23,7 +23,7 @@ import { openDay } from '../DayHeading';
 
 /** A seventh, rounded down so that a full week does not wrap. */
 const COLUMN_WIDTH_PERCENT = 14.28;
-const SWATCH_SIZE = 14;
+const SWATCH_SIZE = 12;
 /** Each cell pads its tile by half of this, so that the touch targets leave no gap. */
 const TILE_GAP = 5;
 
@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.xs,
+    marginHorizontal: -SPACING.xs,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs / 2, maxWidth: '100%' },
   legendLabel: { marginStart: SPACING.xs / 2 },

@@ -30,7 +30,7 @@ const CELL_HEIGHT = TEXT_STYLES.iconLabel.lineHeight;
 /** A cell is a rectangle with a round stroke, which gives it its corners. */
 const CELL_STROKE_WIDTH = 4;
 const CELL_INSET = 2.75;
-const FUTURE_DAY_OPACITY = 0.4;
+const FUTURE_DAY_OPACITY = 0.6;
 const MAX_INITIAL_FONT_SCALE = 1.5;
 
 const CELL_COLORS: Record<DayDegree, ColorToken> = {

@@ -89,6 +89,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
     <PagedList
       items={pages && groupMatches(pages.map((page) => page.records))}
       query={query}
+      screenItemCount={6}
       getKey={(group) => `${group.dayKey}/${group.index}`}
       renderItem={(group) => <MatchGroupCard group={group} terms={terms} />}
       header={

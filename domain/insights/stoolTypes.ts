@@ -1,6 +1,5 @@
 import { computePercent, sumValues } from './rates';
 import { isHardType, isLooseType } from '../abnormality';
-import { countDaysBetween, type DayKey } from '../days';
 import { listMovements, type DiaryDay } from '../diaryDay';
 import { BRISTOL_TYPES, type BristolType } from '../entry';
 
@@ -18,15 +17,6 @@ export const STOOL_GROUP_LABELS: Record<StoolGroup, string> = {
 export interface StoolTypeCount {
   bristol: BristolType;
   movementCount: number;
-}
-
-export interface StoolTypePoint extends StoolTypeCount {
-  /** The number of calendar days after the first day of the range. */
-  dayIndex: number;
-}
-
-export function isNormalType(bristol: BristolType): boolean {
-  return !isHardType(bristol) && !isLooseType(bristol);
 }
 
 export function getStoolGroup(bristol: BristolType): StoolGroup {
@@ -56,26 +46,4 @@ export function countStoolTypes(days: readonly DiaryDay[]): StoolTypeCount[] {
     bristol,
     movementCount: movements.filter((movement) => movement.bristol === bristol).length,
   }));
-}
-
-/** Returns one point for each type that occurs on a day, so a day has at most 7 points. */
-export function listStoolTypePoints(
-  days: readonly DiaryDay[],
-  firstDayKey: DayKey,
-): StoolTypePoint[] {
-  return days.flatMap((day) => {
-    const dayIndex = countDaysBetween(firstDayKey, day.dayKey);
-    return countStoolTypes([day])
-      .filter((count) => count.movementCount > 0)
-      .map((count) => ({ ...count, dayIndex }));
-  });
-}
-
-/** Returns a function from `movementCount` to dot radius. The largest count gets `maxRadius`. */
-export function createDotRadiusScale(
-  points: readonly StoolTypePoint[],
-  maxRadius: number,
-): (movementCount: number) => number {
-  const maxMovementCount = Math.max(...points.map((point) => point.movementCount));
-  return (movementCount) => maxRadius * Math.cbrt(movementCount / maxMovementCount);
 }

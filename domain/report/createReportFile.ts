@@ -1,23 +1,12 @@
-import type { Period } from '@/domain/insights/frequency';
-
+import { renderDetailSections } from './detailSections';
 import { renderDiaryPages } from './diaryPages';
 import { html } from './html';
+import type { Report } from './report';
 import { STYLESHEET } from './stylesheet';
 import { renderSummaryPage } from './summaryPage';
-import type { Report, ReportOptions } from './types';
-import { listCalendarDayKeys } from '../days';
-import { getDay } from '../diaryDay';
-
-export const REPORT_DAY_COUNTS = [14, 30, 90];
 
 /** Returns the PDF's name and its source, an HTML document without external resources. */
-export function createReportFile({ days, frequency, longestGap }: Period, options: ReportOptions) {
-  const report: Report = {
-    ...options,
-    frequency,
-    longestGap,
-    days: listCalendarDayKeys(options.range).map((dayKey) => getDay(days, dayKey)),
-  };
+export function createReportFile(report: Report) {
   const { markup } = html`<!doctype html>
     <html lang="en">
       <head>
@@ -27,8 +16,8 @@ export function createReportFile({ days, frequency, longestGap }: Period, option
         ${STYLESHEET}
       </head>
       <body>
-        ${renderSummaryPage(report)} ${renderDiaryPages(report)}
+        ${[renderSummaryPage(report), renderDetailSections(report), renderDiaryPages(report)]}
       </body>
     </html>`;
-  return { fileName: `fennel-report-${options.range.lastDayKey}.pdf`, html: markup };
+  return { fileName: `fennel-report-${report.range.lastDayKey}.pdf`, html: markup };
 }

@@ -3,7 +3,7 @@ export interface Html {
   markup: string;
 }
 
-type HtmlValue = string | number | false | Html | HtmlValue[];
+export type HtmlValue = string | number | false | Html | HtmlValue[];
 
 function escapeText(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -22,4 +22,22 @@ function serializeValue(value: HtmlValue): string {
 /** A template tag that escapes strings, concatenates arrays and omits `false`. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
   return { markup: String.raw({ raw: literals }, ...values.map(serializeValue)) };
+}
+
+export function renderHeaderRow(labels: string[]): Html {
+  return html`<tr>
+    ${labels.map((label) => html`<th scope="col">${label}</th>`)}
+  </tr>`;
+}
+
+export function renderTableRow(label: HtmlValue, cells: HtmlValue[]): Html {
+  return html`<tr>
+    <th scope="row">${label}</th>
+    ${cells.map((cell) => html`<td>${cell}</td>`)}
+  </tr>`;
+}
+
+/** Isolates the user's `text`, so that a right-to-left script does not reorder its neighbours. */
+export function renderUserText(text: string): Html {
+  return html`<bdi>${text}</bdi>`;
 }

@@ -75,6 +75,4 @@ export const TRANSFER_STATES: Record<string, ScreenState> = {
     steps: [importValidCsv, 'Restore'],
     expectedText: 'Your diary is unchanged',
   },
-  report: { url: `/settings/report?${SAMPLE}`, expectedText: 'Create and share PDF' },
-  'report-empty': { url: '/settings/report', expectedText: 'Go to Home' },
 };

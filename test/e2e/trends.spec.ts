@@ -37,7 +37,7 @@ test('a change is marked, compared, deleted and brought back', async ({ page }) 
   await openTrends(page);
   await clickButton(page, 'Mark a change');
   await page.getByLabel('What changed?').fill('Cut out dairy');
-  await page.getByLabel('First day').fill('2026-11-20');
+  await page.getByLabel('First day', { exact: true }).fill('2026-11-20');
   await clickButton(page, 'Save');
 
   await clickButton(page, /^Cut out dairy/);

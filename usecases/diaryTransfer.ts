@@ -1,11 +1,29 @@
 import type { Repos } from '@/database/types';
+import type { DayRange } from '@/domain/days';
+import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
+import { countStoolTypes, type StoolTypeCount } from '@/domain/insights/stoolTypes';
+import { isEmptyDiary } from '@/domain/recordTypes';
 import type { Timestamp } from '@/domain/timestamps';
-import { createBackupFile } from '@/domain/transfer/backup/backupFormat';
+import {
+  createBackupFile,
+  pickPreferences,
+  type Preferences,
+} from '@/domain/transfer/backup/backupFormat';
 import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
-import { planMerge, type MergeSummary } from '@/domain/transfer/merge/planMerge';
-import type { ImportedDiary, TextFile } from '@/domain/transfer/types';
+import {
+  compareWithDiary,
+  listDifferingDays,
+  planImport,
+  type DifferingDay,
+  type Resolution,
+} from '@/domain/transfer/csv/planImport';
+import type { CsvRecords } from '@/domain/transfer/csv/records';
+import { planMerge, type MergePlan, type MergeSummary } from '@/domain/transfer/merge/planMerge';
+import type { FileKind, ImportedDiary, TextFile } from '@/domain/transfer/types';
 
-import { applyChange, readDiary } from './diaryRecords';
+import { applyChange, readDiary, revertChange } from './diaryRecords';
+
+const PREVIEW_DAY_COUNT = 3;
 
 export async function exportCsv(repos: Repos, now: Timestamp): Promise<TextFile> {
   return createCsvFile(await readDiary(repos), now);
@@ -15,12 +33,62 @@ export async function exportBackup(repos: Repos, now: Timestamp): Promise<TextFi
   return createBackupFile(await readDiary(repos), await repos.settingsRepo.readSettings(), now);
 }
 
-export async function previewImport(
+export interface BackupPreview {
+  summary: MergeSummary;
+  isDiaryEmpty: boolean;
+}
+
+export async function previewBackup(
   repos: Repos,
   file: ImportedDiary,
   now: Timestamp,
-): Promise<MergeSummary> {
-  return planMerge(await readDiary(repos), file, now).summary;
+): Promise<BackupPreview> {
+  const stored = await readDiary(repos);
+  return { summary: planMerge(stored, file, now).summary, isDiaryEmpty: isEmptyDiary(stored) };
+}
+
+export interface CsvPreview {
+  /** Null if the file holds no record. */
+  range: DayRange | null;
+  typeCounts: StoolTypeCount[];
+  /** Oldest first, as is `differingDays`. */
+  firstDays: DiaryDay[];
+  differingDays: DifferingDay[];
+  summaries: Record<Resolution, MergeSummary>;
+}
+
+export async function previewCsv(
+  repos: Repos,
+  records: CsvRecords,
+  now: Timestamp,
+): Promise<CsvPreview> {
+  const comparison = compareWithDiary(await readDiary(repos), records, now);
+  const differingDays = listDifferingDays(comparison);
+  const skip = planImport(comparison, 'skip', now).summary;
+  const summarize = (resolution: Resolution) =>
+    differingDays.length === 0 ? skip : planImport(comparison, resolution, now).summary;
+  const days = groupByDay(records).reverse();
+  const [firstDay] = days;
+  const lastDay = days.at(-1);
+
+  return {
+    range:
+      firstDay && lastDay ? { firstDayKey: firstDay.dayKey, lastDayKey: lastDay.dayKey } : null,
+    typeCounts: countStoolTypes(days),
+    firstDays: days.slice(0, PREVIEW_DAY_COUNT),
+    differingDays,
+    summaries: { useFile: summarize('useFile'), addNew: summarize('addNew'), skip },
+  };
+}
+
+export type ImportRequest =
+  | { kind: 'backup'; diary: ImportedDiary; includesPreferences: boolean }
+  | { kind: 'csv'; records: CsvRecords; resolution: Resolution };
+
+export interface ImportResult extends MergePlan {
+  kind: FileKind;
+  /** The preferences that a backup replaced, or null. */
+  previousPreferences: Preferences | null;
 }
 
 /**
@@ -29,14 +97,35 @@ export async function previewImport(
  */
 export async function applyImport(
   repos: Repos,
-  file: ImportedDiary,
+  request: ImportRequest,
   now: Timestamp,
   onProgress: (fraction: number) => void,
-): Promise<MergeSummary> {
-  const { change, preferences, summary } = planMerge(await readDiary(repos), file, now);
-  await applyChange(repos, change, onProgress);
-  if (preferences) {
-    await repos.settingsRepo.updateSettings(preferences);
+): Promise<ImportResult> {
+  const stored = await readDiary(repos);
+  const plan =
+    request.kind === 'backup'
+      ? planMerge(stored, request.diary, now)
+      : planImport(compareWithDiary(stored, request.records, now), request.resolution, now);
+  await applyChange(repos, plan.change, onProgress);
+
+  const preferences =
+    request.kind === 'backup' && request.includesPreferences && request.diary.preferences;
+  if (!preferences) {
+    return { ...plan, kind: request.kind, previousPreferences: null };
   }
-  return summary;
+  const previousPreferences = pickPreferences(await repos.settingsRepo.readSettings());
+  await repos.settingsRepo.updateSettings(preferences);
+  return { ...plan, kind: request.kind, previousPreferences };
+}
+
+/** Must run inside `runTransaction`. */
+export async function revertImport(
+  repos: Repos,
+  { change, previousPreferences }: ImportResult,
+): Promise<'reverted' | 'outdated'> {
+  const outcome = await revertChange(repos, change);
+  if (outcome === 'reverted' && previousPreferences) {
+    await repos.settingsRepo.updateSettings(previousPreferences);
+  }
+  return outcome;
 }

@@ -2,7 +2,7 @@ import { DayCard } from '@/components/entry/DayCard';
 import { RepeatMovementCard } from '@/components/entry/RepeatMovementCard';
 import { useQuickLog } from '@/components/entry/useEntrySaver';
 import { WarningSignNotice } from '@/components/entry/WarningSignNotice';
-import { usePickImportFile } from '@/components/transfer/usePickImportFile';
+import { usePickImportFile } from '@/components/transfer/useImportActions';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MessageCard } from '@/components/ui/MessageCard';
@@ -25,7 +25,7 @@ import { CompletenessNudge } from './CompletenessNudge';
 import { WeekCard } from './WeekCard';
 
 function WelcomeCard() {
-  const pickFile = usePickImportFile();
+  const pickFile = usePickImportFile('backup');
   return (
     <MessageCard
       icon="leaf-outline"

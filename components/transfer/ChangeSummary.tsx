@@ -3,6 +3,7 @@ import { RowContent } from '@/components/ui/RowContent';
 import { RECORD_NAMES, RECORD_TYPES } from '@/domain/recordTypes';
 import { formatCount } from '@/domain/text';
 import type { ChangeCounts, MergeSummary } from '@/domain/transfer/merge/planMerge';
+import type { FileKind } from '@/domain/transfer/types';
 
 const CHANGE_ROWS = [
   { countName: 'addedCount', icon: 'add', planned: 'To add', applied: 'Added' },
@@ -27,27 +28,35 @@ function describeSkippedRecords({ skippedCount, conflictCount }: ChangeCounts): 
   return conflictCount === skippedCount ? conflicts : `${conflicts} It already has the rest.`;
 }
 
-function describeChange(countName: CountName, counts: ChangeCounts): string | undefined {
+function describeChange(
+  countName: CountName,
+  counts: ChangeCounts,
+  kind: FileKind,
+): string | undefined {
+  const isBackup = kind === 'backup';
   switch (countName) {
     case 'addedCount':
       return undefined;
     case 'updatedCount':
-      return 'The file has a newer version.';
+      return isBackup ? 'The file has a newer version.' : 'With what the file says.';
     case 'removedCount':
-      return 'No-poop marks that an entry in the file replaces.';
+      return isBackup
+        ? 'No-poop days that an entry in the file replaces.'
+        : 'The file’s rows take their place.';
     case 'skippedCount':
-      return describeSkippedRecords(counts);
+      return isBackup ? describeSkippedRecords(counts) : 'Your diary keeps what it has.';
   }
 }
 
 interface CountsCardProps {
   label: string;
   counts: ChangeCounts;
+  kind: FileKind;
   phase: MergePhase;
   formatValue: (count: number) => string;
 }
 
-function CountsCard({ label, counts, phase, formatValue }: CountsCardProps) {
+function CountsCard({ label, counts, kind, phase, formatValue }: CountsCardProps) {
   const rows = CHANGE_ROWS.filter(({ countName }) => counts[countName] > 0);
   if (rows.length === 0) {
     return null;
@@ -60,7 +69,7 @@ function CountsCard({ label, counts, phase, formatValue }: CountsCardProps) {
           icon={row.icon}
           title={row[phase]}
           value={formatValue(counts[row.countName])}
-          description={describeChange(row.countName, counts)}
+          description={describeChange(row.countName, counts, kind)}
           isDestructive={row.countName === 'removedCount'}
         />
       ))}
@@ -68,7 +77,13 @@ function CountsCard({ label, counts, phase, formatValue }: CountsCardProps) {
   );
 }
 
-export function ChangeSummary({ summary, phase }: { summary: MergeSummary; phase: MergePhase }) {
+interface ChangeSummaryProps {
+  summary: MergeSummary;
+  kind: FileKind;
+  phase: MergePhase;
+}
+
+export function ChangeSummary({ summary, kind, phase }: ChangeSummaryProps) {
   return (
     <>
       {RECORD_NAMES.map((name) => (
@@ -76,19 +91,11 @@ export function ChangeSummary({ summary, phase }: { summary: MergeSummary; phase
           key={name}
           label={RECORD_TYPES[name].label}
           counts={summary[name]}
+          kind={kind}
           phase={phase}
           formatValue={(count) => formatCount(count, ...RECORD_TYPES[name].countNouns)}
         />
       ))}
-      {summary.restoresPreferences && (
-        <ListCard>
-          <RowContent
-            icon="options-outline"
-            title="Settings from the backup"
-            description="Reminders and appearance. A backup never holds the pattern lock."
-          />
-        </ListCard>
-      )}
     </>
   );
 }

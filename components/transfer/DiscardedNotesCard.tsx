@@ -1,21 +1,24 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { formatCount } from '@/domain/text';
 import type { DiscardedNote } from '@/domain/transfer/merge/planMerge';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 
-const INITIAL_NOTE_COUNT = 3;
-const NOTES_PER_PAGE = 20;
+import { usePagedItems } from './ImportScreen';
+
+const NOTES_PER_PAGE = 10;
 const SOURCE_LABELS = { diary: 'In your diary', file: 'In the file' };
 
 export function DiscardedNotesCard({ discardedNotes }: { discardedNotes: DiscardedNote[] }) {
   const { formatDate } = useDateFormatter();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_NOTE_COUNT);
+  const { visibleItems, moreButton } = usePagedItems(
+    discardedNotes,
+    NOTES_PER_PAGE,
+    'Show more notes',
+  );
   if (discardedNotes.length === 0) {
     return null;
   }
@@ -27,7 +30,7 @@ export function DiscardedNotesCard({ discardedNotes }: { discardedNotes: Discard
         title={`${formatCount(discardedNotes.length, 'note')} won’t be kept`}
         message="Where your diary and the file differ, only one version stays."
       />
-      {discardedNotes.slice(0, visibleCount).map(({ source, dayKey, notes }, index) => (
+      {visibleItems.map(({ source, dayKey, notes }, index) => (
         <View key={index}>
           <AppText variant="caption" color="foregroundMuted">
             {formatDate(dayKey, 'shortWithYear')} · {SOURCE_LABELS[source]}
@@ -35,13 +38,7 @@ export function DiscardedNotesCard({ discardedNotes }: { discardedNotes: Discard
           <AppText selectable>{notes}</AppText>
         </View>
       ))}
-      {visibleCount < discardedNotes.length && (
-        <Button
-          variant="text"
-          label="Show more notes"
-          onPress={() => setVisibleCount(visibleCount + NOTES_PER_PAGE)}
-        />
-      )}
+      {moreButton}
     </Card>
   );
 }

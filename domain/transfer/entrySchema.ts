@@ -93,7 +93,7 @@ function moveDetailsToNotes(noPoopEntry: NoPoopEntry): NoPoopEntry {
 }
 
 /** The two can differ by one day, if `occurredAt` was converted to another UTC offset. */
-export function isConsistentDayKey(dayKey: DayKey, occurredAt: Timestamp): boolean {
+function isConsistentDayKey(dayKey: DayKey, occurredAt: Timestamp): boolean {
   const localDayKey = getDayKey(occurredAt);
   return dayKey === localDayKey || Math.abs(countDaysBetween(dayKey, localDayKey)) === 1;
 }

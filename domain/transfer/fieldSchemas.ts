@@ -7,7 +7,8 @@ import { memoizeFunction } from '@/domain/memoize';
 import { countCharacters, formatCount } from '@/domain/text';
 import { createTimestamp, getDayKey, getEpochMs, type TimeZone } from '@/domain/timestamps';
 
-export const TIMESTAMP_PATTERN =
+export const MAX_DATE_LENGTH = 100;
+const TIMESTAMP_PATTERN =
   /^\d{4}-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:Z|[+-][01]\d:[0-5]\d)$/;
 const DAY_MESSAGE = 'It must be a real date, such as 2026-03-25.';
 const TIMESTAMP_MESSAGE = 'It must be a real date and time, such as 2026-03-25T07:42:00+01:00.';
@@ -31,26 +32,32 @@ export function createDateSchemas(timeZone: TimeZone) {
   }
 
   return {
-    dayKeySchema: v.pipe(v.string(DAY_MESSAGE), v.check(isDayKey, DAY_MESSAGE)),
+    dayKeySchema: v.pipe(
+      v.string(DAY_MESSAGE),
+      v.maxLength(MAX_DATE_LENGTH, DAY_MESSAGE),
+      v.check(isDayKey, DAY_MESSAGE),
+    ),
     timestampSchema: v.pipe(
       v.string(TIMESTAMP_MESSAGE),
+      v.maxLength(MAX_DATE_LENGTH, TIMESTAMP_MESSAGE),
       v.transform(normalizeTimestamp),
       v.check(isTimestamp, TIMESTAMP_MESSAGE),
     ),
   };
 }
 
+export const ID_PATTERN = /^\w[\w-]{0,99}$/;
 const ID_MESSAGE = 'It must be up to 100 letters, digits and hyphens.';
 const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** iOS's SQLite binding truncates text at NUL, and a lone surrogate has no UTF-8 encoding. */
-function sanitizeText(text: string): string {
+export function sanitizeText(text: string): string {
   return text
     .replaceAll('\0', '')
     .replace(SURROGATE_PATTERN, (match) => (match.length === 1 ? '\ufffd' : match));
 }
 
-export const idSchema = v.pipe(v.string(ID_MESSAGE), v.regex(/^\w[\w-]{0,99}$/, ID_MESSAGE));
+export const idSchema = v.pipe(v.string(ID_MESSAGE), v.regex(ID_PATTERN, ID_MESSAGE));
 export const severitySchema = v.picklist(SEVERITIES, 'It must be 0, 1, 2 or 3.');
 export const booleanSchema = v.boolean('It must be true or false.');
 

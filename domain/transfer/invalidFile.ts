@@ -1,32 +1,36 @@
 import * as v from 'valibot';
 
-const MAX_QUOTED_LENGTH = 40;
+const EXCERPT_PATTERN = /^.{0,40}/u;
 
 /** Aborts parsing. `message` is shown to the user. */
 export class InvalidFileError extends Error {}
 
-function describeValue(value: unknown): string {
+/** Returns the start of the first line of `text`, so that no text from a file can flood a screen. */
+export function truncateText(text: string): string {
+  const excerpt = EXCERPT_PATTERN.exec(text)?.[0] ?? '';
+  return excerpt === text ? text : `${excerpt}…`;
+}
+
+export function quoteValue(value: unknown): string {
   if (value === undefined || value === null || value === '') {
     return 'missing';
   }
-  const text = typeof value === 'string' ? value : JSON.stringify(value);
-  const excerpt = new RegExp(`^.{0,${MAX_QUOTED_LENGTH}}`, 'u').exec(text)?.[0] ?? '';
-  return excerpt === text ? `“${text}”` : `“${excerpt}…”`;
+  // Serializing a deeply nested value would overflow the stack.
+  if (typeof value === 'object') {
+    return Array.isArray(value) ? 'a list' : 'a group of values';
+  }
+  return `“${truncateText(typeof value === 'string' ? value : JSON.stringify(value))}”`;
 }
 
 /** Its message reads as "Row 3: pain is “9”. It must be 0, 1, 2 or 3." */
 export class InvalidValueError extends InvalidFileError {
   constructor(
-    readonly location: string,
+    location: string,
     readonly fieldName: string,
     readonly value: unknown,
     readonly reason: string,
   ) {
-    super(`${location}: ${fieldName} is ${describeValue(value)}. ${reason}`);
-  }
-
-  renameField(fieldName: string): InvalidValueError {
-    return new InvalidValueError(this.location, fieldName, this.value, this.reason);
+    super(`${location}: ${fieldName} is ${quoteValue(value)}. ${reason}`);
   }
 }
 

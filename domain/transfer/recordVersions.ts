@@ -35,6 +35,11 @@ export function hasEqualFields<Item>(
   );
 }
 
+/** Returns the earlier of the two. A future `updatedAt` would win over every later edit. */
+export function limitTimestamp(timestamp: Timestamp, now: Timestamp): Timestamp {
+  return compareTimestamps(timestamp, now) > 0 ? now : timestamp;
+}
+
 export function isNewerVersion<Item extends { updatedAt: Timestamp }>(
   { record, canOverwrite }: Imported<Item>,
   otherRecord: Item,

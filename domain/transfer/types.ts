@@ -1,4 +1,3 @@
-import type { DayKey } from '@/domain/days';
 import type { DiaryRecords, RecordName } from '@/domain/diary';
 import type { Timestamp, TimeZone } from '@/domain/timestamps';
 
@@ -17,7 +16,7 @@ export interface Imported<Item> {
 
 export type ImportedRecords = { [Name in RecordName]: Imported<DiaryRecords[Name]>[] };
 
-/** The validated content of a backup or a CSV file. */
+/** The validated content of a backup. */
 export interface ImportedDiary extends ImportedRecords {
   preferences: Preferences | null;
 }
@@ -25,32 +24,10 @@ export interface ImportedDiary extends ImportedRecords {
 /** `location` names the record in an error message, as "Row 3". */
 export type RecordValidator<Item> = (input: unknown, location: string) => Imported<Item>;
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export type FileKind = 'backup' | 'csv';
 
-/** A date cell with the day that it denotes in each order. */
-export type AmbiguousDate = { text: string } & Record<DateOrder, DayKey>;
-
-export interface ParseOptions {
+export interface ReadContext {
   now: Timestamp;
   /** The zone of times that have no offset or end in `Z`. */
   timeZone: TimeZone;
-  /** The user's answer to a `needsDateOrder` result. */
-  dateOrder?: DateOrder;
 }
-
-export interface IgnoredContent {
-  ignoredColumns: string[];
-  ignoredTags: string[];
-  /** The number of CSV rows that hold a date and nothing to import. */
-  ignoredRowCount: number;
-}
-
-export interface ParsedFile extends IgnoredContent {
-  status: 'parsed';
-  diary: ImportedDiary;
-}
-
-export type ParseResult =
-  | ParsedFile
-  | { status: 'needsDateOrder'; example: AmbiguousDate }
-  | { status: 'invalid'; message: string };

@@ -1,48 +1,127 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, isFulfilled, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { MergeSummary } from '@/domain/transfer/merge/planMerge';
+import type { ProtectedBackup } from '@/domain/transfer/backup/protectedBackup';
+import type { CsvDraft } from '@/domain/transfer/csv/csvDraft';
+import type { Resolution } from '@/domain/transfer/csv/planImport';
+import type { CsvRecords } from '@/domain/transfer/csv/records';
+import type { FileKind, ImportedDiary } from '@/domain/transfer/types';
 import type {
-  AmbiguousDate,
-  DateOrder,
-  IgnoredContent,
-  ImportedDiary,
-} from '@/domain/transfer/types';
+  BackupPreview,
+  CsvPreview,
+  ImportRequest,
+  ImportResult,
+} from '@/usecases/diaryTransfer';
+
+export interface MappingStep {
+  status: 'mapping';
+  draft: CsvDraft;
+  /** True while `draft.survey` still describes the previous columns. */
+  isSurveying: boolean;
+}
+
+export interface CsvPreviewStep {
+  status: 'csvPreview';
+  page: 'summary' | 'differingDays' | 'leftOutRows';
+  draft: CsvDraft;
+  /** If true, Back from the summary returns to the mapping step. */
+  followsMapping: boolean;
+  records: CsvRecords;
+  preview: CsvPreview;
+  resolution: Resolution | null;
+}
+
+export interface BackupPreviewStep extends BackupPreview {
+  status: 'backupPreview';
+  diary: ImportedDiary;
+  includesPreferences: boolean;
+}
 
 export type ImportStep =
-  | { status: 'reading'; bytes: Uint8Array; dateOrder?: DateOrder }
-  | { status: 'needsDateOrder'; bytes: Uint8Array; example: AmbiguousDate }
+  | { status: 'reading' }
   | { status: 'invalid'; message: string }
-  | { status: 'preview'; diary: ImportedDiary; ignored: IgnoredContent; summary: MergeSummary }
-  | { status: 'writing'; progress: number }
-  | { status: 'writeFailed'; diary: ImportedDiary }
-  | { status: 'complete'; summary: MergeSummary };
+  | { status: 'password'; backup: ProtectedBackup }
+  | MappingStep
+  | CsvPreviewStep
+  | BackupPreviewStep
+  | { status: 'writing' }
+  | { status: 'writeFailed'; request: ImportRequest }
+  | { status: 'complete'; result: ImportResult };
 
 interface ImportSession {
   fileName: string;
+  kind: FileKind;
   step: ImportStep;
+  /** The completed fraction of a `reading` or `writing` step. */
+  progress: number;
 }
 
-/** Holds the picked file until the user leaves the restore screen, so that it outlives a relock. */
-const initialState: { session: ImportSession | null } = { session: null };
+interface ImportState {
+  /** Holds the picked file until the user leaves its screen, so that it outlives a relock. */
+  session: ImportSession | null;
+  /** The last import, until the diary changes again. */
+  undoableImport: ImportResult | null;
+}
 
+const initialState: ImportState = { session: null, undoableImport: null };
+
+/** A write to the diary returns its `DiaryChange`, alone or as `change`, and a revert `reverted`. */
+function isDiaryWriteResult(result: unknown): boolean {
+  if (typeof result !== 'object' || result === null) {
+    return result === 'reverted';
+  }
+  return 'after' in result || ('change' in result && Boolean(result.change));
+}
+
+// Immer skips a frozen object, so the shallow `freeze` calls avoid a traversal of every row.
 export const importSlice = createSlice({
   name: 'fileImport',
   initialState,
   reducers: {
-    startImport: (_state, { payload }: PayloadAction<ImportSession>) => ({ session: payload }),
-    setImportStep(state, { payload }: PayloadAction<ImportStep>) {
+    startImport(state, { payload }: PayloadAction<Pick<ImportSession, 'fileName' | 'kind'>>) {
+      state.session = { ...payload, step: { status: 'reading' }, progress: 0 };
+    },
+    setImportStep(state, { payload: step }: PayloadAction<ImportStep>) {
       if (state.session) {
-        // Immer skips a frozen object, so this shallow freeze avoids a traversal of every row.
-        state.session.step = freeze(payload);
+        state.session.step = freeze(step);
+        state.session.progress = 0;
+      }
+      if (step.status === 'complete') {
+        state.undoableImport = freeze(step.result);
       }
     },
-    clearImport: () => initialState,
+    setImportProgress(state, { payload }: PayloadAction<number>) {
+      if (state.session) {
+        state.session.progress = payload;
+      }
+    },
+    clearImport(state) {
+      state.session = null;
+    },
+    clearUndoableImport(state) {
+      state.undoableImport = null;
+    },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(isFulfilled, (state, { type, payload }) => {
+      if (type.includes('Mutation') && isDiaryWriteResult(payload)) {
+        state.undoableImport = null;
+      }
+    }),
   selectors: {
     selectImportStep: ({ session }) => session?.step,
     selectImportFileName: ({ session }) => session?.fileName,
+    selectImportKind: ({ session }) => session?.kind ?? 'backup',
+    selectImportProgress: ({ session }) => session?.progress ?? 0,
+    selectUndoableImport: ({ undoableImport }) => undoableImport,
   },
 });
 
-export const { startImport, setImportStep, clearImport } = importSlice.actions;
-export const { selectImportStep, selectImportFileName } = importSlice.selectors;
+export const { startImport, setImportStep, setImportProgress, clearImport, clearUndoableImport } =
+  importSlice.actions;
+export const {
+  selectImportStep,
+  selectImportFileName,
+  selectImportKind,
+  selectImportProgress,
+  selectUndoableImport,
+} = importSlice.selectors;

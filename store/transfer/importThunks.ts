@@ -1,106 +1,247 @@
+import { MAX_PICKED_FILE_SIZE_BYTES } from '@/domain/transfer/backup/protectedBackup';
+import type { ColumnMapping } from '@/domain/transfer/csv/columnMapping';
 import {
+  createCsvDraft,
+  isFullyRecognized,
+  readDraftRecords,
+  type CsvDraft,
+} from '@/domain/transfer/csv/csvDraft';
+import { surveyRows } from '@/domain/transfer/csv/survey';
+import type { Answers } from '@/domain/transfer/csv/valueMapping';
+import { InvalidFileError } from '@/domain/transfer/invalidFile';
+import {
+  detectFileKind,
   FILE_TOO_LARGE_MESSAGE,
-  MAX_FILE_SIZE_BYTES,
   parseDiaryFile,
 } from '@/domain/transfer/parseDiaryFile';
-import type { DateOrder } from '@/domain/transfer/types';
+import { scaleProgress, type ReportProgress } from '@/domain/transfer/progress';
+import type { FileKind } from '@/domain/transfer/types';
 import type { Services } from '@/services/types';
-import { applyImport, previewImport } from '@/usecases/diaryTransfer';
+import {
+  applyImport,
+  previewBackup,
+  previewCsv,
+  revertImport,
+  type ImportRequest,
+  type ImportResult,
+} from '@/usecases/diaryTransfer';
 
-import { selectImportStep, setImportStep, startImport, type ImportStep } from './importSlice';
-import { api } from '../api';
+import {
+  clearUndoableImport,
+  selectImportStep,
+  setImportProgress,
+  setImportStep,
+  startImport,
+  type ImportStep,
+} from './importSlice';
+import { api, createQueryFn, defineDiaryMutation } from '../api';
 import type { AppThunk } from '../createAppStore';
 
-/** Resolves once the current state is on screen. A frame callback runs before its frame is drawn. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+/** How long a read may hold the JavaScript thread before the screen gets a turn. */
+const TIME_SLICE_MS = 50;
+
+const READ_FAILED_MESSAGE = 'Fennel could not compare this file with your diary. Try it again.';
+
+interface WriteImportArgument {
+  request: ImportRequest;
+  onProgress: (fraction: number) => void;
 }
 
-const READ_FAILED_STEP: ImportStep = {
-  status: 'invalid',
-  message: 'Fennel could not compare this file with your diary. Try it again.',
-};
+const { endpoints } = api.injectEndpoints({
+  endpoints: (build) => ({
+    writeImport: build.mutation<ImportResult, WriteImportArgument>({
+      queryFn: createQueryFn(({ request, onProgress }, { clock, database }) =>
+        database.runTransaction((repos) =>
+          applyImport(repos, request, clock.getTimestamp(), onProgress),
+        ),
+      ),
+      invalidatesTags: ['Diary', 'Settings'],
+    }),
+    revertImport: build.mutation<'reverted' | 'outdated', ImportResult>({
+      ...defineDiaryMutation(revertImport),
+      invalidatesTags: ['Diary', 'Settings'],
+    }),
+  }),
+});
 
-/** The result goes to the store, because on Android it can arrive after the app has locked. */
-export function pickImportFile(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { files }) => {
-    const { eraseCount } = getState().startup;
-    const result = await files.pickFile(MAX_FILE_SIZE_BYTES);
-    if (result.status === 'cancelled' || getState().startup.eraseCount !== eraseCount) {
-      return;
-    }
-    const step: ImportStep =
-      result.status === 'picked'
-        ? { status: 'reading', bytes: result.bytes }
-        : { status: 'invalid', message: FILE_TOO_LARGE_MESSAGE };
-    dispatch(startImport({ fileName: result.fileName, step }));
-  };
-}
+type ReadNextStep = (services: Services, reportProgress: ReportProgress) => Promise<ImportStep>;
 
-async function inspectFile(
-  { bytes, dateOrder }: Extract<ImportStep, { status: 'reading' }>,
-  { clock, database }: Services,
-): Promise<ImportStep> {
-  const options = { now: clock.getTimestamp(), timeZone: clock.getTimeZone(), dateOrder };
-  const result = parseDiaryFile(bytes, options);
-  if (result.status === 'invalid') {
-    return result;
-  }
-  if (result.status === 'needsDateOrder') {
-    return { ...result, bytes };
-  }
-  const { diary, ...ignored } = result;
-  const summary = await database.runQuery((repos) => previewImport(repos, diary, options.now));
-  return { status: 'preview', diary, ignored, summary };
-}
-
-/** Parsing blocks the JavaScript thread, so the caller mounts the busy state first. */
-export function readImportFile(): AppThunk<Promise<void>> {
+/** Shows `busyStep` until `readNextStep` resolves. Leaving that step cancels the read. */
+function runRead(busyStep: ImportStep, readNextStep: ReadNextStep): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
-    await waitForPaint();
-    const step = selectImportStep(getState());
-    if (step?.status !== 'reading') {
-      return;
+    const isCurrent = () => selectImportStep(getState()) === busyStep;
+    let sliceEndMs = 0;
+
+    async function reportProgress(fraction: number): Promise<void> {
+      if (services.clock.getEpochMs() < sliceEndMs) {
+        return;
+      }
+      if (!isCurrent()) {
+        throw new Error(`read cancelled at fraction ${fraction}`);
+      }
+      dispatch(setImportProgress(fraction));
+      await new Promise((resolve) => setTimeout(resolve));
+      sliceEndMs = services.clock.getEpochMs() + TIME_SLICE_MS;
     }
-    const nextStep = await inspectFile(step, services).catch(() => READ_FAILED_STEP);
-    // The user can leave and pick another file while the diary is read.
-    if (selectImportStep(getState()) === step) {
+
+    dispatch(setImportStep(busyStep));
+    const nextStep = await readNextStep(services, reportProgress).catch(
+      (error: unknown): ImportStep => ({
+        status: 'invalid',
+        message: error instanceof InvalidFileError ? error.message : READ_FAILED_MESSAGE,
+      }),
+    );
+    if (isCurrent()) {
       dispatch(setImportStep(nextStep));
     }
   };
 }
 
-export function setImportDateOrder(dateOrder: DateOrder): AppThunk {
-  return (dispatch, getState) => {
-    const step = selectImportStep(getState());
-    if (step?.status === 'needsDateOrder') {
-      dispatch(setImportStep({ status: 'reading', bytes: step.bytes, dateOrder }));
+async function readCsvPreview(
+  draft: CsvDraft,
+  followsMapping: boolean,
+  { clock, database }: Services,
+  reportProgress: ReportProgress,
+): Promise<ImportStep> {
+  const now = clock.getTimestamp();
+  const records = await readDraftRecords(
+    draft,
+    { now, timeZone: clock.getTimeZone() },
+    reportProgress,
+  );
+  const preview = await database.runQuery((repos) => previewCsv(repos, records, now));
+  return {
+    status: 'csvPreview',
+    page: 'summary',
+    draft,
+    followsMapping,
+    records,
+    preview,
+    resolution: null,
+  };
+}
+
+function readImportFile(bytes: Uint8Array): AppThunk<Promise<void>> {
+  return runRead({ status: 'reading' }, async (services, reportProgress) => {
+    const { clock, database } = services;
+    const now = clock.getTimestamp();
+    await reportProgress(0);
+    const parsedFraction = detectFileKind(bytes) === 'csv' ? 0.25 : 1;
+    const file = await parseDiaryFile(
+      bytes,
+      clock.getTimeZone(),
+      scaleProgress(reportProgress, 0, parsedFraction),
+    );
+
+    switch (file.kind) {
+      case 'protectedBackup':
+        return { status: 'password', backup: file.backup };
+      case 'backup': {
+        const preview = await database.runQuery((repos) => previewBackup(repos, file.diary, now));
+        const includesPreferences = preview.isDiaryEmpty && file.diary.preferences !== null;
+        return { status: 'backupPreview', diary: file.diary, ...preview, includesPreferences };
+      }
+      case 'csv': {
+        const draft = await createCsvDraft(
+          file.tables,
+          now,
+          scaleProgress(reportProgress, parsedFraction, 0.5),
+        );
+        return isFullyRecognized(draft)
+          ? readCsvPreview(draft, false, services, scaleProgress(reportProgress, 0.5, 1))
+          : { status: 'mapping', draft, isSurveying: false };
+      }
+    }
+  });
+}
+
+/**
+ * The result goes to the store, because on Android it can arrive after the app has locked.
+ * `expectedKind` words the refusal of a file that is too large to look into.
+ */
+export function pickImportFile(expectedKind: FileKind): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { files }) => {
+    const { eraseCount } = getState().startup;
+    const result = await files.pickFile(MAX_PICKED_FILE_SIZE_BYTES);
+    if (result.status === 'cancelled' || getState().startup.eraseCount !== eraseCount) {
+      return;
+    }
+    const { fileName } = result;
+    if (result.status === 'picked') {
+      dispatch(startImport({ fileName, kind: detectFileKind(result.bytes) }));
+      void dispatch(readImportFile(result.bytes));
+    } else {
+      dispatch(startImport({ fileName, kind: expectedKind }));
+      dispatch(setImportStep({ status: 'invalid', message: FILE_TOO_LARGE_MESSAGE }));
     }
   };
 }
 
-export function writeImportFile(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { clock, database, haptics }) => {
-    const step = selectImportStep(getState());
-    if (step?.status !== 'preview' && step?.status !== 'writeFailed') {
-      return;
+/** The user can leave `passwordStep` while the key is derived, which drops the result. */
+export function readDecryptedBackup(passwordStep: ImportStep, bytes: Uint8Array): AppThunk {
+  return (dispatch, getState) => {
+    if (selectImportStep(getState()) === passwordStep) {
+      void dispatch(readImportFile(bytes));
     }
-    const { diary } = step;
-    const setProgress = (progress: number) =>
-      dispatch(setImportStep({ status: 'writing', progress }));
+  };
+}
 
-    setProgress(0);
-    await waitForPaint();
-    try {
-      const summary = await database.runTransaction((repos) =>
-        applyImport(repos, diary, clock.getTimestamp(), setProgress),
-      );
-      dispatch(setImportStep({ status: 'complete', summary }));
-    } catch {
-      dispatch(setImportStep({ status: 'writeFailed', diary }));
+/** Shows the new columns at once, and their questions when the rows are surveyed. */
+export function changeColumnMapping(
+  draft: CsvDraft,
+  mapping: ColumnMapping,
+): AppThunk<Promise<void>> {
+  return runRead(
+    { status: 'mapping', draft: { ...draft, mapping }, isSurveying: true },
+    async ({ clock }, reportProgress) => {
+      const survey = await surveyRows(mapping, clock.getTimestamp(), reportProgress);
+      return { status: 'mapping', draft: { ...draft, mapping, survey }, isSurveying: false };
+    },
+  );
+}
+
+export function answerQuestions(draft: CsvDraft, answers: Answers) {
+  const answeredDraft = { ...draft, answers: { ...draft.answers, ...answers } };
+  return setImportStep({ status: 'mapping', draft: answeredDraft, isSurveying: false });
+}
+
+export function previewCsvDraft(draft: CsvDraft): AppThunk<Promise<void>> {
+  return runRead({ status: 'reading' }, (services, reportProgress) =>
+    readCsvPreview(draft, true, services, reportProgress),
+  );
+}
+
+export function writeImport(request: ImportRequest): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { haptics }) => {
+    if (selectImportStep(getState())?.status === 'writing') {
       return;
     }
-    dispatch(api.util.invalidateTags(['Diary', 'Settings']));
-    haptics.playImpact();
+    const busyStep: ImportStep = { status: 'writing' };
+    const onProgress = (fraction: number) => void dispatch(setImportProgress(fraction));
+    dispatch(setImportStep(busyStep));
+    const { data: result } = await dispatch(
+      endpoints.writeImport.initiate({ request, onProgress }, { track: false }),
+    );
+    // An erase during the write ends the session, and must leave nothing to undo.
+    if (selectImportStep(getState()) !== busyStep) {
+      return;
+    }
+    dispatch(
+      setImportStep(result ? { status: 'complete', result } : { status: 'writeFailed', request }),
+    );
+    if (result) {
+      haptics.playImpact();
+    }
+  };
+}
+
+/** Rejects if the write fails, in which case the import stays undoable. */
+export function undoImport(result: ImportResult): AppThunk<Promise<'reverted' | 'outdated'>> {
+  return async (dispatch) => {
+    const outcome = await dispatch(
+      endpoints.revertImport.initiate(result, { track: false }),
+    ).unwrap();
+    dispatch(clearUndoableImport());
+    return outcome;
   };
 }

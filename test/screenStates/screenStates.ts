@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { DAY_STATES } from './dayStates';
-import { HISTORY_STATES } from './historyStates';
 import { FOOD_STATES } from './foodStates';
+import { HISTORY_STATES } from './historyStates';
+import { IMPORT_STATES } from './importStates';
 import { LOGGING_STATES } from './loggingStates';
 import { PRIVACY_STATES } from './privacyStates';
 import { NOW, waitForTransitions, type ScreenState } from './stateActions';
@@ -18,6 +19,7 @@ export const SCREEN_STATES = {
   ...FOOD_STATES,
   ...PRIVACY_STATES,
   ...TRANSFER_STATES,
+  ...IMPORT_STATES,
   ...TREND_STATES,
 };
 

@@ -3,9 +3,8 @@ import { mapRecordNames, RECORD_TYPES } from '@/domain/recordTypes';
 import { readDiary, writeRecords } from '@/usecases/diaryRecords';
 import { applyImport } from '@/usecases/diaryTransfer';
 
-import { parseValidFile } from './diaryFiles';
+import { NOW, parseBackupText, readCsv } from './diaryFiles';
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
-import { NOW } from '../screenStates/stateActions';
 
 /** Property tests open hundreds of databases, and would spend most of their time in fsync. */
 export function createUnsyncedDriver() {
@@ -42,7 +41,16 @@ export function readSettings(database) {
   return database.runQuery(({ settingsRepo }) => settingsRepo.readSettings());
 }
 
-export function importFile(database, content: string, onProgress = jest.fn()) {
-  const file = parseValidFile(content);
-  return database.runTransaction((repos) => applyImport(repos, file, NOW, onProgress));
+/** Imports a backup or a CSV file. `options` also takes the choices of `readCsv`. */
+export async function importFile(database, content: string, options = {}) {
+  const {
+    resolution = 'skip',
+    includesPreferences = true,
+    now = NOW,
+    onProgress = jest.fn(),
+  } = options;
+  const request = content.startsWith('{')
+    ? { kind: 'backup', diary: await parseBackupText(content), includesPreferences }
+    : { kind: 'csv', records: await readCsv(content, options), resolution };
+  return database.runTransaction((repos) => applyImport(repos, request, now, onProgress));
 }

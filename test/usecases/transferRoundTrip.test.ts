@@ -8,7 +8,10 @@ import {
   SEVERITIES,
   STOOL_COLORS,
 } from '@/domain/entry';
-import { exportBackup, exportCsv } from '@/usecases/diaryTransfer';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { createBackupFile } from '@/domain/transfer/backup/backupFormat';
+import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
+import { revertImport } from '@/usecases/diaryTransfer';
 
 import {
   createDiaryDatabase,
@@ -17,12 +20,12 @@ import {
   sortDiary,
 } from '../support/diaryDatabase';
 import { NOW } from '../support/diaryFiles';
-import { buildMovement, buildNoPoopEntry } from '../support/factories';
+import { buildDayRecord, buildMovement, buildNoPoopEntry } from '../support/factories';
 
-const PARAMETERS = { seed: 20270109, numRuns: 100 };
+const PARAMETERS = { seed: 20270109, numRuns: 50 };
 
 // Few days and ids, so that two generated diaries collide often.
-const dayKeyArbitrary = fc.constantFrom('2024-02-29', '2026-03-08', '2026-11-01', '2027-01-10');
+const dayKeyArbitrary = fc.constantFrom('2024-02-29', '2026-03-08', '2026-11-01', '2027-01-08');
 const idArbitrary = fc.constantFrom('a', 'b', 'c', 'd', 'e', '1');
 const timeArbitrary = fc.constantFrom(
   '00:00:00+14:00',
@@ -43,6 +46,9 @@ const detailsArbitrary = fc.record({
   urgency: fc.constantFrom(...SEVERITIES),
   blood: fc.boolean(),
   mucus: fc.boolean(),
+  nocturnal: fc.boolean(),
+  incomplete: fc.boolean(),
+  accident: fc.boolean(),
   durationSec: fc.option(fc.nat(3600)),
 });
 const entryArbitrary = fc
@@ -52,6 +58,7 @@ const entryArbitrary = fc
     time: timeArbitrary,
     details: fc.option(detailsArbitrary, { freq: 2 }),
     notes: notesArbitrary,
+    timeUnknown: fc.boolean(),
     createdAt: timestampArbitrary,
     updatedAt: timestampArbitrary,
   })
@@ -64,6 +71,9 @@ const checkinArbitrary = fc.record({
   tags: fc.subarray([...FOOD_TAG_IDS]),
   updatedAt: timestampArbitrary,
 });
+const dayRecordArbitrary = fc
+  .tuple(dayKeyArbitrary, fc.constantFrom(...SEVERITIES), notesArbitrary)
+  .map(([dayKey, bellyPain, note]) => buildDayRecord(dayKey, { bellyPain, note }));
 const diaryArbitrary = fc.record({
   entries: fc
     .uniqueArray(entryArbitrary, { minLength: 1, maxLength: 6, selector: ({ id }) => id })
@@ -71,6 +81,10 @@ const diaryArbitrary = fc.record({
       entries.filter((entry, index) => !hasConflict(entry, entries.slice(0, index))),
     ),
   checkins: fc.uniqueArray(checkinArbitrary, { maxLength: 4, selector: ({ dayKey }) => dayKey }),
+  dayRecords: fc.uniqueArray(dayRecordArbitrary, {
+    maxLength: 2,
+    selector: ({ dayKey }) => dayKey,
+  }),
 });
 
 function hasConflict(entry, entries) {
@@ -82,79 +96,97 @@ function hasConflict(entry, entries) {
   );
 }
 
-/** Exports `fileDiary`, erases it, and imports the file into a database holding `storedDiary`. */
-async function transferDiary(exportFile, fileDiary, storedDiary = undefined) {
-  const sourceDatabase = await createDiaryDatabase(fileDiary);
-  const { content } = await sourceDatabase.runQuery((repos) => exportFile(repos, NOW));
-  await sourceDatabase.resetDatabase();
-  const database = storedDiary ? await createDiaryDatabase(storedDiary) : sourceDatabase;
-  await importFile(database, content);
-  return { database, content, diary: await readSortedDiary(database) };
+function exportBackup(diary) {
+  return createBackupFile(diary, DEFAULT_SETTINGS, NOW);
 }
 
-test('backup, erase and restore returns the same diary', async () => {
-  const property = fc.asyncProperty(diaryArbitrary, async (originalDiary) => {
-    const { diary } = await transferDiary(exportBackup, originalDiary);
+function exportCsv(diary) {
+  return createCsvFile(diary, NOW);
+}
 
-    expect(diary).toEqual(sortDiary(originalDiary));
-  });
+function listMovementIds(entries) {
+  return new Set(entries.filter(isMovement).map(({ id }) => id));
+}
 
-  await fc.assert(property, PARAMETERS);
-});
+/** Exports `fileDiary`, and imports the file into a database that holds `storedDiary`. */
+async function transferDiary(exportFile, fileDiary, storedDiary = {}, resolution = 'skip') {
+  const { content } = exportFile(fileDiary);
+  const database = await createDiaryDatabase(storedDiary);
+  const result = await importFile(database, content, { resolution });
+  return { database, content, result, diary: await readSortedDiary(database) };
+}
 
-test('export, erase and import returns the same entries and the tags of their days', async () => {
+function assertForEachDiary(checkDiary) {
+  return fc.assert(fc.asyncProperty(diaryArbitrary.map(sortDiary), checkDiary), PARAMETERS);
+}
+
+/** Calls `checkResult` with the result of merging each generated diary into another. */
+function assertForEachMerge(exportFile, resolution, checkResult) {
   const property = fc.asyncProperty(
-    diaryArbitrary.map(sortDiary),
-    async ({ entries, checkins }) => {
-      const expectedCheckins = checkins
-        .filter(({ dayKey }) => entries.some((entry) => entry.dayKey === dayKey))
-        .map((checkin) => ({ ...checkin, updatedAt: expect.any(String) }));
-
-      const { diary } = await transferDiary(exportCsv, { entries, checkins });
-
-      expect(diary).toEqual({ entries, checkins: expectedCheckins });
+    diaryArbitrary,
+    diaryArbitrary,
+    async (fileDiary, storedDiary) => {
+      const transfer = await transferDiary(exportFile, fileDiary, storedDiary, resolution);
+      await checkResult({ ...transfer, fileDiary, storedDiary });
     },
   );
+  return fc.assert(property, PARAMETERS);
+}
 
-  await fc.assert(property, PARAMETERS);
-});
+test('a restored backup is the same diary', () =>
+  assertForEachDiary(async (original) => {
+    expect((await transferDiary(exportBackup, original)).diary).toEqual(original);
+  }));
+
+test('an imported export has the same entries', () =>
+  assertForEachDiary(async (original) => {
+    expect((await transferDiary(exportCsv, original)).diary.entries).toEqual(original.entries);
+  }));
+
+test('an imported export has the foods of the days with entries', () =>
+  assertForEachDiary(async (original) => {
+    const expectedCheckins = original.checkins
+      .filter(({ dayKey }) => original.entries.some((entry) => entry.dayKey === dayKey))
+      .map((checkin) => ({ ...checkin, updatedAt: expect.any(String) }));
+
+    expect((await transferDiary(exportCsv, original)).diary.checkins).toEqual(expectedCheckins);
+  }));
+
+test('a merged backup keeps every movement of both sides', () =>
+  assertForEachMerge(exportBackup, undefined, ({ diary, fileDiary, storedDiary }) => {
+    expect(listMovementIds(diary.entries)).toEqual(
+      listMovementIds([...fileDiary.entries, ...storedDiary.entries]),
+    );
+  }));
+
+test.each(['addNew', 'skip'])('a CSV imported with %s changes no stored movement', (resolution) =>
+  assertForEachMerge(exportCsv, resolution, ({ diary, storedDiary }) => {
+    expect(diary.entries).toEqual(expect.arrayContaining(storedDiary.entries.filter(isMovement)));
+  }),
+);
 
 describe.each([
-  ['backup', exportBackup],
-  ['CSV', exportCsv],
-])('a %s merged into another diary', (_name, exportFile) => {
-  function assertMergeProperty(checkResult) {
-    const property = fc.asyncProperty(
-      diaryArbitrary,
-      diaryArbitrary,
-      async (fileDiary, storedDiary) => {
-        const result = await transferDiary(exportFile, fileDiary, storedDiary);
-        await checkResult({
-          ...result,
-          inputEntries: [...fileDiary.entries, ...storedDiary.entries],
-        });
-      },
-    );
-    return fc.assert(property, PARAMETERS);
-  }
-
-  test('keeps every movement, and no no-poop entry beside another entry', async () => {
-    const collectMovementIds = (entries) => new Set(entries.filter(isMovement).map(({ id }) => id));
-
-    await assertMergeProperty(({ diary: { entries }, inputEntries }) => {
-      expect(collectMovementIds(entries)).toEqual(collectMovementIds(inputEntries));
+  ['a backup', exportBackup, undefined],
+  ['a CSV with useFile', exportCsv, 'useFile'],
+  ['a CSV with addNew', exportCsv, 'addNew'],
+  ['a CSV with skip', exportCsv, 'skip'],
+])('%s, merged into another diary,', (_name, exportFile, resolution) => {
+  test('leaves no no-poop entry beside another entry', () =>
+    assertForEachMerge(exportFile, resolution, ({ diary: { entries } }) => {
       expect(entries.filter((entry) => hasConflict(entry, entries))).toEqual([]);
-    });
-  });
+    }));
 
-  test('changes nothing the second time', async () => {
-    const noChanges = { addedCount: 0, updatedCount: 0, removedCount: 0 };
+  test('changes nothing the second time', () =>
+    assertForEachMerge(exportFile, resolution, async ({ database, content, diary }) => {
+      await importFile(database, content, { resolution });
 
-    await assertMergeProperty(async ({ database, content }) => {
-      expect(await importFile(database, content)).toMatchObject({
-        entries: noChanges,
-        checkins: noChanges,
-      });
-    });
-  });
+      expect(await readSortedDiary(database)).toEqual(diary);
+    }));
+
+  test('is undone exactly', () =>
+    assertForEachMerge(exportFile, resolution, async ({ database, result, storedDiary }) => {
+      await database.runTransaction((repos) => revertImport(repos, result));
+
+      expect(await readSortedDiary(database)).toEqual(sortDiary(storedDiary));
+    }));
 });

@@ -1,13 +1,14 @@
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { CreateBackupCard } from '@/components/transfer/CreateBackupCard';
-import { usePickImportFile } from '@/components/transfer/usePickImportFile';
+import { usePickImportFile, useUndoImport } from '@/components/transfer/useImportActions';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 
 export default function BackupRoute() {
-  // Both rows open the same picker, because the content of a file decides its format.
-  const pickFile = usePickImportFile();
+  const pickBackup = usePickImportFile('backup');
+  const pickCsv = usePickImportFile('csv');
+  const undoAction = useUndoImport();
   return (
     <StackScreen header={<StackHeader title="Back up and restore" />}>
       <CreateBackupCard />
@@ -16,14 +17,22 @@ export default function BackupRoute() {
           icon="download-outline"
           title="Restore a backup"
           description="Adds a Fennel backup to this diary. You see what will change first."
-          onPress={pickFile}
+          onPress={pickBackup}
         />
         <ListRow
           icon="grid-outline"
           title="Import a CSV"
-          description="A Fennel export, or a spreadsheet with “date” and “type” columns."
-          onPress={pickFile}
+          description="A diary from a spreadsheet, another app or Fennel."
+          onPress={pickCsv}
         />
+        {undoAction && (
+          <ListRow
+            icon="arrow-undo-outline"
+            title={undoAction.label}
+            description="Possible until your diary changes or Fennel closes."
+            onPress={undoAction.onPress}
+          />
+        )}
       </ListCard>
     </StackScreen>
   );

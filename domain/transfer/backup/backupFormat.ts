@@ -31,13 +31,17 @@ export const preferencesSchema = v.message(
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
+export function pickPreferences(settings: Settings): Preferences {
+  return v.parse(preferencesSchema, settings);
+}
+
 export function createBackupFile(diary: Diary, settings: Settings, now: Timestamp): TextFile {
   const backup = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     createdAt: now,
     ...diary,
-    settings: v.parse(preferencesSchema, settings),
+    settings: pickPreferences(settings),
   };
   return { name: `fennel-backup-${getDayKey(now)}.json`, content: JSON.stringify(backup) };
 }

@@ -6,11 +6,43 @@ import type { DietCheckin } from '@/domain/diet';
 import { sortEntries, type Entry } from '@/domain/entry';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
 
-import { EXPORT_COLUMNS } from './columns';
-import { FORMULA_PATTERN } from './formulaEscape';
 import type { TextFile } from '../types';
 
+const EXPORT_COLUMNS = [
+  'id',
+  'kind',
+  'occurredAt',
+  'dayKey',
+  'bristol',
+  'color',
+  'pain',
+  'strain',
+  'urgency',
+  'blood',
+  'mucus',
+  'notes',
+  'durationSec',
+  'abnormal',
+  'dietLogged',
+  'tags',
+  'createdAt',
+  'updatedAt',
+  'nocturnal',
+  'incomplete',
+  'accident',
+  'bloodAmount',
+  'timeUnknown',
+] as const;
+
 const LINE_ENDING = '\r\n';
+
+/** Spreadsheets run such text as a formula. The apostrophe is included to keep escaping reversible. */
+export const FORMULA_PATTERN = /^[=+\-@'\t\r]/;
+
+/** Removes the apostrophe that the export puts before text that matches `FORMULA_PATTERN`. */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text.slice(1)) ? text.slice(1) : text;
+}
 
 function formatRow(entry: Entry, checkin: DietCheckin | undefined): string {
   const values = {

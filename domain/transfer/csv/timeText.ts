@@ -1,3 +1,6 @@
+import { parseUtc } from '@/domain/dayjs';
+import { MS_PER_SECOND, SECONDS_PER_DAY } from '@/domain/timestamps';
+
 export interface ClockTime {
   /** `HH:mm:ss` */
   time: string;
@@ -11,15 +14,23 @@ const CLOCK_PATTERN = /(\d\d?)(?:[:.h]?([0-5]\d)(?:[:.]([0-5]\d)(?:[.,]\d+)?)?)?
 const PERIOD_PATTERN = /(?:([ap])\.?m?\.?)?/;
 const OFFSET_PATTERN = /(z|utc|gmt)?(?:([+-][01]\d):?([0-5]\d)?)?/;
 const TIME_PATTERN = new RegExp(
-  `^${CLOCK_PATTERN.source}\\s*${PERIOD_PATTERN.source}\\s*${OFFSET_PATTERN.source}$`,
+  `^${CLOCK_PATTERN.source} ?${PERIOD_PATTERN.source} ?${OFFSET_PATTERN.source}$`,
 );
+
+/** A spreadsheet saves a time cell that lost its format as a fraction of a day. */
+const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
+/** Also fits hours and minutes: "0.25" as 00:25, and "0.5" as 00:50 without its trailing zero. */
+const AMBIGUOUS_FRACTION_PATTERN = /^0[.,](0[1-9]|[1-5]\d?)$/;
 
 function convertTo24Hour(hour: number, period: string | undefined): number | null {
   if (period === undefined) {
     return hour < 2 * HOURS_PER_PERIOD ? hour : null;
   }
   const periodStart = period === 'p' ? HOURS_PER_PERIOD : 0;
-  return hour <= HOURS_PER_PERIOD ? periodStart + (hour % HOURS_PER_PERIOD) : null;
+  // "19:30 PM" is redundant, and "19:30 AM" contradictory.
+  return hour < periodStart + HOURS_PER_PERIOD || hour === HOURS_PER_PERIOD
+    ? periodStart + (hour % HOURS_PER_PERIOD)
+    : null;
 }
 
 /**
@@ -28,7 +39,12 @@ function convertTo24Hour(hour: number, period: string | undefined): number | nul
  */
 export function parseTimeText(text: string): ClockTime | null {
   const [, hourText, minute, second, period, utcName, offsetHour, offsetMinute] =
-    TIME_PATTERN.exec(text.toLowerCase().replace(/^noon$/, '12:00')) ?? [];
+    TIME_PATTERN.exec(
+      text
+        .toLowerCase()
+        .replace(/\s+/g, ' ')
+        .replace(/^noon$/, '12:00'),
+    ) ?? [];
   const hour = convertTo24Hour(Number(hourText), period);
   if (hour === null || (minute === undefined && period === undefined)) {
     return null;
@@ -41,4 +57,21 @@ export function parseTimeText(text: string): ClockTime | null {
   // "07:30-07:45" is a time range, not a time with an offset.
   const isRange = second === undefined && utcName === undefined && offsetHour.startsWith('-');
   return isRange ? null : { time, offset: `${offsetHour}:${offsetMinute ?? '00'}` };
+}
+
+/** Converts "0.3125" to "07:30:00". Returns `text` unchanged if it is not a fraction of a day. */
+export function convertDayFraction(text: string): string {
+  if (!DAY_FRACTION_PATTERN.test(text)) {
+    return text;
+  }
+  const secondCount = Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY);
+  return parseUtc(Math.min(secondCount, SECONDS_PER_DAY - 1) * MS_PER_SECOND).format('HH:mm:ss');
+}
+
+/** Returns both readings of an ambiguous `text` as `HH:mm`, or null if it is not ambiguous. */
+export function listAmbiguousTimes(text: string): string[] | null {
+  const minute = AMBIGUOUS_FRACTION_PATTERN.exec(text)?.[1];
+  return minute === undefined
+    ? null
+    : [`00:${minute.padEnd(2, '0')}`, convertDayFraction(text).slice(0, 'HH:mm'.length)];
 }

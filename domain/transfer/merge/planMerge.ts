@@ -1,14 +1,7 @@
 import type { DayKey } from '@/domain/days';
 import type { Diary, DiaryChange, DiaryRecords, RecordName } from '@/domain/diary';
-import {
-  isEmptyDiary,
-  mapRecordNames,
-  RECORD_NAMES,
-  RECORD_TYPES,
-  type RecordType,
-} from '@/domain/recordTypes';
-import type { Timestamp } from '@/domain/timestamps';
-import type { Preferences } from '@/domain/transfer/backup/backupFormat';
+import { mapRecordNames, RECORD_NAMES, RECORD_TYPES, type RecordType } from '@/domain/recordTypes';
+import { compareTimestamps, type Timestamp } from '@/domain/timestamps';
 import { hasEqualFields } from '@/domain/transfer/recordVersions';
 import type { Imported, ImportedDiary, ImportedRecords } from '@/domain/transfer/types';
 
@@ -17,7 +10,7 @@ import { mergeNewestRecords } from './mergeRecords';
 export interface ChangeCounts {
   addedCount: number;
   updatedCount: number;
-  /** Only no-poop entries are ever removed. */
+  /** A restore removes only no-poop entries. */
   removedCount: number;
   /** The number of records in the file that are not written. */
   skippedCount: number;
@@ -34,13 +27,10 @@ export interface DiscardedNote {
 
 export interface MergeSummary extends Record<RecordName, ChangeCounts> {
   discardedNotes: DiscardedNote[];
-  restoresPreferences: boolean;
 }
 
 export interface MergePlan {
   change: DiaryChange;
-  /** Null unless the file has preferences and the diary is empty. */
-  preferences: Preferences | null;
   summary: MergeSummary;
 }
 
@@ -76,23 +66,53 @@ function listDiscardedNotes<Item>(
   );
 }
 
+export function countChanges<Item>(
+  getKey: (record: Item) => string,
+  before: readonly Item[],
+  after: readonly Item[],
+  fileCount: number,
+): ChangeCounts {
+  const beforeKeys = new Set(before.map(getKey));
+  const updatedCount = after.filter((record) => beforeKeys.has(getKey(record))).length;
+  return {
+    addedCount: after.length - updatedCount,
+    updatedCount,
+    removedCount: before.length - updatedCount,
+    skippedCount: fileCount - after.length,
+    conflictCount: 0,
+  };
+}
+
 function planRecords<Item extends { updatedAt: Timestamp }>(
   recordType: RecordType<Item>,
   storedRecords: readonly Item[],
-  fileVersions: readonly Imported<Item>[],
+  datedVersions: readonly Imported<Item>[],
+  now: Timestamp,
 ): RecordPlan<Item> {
   const { getKey, contentFields, mergeRecords } = recordType;
+  const storedByKey = new Map(storedRecords.map((record) => [getKey(record), record]));
+  const fileVersions = datedVersions.map((version) => {
+    const { record, canOverwrite } = version;
+    if (compareTimestamps(record.updatedAt, now) <= 0) {
+      return version;
+    }
+    // A future `updatedAt` counts as now, but does not make a second restore rewrite the record.
+    const storedRecord = storedByKey.get(getKey(record));
+    const isStored = storedRecord && hasEqualFields(record, storedRecord, contentFields);
+    return {
+      record: { ...record, updatedAt: isStored ? storedRecord.updatedAt : now },
+      canOverwrite,
+    };
+  });
   const mergedByKey =
     mergeRecords?.(storedRecords, fileVersions) ??
     mergeNewestRecords(storedRecords, fileVersions, getKey);
-  const storedByKey = new Map(storedRecords.map((record) => [getKey(record), record]));
   const fileRecords = fileVersions.map(({ record }) => record);
 
   const before = storedRecords.filter((record) => record !== mergedByKey.get(getKey(record)));
   const after = [...mergedByKey.values()].filter(
     (record) => record !== storedByKey.get(getKey(record)),
   );
-  const updatedCount = after.filter((record) => storedByKey.has(getKey(record))).length;
   const conflicts = fileRecords.filter((record) => {
     const mergedRecord = mergedByKey.get(getKey(record));
     return !mergedRecord || !hasEqualFields(record, mergedRecord, contentFields);
@@ -102,10 +122,7 @@ function planRecords<Item extends { updatedAt: Timestamp }>(
     before,
     after,
     counts: {
-      addedCount: after.length - updatedCount,
-      updatedCount,
-      removedCount: before.length - updatedCount,
-      skippedCount: fileRecords.length - after.length,
+      ...countChanges(getKey, before, after, fileRecords.length),
       conflictCount: conflicts.length,
     },
     discardedNotes: listDiscardedNotes(
@@ -122,29 +139,23 @@ export function planMerge(stored: Diary, file: ImportedDiary, now: Timestamp): M
     file,
   );
   const plans = mapRecordNames<RecordPlans>((name) =>
-    planRecords(RECORD_TYPES[name], stored[name], fileRecords[name]),
+    planRecords(RECORD_TYPES[name], stored[name], fileRecords[name], now),
   );
-  const preferences = isEmptyDiary(stored) ? file.preferences : null;
 
   return {
     change: {
       before: mapRecordNames<Diary>((name) => plans[name].before),
       after: mapRecordNames<Diary>((name) => plans[name].after),
     },
-    preferences,
     summary: {
       ...mapRecordNames<Record<RecordName, ChangeCounts>>((name) => plans[name].counts),
       discardedNotes: RECORD_NAMES.flatMap((name) => plans[name].discardedNotes),
-      restoresPreferences: preferences !== null,
     },
   };
 }
 
 export function hasChanges(summary: MergeSummary): boolean {
-  return (
-    summary.restoresPreferences ||
-    RECORD_NAMES.map((name) => summary[name]).some(
-      (counts) => counts.addedCount + counts.updatedCount + counts.removedCount > 0,
-    )
+  return RECORD_NAMES.map((name) => summary[name]).some(
+    (counts) => counts.addedCount + counts.updatedCount + counts.removedCount > 0,
   );
 }

@@ -1,4 +1,12 @@
-import { parseEntries, parseFile } from '../../support/diaryFiles';
+import { listDraftQuestions } from '@/domain/transfer/csv/csvDraft';
+
+import {
+  NOW,
+  listOpenQuestionIds,
+  openCsv,
+  readCsv,
+  readCsvEntries,
+} from '../../support/diaryFiles';
 
 test.each([
   '2026-03-05',
@@ -9,14 +17,16 @@ test.each([
   'March 5th, 2026',
   'Thursday, 5 March 2026',
   '46086',
-])('the date %j is local noon of 5 March 2026', (text) => {
-  expect(parseEntries(`date;type\n${text};4`)[0].occurredAt).toBe('2026-03-05T12:00:00-08:00');
+])('the date %j is local noon of 5 March 2026', async (text) => {
+  expect((await readCsvEntries(`date;type\n${text};4`))[0].occurredAt).toBe(
+    '2026-03-05T12:00:00-08:00',
+  );
 });
 
 test.each(['25/03/2026', '3/25/26', '25.03.2026', '03-25-2026'])(
   '%j decides its own order',
-  (text) => {
-    expect(parseEntries(`date,type\n${text},4`)[0].dayKey).toBe('2026-03-25');
+  async (text) => {
+    expect((await readCsvEntries(`date,type\n${text},4`))[0].dayKey).toBe('2026-03-25');
   },
 );
 
@@ -36,8 +46,8 @@ test.each([
   ['0.9999999', '23:59:59'],
   ['0.00', '00:00:00'],
   ['00.25', '00:25:00'],
-])('the time %j is %s', (text, expected) => {
-  const [entry] = parseEntries(`date,time,type\n2026-01-20,${text},4`);
+])('the time %j is %s', async (text, expected) => {
+  const [entry] = await readCsvEntries(`date,time,type\n2026-01-20,${text},4`);
 
   expect(entry.occurredAt).toBe(`2026-01-20T${expected}-08:00`);
 });
@@ -52,51 +62,104 @@ test.each([
   ['2026-03-25T07:30+05:00', '2026-03-25T07:30:00+05:00'],
   ['2026-03-25 07:30 GMT-05:00', '2026-03-25T07:30:00-05:00'],
   ['20.01.2026 0.25', '2026-01-20T00:25:00-08:00'],
+  ['1768921500', '2026-01-20T07:05:00-08:00'],
   ['46086.3125', '2026-03-05T07:30:00-08:00'],
   ['2026-03-08 01:30', '2026-03-08T01:30:00-08:00'],
   ['2026-03-08 03:30', '2026-03-08T03:30:00-07:00'],
-])('the date and time %j is %s', (text, expected) => {
-  expect(parseEntries(`occurredAt;type\n${text};4`)[0].occurredAt).toBe(expected);
+])('the date and time %j is %s', async (text, expected) => {
+  expect((await readCsvEntries(`occurredAt;type\n${text};4`))[0].occurredAt).toBe(expected);
 });
 
-test('the time column replaces the midnight that a spreadsheet appended to the date', () => {
-  const [entry] = parseEntries('date,time,type\n2026-01-20 00:00:00,7:05,4');
+test('the time column replaces the midnight that a spreadsheet appended to the date', async () => {
+  const [entry] = await readCsvEntries('date,time,type\n2026-01-20 00:00:00,7:05,4');
 
   expect(entry.occurredAt).toBe('2026-01-20T07:05:00-08:00');
-});
-
-test('a row dated today without a time gets the current time', () => {
-  expect(parseEntries('date,type\n2027-01-09,4')[0].occurredAt).toBe('2027-01-09T09:30:00-08:00');
-});
-
-test('asks for the order when no row decides it', () => {
-  expect(parseFile('date,type\n03/03/2026,4\n03/04/2026 7:30,4')).toEqual({
-    status: 'needsDateOrder',
-    example: { text: '03/04/2026', dayFirst: '2026-04-03', monthFirst: '2026-03-04' },
-  });
 });
 
 test.each([
   ['dayFirst', '2026-04-03'],
   ['monthFirst', '2026-03-04'],
-])('applies the answer %s', (dateOrder, expected) => {
-  expect(parseEntries('date,type\n03/04/2026,4', { dateOrder })[0].dayKey).toBe(expected);
+])('applies the answer %s', async (dateOrder, expected) => {
+  expect(
+    (await readCsvEntries('date,type\n03/04/2026,4', { answers: { dateOrder } }))[0].dayKey,
+  ).toBe(expected);
 });
 
-test('a later row decides the order of the earlier ones', () => {
-  expect(parseEntries('date,type\n03/04/2026,4\n03/25/2026,4')[0].dayKey).toBe('2026-03-04');
+test('a later row decides the order of the earlier ones', async () => {
+  expect((await readCsvEntries('date,type\n03/04/2026,4\n03/25/2026,4'))[0].dayKey).toBe(
+    '2026-03-04',
+  );
 });
 
-test('occurredAt decides the order of dayKey', () => {
-  const content = 'id,occurredAt,dayKey,bristol\nabc,2026-03-04T07:00:00+09:00,3/4/2026,4';
-
-  expect(parseEntries(content)[0].dayKey).toBe('2026-03-04');
-});
-
-test('the number of time zone lookups does not grow with the rows of a day', () => {
+test('the number of time zone lookups does not grow with the rows of a day', async () => {
   const timeZone = { getUtcOffset: jest.fn(() => 0) };
 
-  parseEntries(`date,time,type${'\n2026-03-25,7:30,4'.repeat(100)}`, { timeZone });
+  await readCsvEntries(`date,time,type${'\n2026-03-25,7:30,4'.repeat(100)}`, { timeZone });
 
   expect(timeZone.getUtcOffset).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['day and month', ['03/03/2026', '03/04/2026 7:30'], ['dayFirst', 'monthFirst']],
+  ['all three orders', ['04/03/25'], ['dayFirst', 'monthFirst', 'yearFirst']],
+  ['rows that disagree', ['25/03/2026', '03/26/2026'], ['dayFirst', 'monthFirst']],
+])('asks about %s', async (_name, dates, expected) => {
+  const [question] = listDraftQuestions(await openCsv(`date,type\n${dates.join(',4\n')},4`));
+
+  expect(question.answer).toBeUndefined();
+  expect(question.options.map(({ order }) => order)).toEqual(expected);
+});
+
+test.each([
+  ['only one reading is not in the future', '01/05/2027,4', '2027-01-05'],
+  ['the year first would be in the future', '28/03/26,4', '2026-03-28'],
+  ['both orders give the same day', '03/03/2026,4', '2026-03-03'],
+  ['another row has a mistyped year', '25/03/2026,4\n26/03/2062,4', '2026-03-25'],
+  ['dates are filled in ahead', '02/01/2027,4\n01/02/2027,\n13/02/2027,', '2027-01-02'],
+])('asks nothing if %s', async (_name, rows, expected) => {
+  const content = `date,type\n${rows}`;
+
+  expect(await listOpenQuestionIds(content)).toEqual([]);
+  expect((await readCsvEntries(content))[0].dayKey).toBe(expected);
+});
+
+test('a row that disagrees with the chosen order is left out', async () => {
+  const { leftOutRows } = await readCsv('date,type\n25/03/2026,4\n03/26/2026,4', {
+    answers: { dateOrder: 'dayFirst' },
+  });
+
+  expect(leftOutRows).toMatchObject([
+    { rowNumber: 3, reason: expect.stringContaining('another order') },
+  ]);
+});
+
+test.each([
+  ['no time', 'date,type\n2026-03-25,4'],
+  ['only the midnight that a spreadsheet appends', 'date,type\n2026-03-25 00:00:00,4'],
+])('a row with %s has an unknown time', async (_name, content) => {
+  expect(await readCsvEntries(content)).toMatchObject([
+    { dayKey: '2026-03-25', timeUnknown: true },
+  ]);
+});
+
+test('midnight is a time if other rows have times', async () => {
+  const [entry] = await readCsvEntries('date,type\n2026-01-20 00:00,4\n2026-01-20 07:00,4');
+
+  expect(entry).toMatchObject({ occurredAt: '2026-01-20T00:00:00-08:00', timeUnknown: false });
+});
+
+test('a row dated tomorrow is imported', async () => {
+  expect(await readCsvEntries('date,type\n2027-01-10,4')).toHaveLength(1);
+});
+
+test('an edited occurredAt decides the day', async () => {
+  const content = 'id,occurredAt,dayKey,bristol\nabc,2026-03-05T07:00:00+09:00,2026-03-04,4';
+
+  expect((await readCsvEntries(content))[0].dayKey).toBe('2026-03-05');
+});
+
+test('a future updatedAt counts as now', async () => {
+  const [entry] = await readCsvEntries('date,type,updatedAt\n2026-03-25,4,2062-03-25T07:00:00Z');
+
+  expect(entry.updatedAt).toBe(NOW);
 });

@@ -14,7 +14,7 @@ test('an empty diary exports a byte-order mark and the header, under a dated nam
   expect(createCsvFile({ entries: [], checkins: [] }, NOW)).toEqual({
     name: 'fennel-2027-01-09.csv',
     content:
-      '\ufeffid,kind,occurredAt,dayKey,bristol,color,pain,strain,urgency,blood,mucus,notes,durationSec,abnormal,dietLogged,tags,createdAt,updatedAt\r\n',
+      '\ufeffid,kind,occurredAt,dayKey,bristol,color,pain,strain,urgency,blood,mucus,notes,durationSec,abnormal,dietLogged,tags,createdAt,updatedAt,nocturnal,incomplete,accident,bloodAmount,timeUnknown\r\n',
   });
 });
 

@@ -109,9 +109,9 @@ export const COMMANDS = {
     model.backup = { content, diary: model.diary };
   },
 
-  async restoreBackup(database, model) {
+  async restoreBackup(database, model, { now }) {
     if (model.backup) {
-      await importFile(database, model.backup.content);
+      await importFile(database, model.backup.content, { now });
       Object.assign(model, {
         diary: mergeBackup(model.diary, model.backup.diary),
         lastWrite: null,

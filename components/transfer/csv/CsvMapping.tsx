@@ -1,0 +1,117 @@
+import { GuardedButton, ImportScreen, usePagedItems } from '@/components/transfer/ImportScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
+import { formatCount } from '@/domain/text';
+import { hasRequiredColumns } from '@/domain/transfer/csv/columnMapping';
+import { listDraftQuestions } from '@/domain/transfer/csv/csvDraft';
+import {
+  isOpenQuestion,
+  LEFT_OUT,
+  type Answers,
+  type Question,
+} from '@/domain/transfer/csv/valueMapping';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { selectImportFileName, type MappingStep } from '@/store/transfer/importSlice';
+import {
+  answerQuestions,
+  changeColumnMapping,
+  previewCsvDraft,
+} from '@/store/transfer/importThunks';
+
+import { ColumnsCard } from './ColumnsCard';
+import { QuestionRow } from './QuestionRow';
+
+const QUESTIONS_PER_PAGE = 20;
+/** Up to this many open values, answering each is quick enough. */
+const MAX_SINGLY_ANSWERED_COUNT = 5;
+
+interface QuestionsCardProps {
+  label: string;
+  questions: Question[];
+  onAnswer: (answers: Answers) => void;
+}
+
+function QuestionsCard({ label, questions, onAnswer }: QuestionsCardProps) {
+  const { visibleItems, moreButton } = usePagedItems(questions, QUESTIONS_PER_PAGE, 'Show more');
+  const openValues = questions.filter(
+    (question) => question.kind === 'value' && isOpenQuestion(question),
+  );
+  if (questions.length === 0) {
+    return null;
+  }
+  return (
+    <Section label={label}>
+      <ListCard>
+        {visibleItems.map((question) => (
+          <QuestionRow
+            key={question.id}
+            question={question}
+            onAnswer={(answer) => onAnswer({ [question.id]: answer })}
+          />
+        ))}
+        {moreButton}
+      </ListCard>
+      {openValues.length > MAX_SINGLY_ANSWERED_COUNT && (
+        <Button
+          variant="text"
+          label={`Leave out the ${formatCount(openValues.length, 'value')} still to choose`}
+          onPress={() => onAnswer(Object.fromEntries(openValues.map(({ id }) => [id, LEFT_OUT])))}
+        />
+      )}
+    </Section>
+  );
+}
+
+function isFoodQuestion(question: Question): boolean {
+  return question.kind === 'foodList' || (question.kind === 'value' && question.field === 'tags');
+}
+
+/** The step in which the user matches columns and gives unknown values a meaning. */
+export function CsvMapping({ step: { draft, isSurveying } }: { step: MappingStep }) {
+  const dispatch = useAppDispatch();
+  const fileName = useAppSelector(selectImportFileName);
+  const hasColumns = hasRequiredColumns(draft.mapping);
+  const questions = hasColumns && !isSurveying ? listDraftQuestions(draft) : [];
+  const openCount = questions.filter(isOpenQuestion).length;
+  const answer = (answers: Answers) => dispatch(answerQuestions(draft, answers));
+
+  useAnnouncement(`Check how Fennel reads ${fileName}.`);
+
+  const footer = (
+    <GuardedButton
+      label="Continue"
+      blocker={
+        (!hasColumns && 'Choose the date and stool type columns') ||
+        (openCount > 0 && `${formatCount(openCount, 'thing')} left to choose`) ||
+        (isSurveying && 'Reading the rows…')
+      }
+      onPress={() => void dispatch(previewCsvDraft(draft))}
+    />
+  );
+
+  return (
+    <ImportScreen footer={footer}>
+      <AppText color="foregroundMuted">
+        Check how Fennel reads{' '}
+        <AppText variant="bodyStrong" color="foregroundMuted">
+          {fileName}
+        </AppText>
+        .
+      </AppText>
+      <ColumnsCard
+        tables={draft.tables}
+        mapping={draft.mapping}
+        onChange={(mapping) => void dispatch(changeColumnMapping(draft, mapping))}
+      />
+      <QuestionsCard
+        label="What do these mean?"
+        questions={questions.filter((question) => !isFoodQuestion(question))}
+        onAnswer={answer}
+      />
+      <QuestionsCard label="Foods" questions={questions.filter(isFoodQuestion)} onAnswer={answer} />
+    </ImportScreen>
+  );
+}

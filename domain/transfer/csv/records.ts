@@ -1,0 +1,334 @@
+import {
+  createEmptyDayRecord,
+  isEmptyDayRecord,
+  MAX_STORED_DAY_NOTE_LENGTH,
+  type DayRecord,
+} from '@/domain/dayRecord';
+import type { DayKey } from '@/domain/days';
+import { normalizeTags, type DietCheckin, type FoodTagId } from '@/domain/diet';
+import {
+  createNoPoopEntry,
+  isMovement,
+  isNoPoopEntry,
+  MAX_NOTES_LENGTH,
+  type BristolType,
+  type Entry,
+  type NoPoopEntry,
+  type Severity,
+} from '@/domain/entry';
+import { listEntryDetails } from '@/domain/entryLabels';
+import { sumValues } from '@/domain/insights/rates';
+import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
+import { countCharacters, formatCount } from '@/domain/text';
+import type { Timestamp } from '@/domain/timestamps';
+import { ID_PATTERN } from '@/domain/transfer/fieldSchemas';
+import { InvalidFileError, InvalidValueError, quoteValue } from '@/domain/transfer/invalidFile';
+import type { ReportProgress } from '@/domain/transfer/progress';
+import {
+  createDuplicateIdCheck,
+  indexNewestVersions,
+  limitTimestamp,
+} from '@/domain/transfer/recordVersions';
+import type { Imported, ReadContext } from '@/domain/transfer/types';
+
+import { NO_POOP, parseBoolean } from './cellValues';
+import { isFennelExport, type ColumnMapping } from './columnMapping';
+import { FIELDS, type Field } from './fields';
+import { forEachMappedRow, type MappedRow, type RowRejection } from './mappedRows';
+import { createTimeReader, createValueReader, RowError, type RowTime } from './rowReader';
+import { MAX_ROW_COUNT, type CsvRow } from './splitRows';
+import type { ValueMapping } from './valueMapping';
+
+// Step 4 of an import: the rows become entries, check-ins and day records.
+
+export interface LeftOutRow {
+  rowNumber: number;
+  reason: string;
+}
+
+export interface CsvRecords {
+  entries: Entry[];
+  checkins: DietCheckin[];
+  dayRecords: DayRecord[];
+  /** The details that the file has a column for. An import leaves an entry's other details alone. */
+  statedFields: (keyof Entry)[];
+  leftOutRows: LeftOutRow[];
+}
+
+/** What the rows of one day say about the day itself. */
+interface DayContent {
+  record: DayRecord;
+  /** Null if the day has no check-in. */
+  tags: Set<FoodTagId> | null;
+  noteLines: Set<string>;
+  foodNames: Set<string>;
+  /** An upper bound of the length of the day's note. */
+  noteLength: number;
+}
+
+interface RowEntry extends Imported<Entry> {
+  rowNumber: number;
+}
+
+/** Matches the start of a timestamp. A whole date is more likely retyped than cut. */
+const CUT_TIMESTAMP_PATTERN = /^(\d{0,4}|\d{4}-[\d-]{0,4}|\d{4}-\d\d-\d\dT[\d:+-]{0,13})$/;
+const FOODS_PREFIX = 'Foods: ';
+const ENTRY_FIELDS_BY_FIELD: Partial<Record<Field, (keyof Entry)[]>> = {
+  ...Object.fromEntries([...GRADED_SYMPTOM_IDS, ...FLAG_SYMPTOM_IDS].map((id) => [id, [id]])),
+  color: ['color'],
+  bloodAmount: ['blood', 'bloodAmount'],
+  durationMin: ['durationSec'],
+  durationSec: ['durationSec'],
+  notes: ['notes'],
+};
+
+/** An export ends with a line ending and a filled last cell, unless a spreadsheet saved it again. */
+function checkExportEnd({ table, columnIndexes }: ColumnMapping): void {
+  const row = table.rows.at(-1);
+  if (!row || row.hasLineEnding || row.cells[columnIndexes.id ?? -1] === undefined) {
+    return;
+  }
+  const lastIndex = table.columns.at(-1)?.index ?? -1;
+  const lastCell = row.cells[lastIndex] ?? '';
+  const isLastCellCut =
+    lastIndex === columnIndexes.updatedAt
+      ? CUT_TIMESTAMP_PATTERN.test(lastCell)
+      : lastIndex === columnIndexes.timeUnknown && parseBoolean(lastCell) === undefined;
+  if (row.cellCount < (table.header?.cellCount ?? 0) || isLastCellCut) {
+    throw new InvalidFileError(
+      `Row ${row.number}: the file is cut off in the middle of this row. Try another copy of it.`,
+    );
+  }
+}
+
+/**
+ * A row without a usable id gets `csv-<wallClockKey>-<bristol>-<index>`; `index` separates equal
+ * rows. Released versions derive the same ids, which is how a second import finds its entries.
+ */
+function createIdSource({ table, columnIndexes }: ColumnMapping) {
+  const statedIds = new Set(table.rows.map(({ cells }) => cells[columnIndexes.id ?? -1]?.trim()));
+  const firstRowsById = new Map<string, CsvRow>();
+  const nextIndexes = new Map<string, number>();
+
+  function readStatedId({ source, cells: { id, updatedAt } }: MappedRow): string | undefined {
+    if (id === undefined || !ID_PATTERN.test(id)) {
+      return undefined;
+    }
+    if (updatedAt !== undefined) {
+      return id;
+    }
+    // Row numbers recur in other files, and a patient's id recurs in this one.
+    const firstRow = firstRowsById.get(id) ?? source;
+    firstRowsById.set(id, firstRow);
+    const isUnique = firstRow === source || firstRow.cells.join() === source.cells.join();
+    return isUnique && !/^\d+$/.test(id) ? id : undefined;
+  }
+
+  function deriveId({ wallClockKey }: RowTime, bristol: BristolType | null): string {
+    const prefix = `csv-${wallClockKey.replace(/[-:]/g, '')}-${bristol ?? NO_POOP}`;
+    let index = nextIndexes.get(prefix) ?? 0;
+    while (statedIds.has(`${prefix}-${index}`)) {
+      index += 1;
+    }
+    nextIndexes.set(prefix, index + 1);
+    return `${prefix}-${index}`;
+  }
+
+  return { readStatedId, deriveId };
+}
+
+function findWorseSeverity(left: Severity | null, right: Severity | undefined): Severity | null {
+  return right !== undefined && right > (left ?? -1) ? right : left;
+}
+
+function createDayContent(dayKey: DayKey, updatedAt: Timestamp): DayContent {
+  return {
+    record: createEmptyDayRecord(dayKey, updatedAt),
+    tags: null,
+    noteLines: new Set(),
+    foodNames: new Set(),
+    noteLength: FOODS_PREFIX.length,
+  };
+}
+
+function addDayTexts(day: DayContent, noteLines: string[], foodNames: string[]): void {
+  const newTexts = [
+    ...noteLines.filter((line) => !day.noteLines.has(line)),
+    ...foodNames.filter((name) => !day.foodNames.has(name)),
+  ];
+  const noteLength = day.noteLength + sumValues(newTexts.map((text) => `${text}, `.length));
+  if (noteLength > MAX_STORED_DAY_NOTE_LENGTH) {
+    throw new RowError('Its day has more text than a note can hold.', false);
+  }
+  day.noteLength = noteLength;
+  noteLines.forEach((line) => day.noteLines.add(line));
+  foodNames.forEach((name) => day.foodNames.add(name));
+}
+
+function createDayRecord({ record, noteLines, foodNames }: DayContent): DayRecord {
+  const foodLines = foodNames.size === 0 ? [] : [FOODS_PREFIX + [...foodNames].join(', ')];
+  return { ...record, note: [...noteLines, ...foodLines].join('\n') };
+}
+
+/** A day holds either movements or one no-poop entry. */
+function removeDayConflicts(rowEntries: RowEntry[], leftOutRows: LeftOutRow[]): Entry[] {
+  const newestVersions = new Set(indexNewestVersions(rowEntries, ({ id }) => id).values());
+  const versions = rowEntries.filter((version) => newestVersions.has(version));
+  const movements = versions.map(({ record }) => record).filter(isMovement);
+  const loggedDayKeys = new Set(movements.map(({ dayKey }) => dayKey));
+
+  return versions.flatMap(({ record, rowNumber }) => {
+    if (isNoPoopEntry(record) && loggedDayKeys.has(record.dayKey)) {
+      leftOutRows.push({ rowNumber, reason: 'It says no poop on a day that another row covers.' });
+      return [];
+    }
+    loggedDayKeys.add(record.dayKey);
+    return [record];
+  });
+}
+
+function catchRowError(readRow: () => void): RowRejection | null {
+  try {
+    readRow();
+    return null;
+  } catch (error) {
+    if (error instanceof RowError) {
+      return { reason: error.message, isDamage: error.isDamage };
+    }
+    if (error instanceof InvalidValueError) {
+      return {
+        reason: `Its ${error.fieldName} is ${quoteValue(error.value)}. ${error.reason}`,
+        isDamage: true,
+      };
+    }
+    throw error;
+  }
+}
+
+/** Throws an `InvalidFileError` for a damaged export. In any other file, a bad row is left out. */
+export async function readCsvRecords(
+  mapping: ColumnMapping,
+  values: ValueMapping,
+  context: ReadContext,
+  reportProgress: ReportProgress,
+): Promise<CsvRecords> {
+  const isExport = isFennelExport(mapping);
+  const { readRowTime, readAuditTime } = createTimeReader(values, context);
+  const reader = createValueReader(mapping, values);
+  const { readStatedId, deriveId } = createIdSource(mapping);
+  const checkDuplicateId = createDuplicateIdCheck();
+  const rowEntries: RowEntry[] = [];
+  const days = new Map<DayKey, DayContent>();
+  const leftOutRows: LeftOutRow[] = [];
+
+  function readRow(row: MappedRow): void {
+    const { source, cells } = row;
+    const time = readRowTime(cells, row.dateAbove);
+    const stool = reader.readStool(cells);
+    const details = reader.readDetails(cells);
+    const foods = reader.readFoods(cells);
+    const bloating = reader.readSeverity('bloating', cells);
+    const notes = reader.readNotes(cells, time);
+    const timeUnknown = time.timeUnknown || reader.readExportFlag('timeUnknown', cells);
+    const createdAt = readAuditTime(cells.createdAt) ?? time.timestamp;
+    const updatedAt = readAuditTime(cells.updatedAt);
+    const isNoteTooLong =
+      notes.length > MAX_NOTES_LENGTH && countCharacters(notes) > MAX_NOTES_LENGTH;
+    const baseEntry: NoPoopEntry = {
+      ...createNoPoopEntry({ id: '', occurredAt: time.timestamp, now: createdAt }),
+      timeUnknown,
+      notes: isNoteTooLong ? '' : notes,
+      updatedAt: limitTimestamp(updatedAt ?? createdAt, context.now),
+    };
+
+    const { dayKey } = baseEntry;
+    const day =
+      days.get(dayKey) ?? createDayContent(dayKey, limitTimestamp(time.timestamp, context.now));
+    days.set(dayKey, day);
+    const isNoPoop = stool?.bristol === null;
+    const otherSymptoms = isNoPoop
+      ? listEntryDetails({ ...baseEntry, ...details, pain: 0, blood: false })
+      : [];
+    const noteLines = [stool && isNoteTooLong ? notes : '', otherSymptoms.join(', ')];
+    addDayTexts(day, noteLines.filter(Boolean), foods.notedNames);
+    day.record.bloating = findWorseSeverity(day.record.bloating, bloating);
+    if (isNoPoop) {
+      day.record.bellyPain = findWorseSeverity(day.record.bellyPain, details.pain || undefined);
+      day.record.factors = details.blood ? ['bleeding'] : day.record.factors;
+    }
+    if (foods.isCheckin) {
+      day.tags = new Set([...(day.tags ?? []), ...foods.tags]);
+    }
+
+    if (!stool) {
+      const hasDayContent =
+        foods.isCheckin || foods.notedNames.length > 0 || bloating !== undefined;
+      const hasEntryContent =
+        notes !== '' || cells.kind !== undefined || Object.values(details).some(Boolean);
+      if (!hasDayContent) {
+        throw new RowError('It has no stool type.');
+      }
+      if (hasEntryContent) {
+        throw new RowError('It has no stool type, so only its foods and bloating are kept.');
+      }
+      return;
+    }
+
+    const { bristol, count } = stool;
+    for (let index = 0; index < count; index += 1) {
+      const id = (index === 0 ? readStatedId(row) : undefined) ?? deriveId(time, bristol);
+      const record: Entry =
+        bristol === null
+          ? { ...baseEntry, id }
+          : {
+              ...baseEntry,
+              ...details,
+              id,
+              kind: 'movement',
+              bristol,
+              notes: index === 0 ? baseEntry.notes : '',
+            };
+      const rowEntry = { record, canOverwrite: updatedAt !== undefined, rowNumber: source.number };
+      checkDuplicateId(rowEntry, `Row ${source.number}`);
+      rowEntries.push(rowEntry);
+    }
+  }
+
+  function rejectRow({ source, cells }: MappedRow, { reason, isDamage }: RowRejection): void {
+    // A row without an id was added to the export by hand.
+    if (isExport && isDamage && cells.id !== undefined) {
+      throw new InvalidFileError(`Row ${source.number}: ${reason}`);
+    }
+    leftOutRows.push({ rowNumber: source.number, reason });
+  }
+
+  if (isExport) {
+    checkExportEnd(mapping);
+  }
+  await forEachMappedRow(mapping, reportProgress, (row) => {
+    const rejection = row.rejection ?? catchRowError(() => readRow(row));
+    if (rejection) {
+      rejectRow(row, rejection);
+    }
+    if (rowEntries.length > MAX_ROW_COUNT) {
+      throw new InvalidFileError(
+        `This file has over ${formatCount(MAX_ROW_COUNT, 'movement')}, which is more than Fennel can read.`,
+      );
+    }
+  });
+
+  const entries = removeDayConflicts(rowEntries, leftOutRows);
+  return {
+    entries,
+    checkins: [...days.values()].flatMap(({ tags, record: { dayKey, updatedAt } }) =>
+      tags ? [{ dayKey, tags: normalizeTags([...tags]), updatedAt }] : [],
+    ),
+    dayRecords: [...days.values()]
+      .map(createDayRecord)
+      .filter((record) => !isEmptyDayRecord(record)),
+    statedFields: FIELDS.filter((field) => mapping.columnIndexes[field] !== undefined).flatMap(
+      (field) => ENTRY_FIELDS_BY_FIELD[field] ?? [],
+    ),
+    leftOutRows: leftOutRows.sort((left, right) => left.rowNumber - right.rowNumber),
+  };
+}

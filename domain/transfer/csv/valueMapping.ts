@@ -1,0 +1,181 @@
+import { SEVERITIES } from '@/domain/entry';
+import { memoizeFunction } from '@/domain/memoize';
+
+import {
+  GRADED_FIELDS,
+  guessType,
+  parseBloodAmount,
+  parseBoolean,
+  parseColor,
+  parseFood,
+  parseInteger,
+  parseSeverity,
+  parseType,
+  SCALES,
+  type GradedField,
+  type Scale,
+} from './cellValues';
+import { findColumn, type ColumnMapping } from './columnMapping';
+import { DATE_ORDERS, type DateOrder } from './dateText';
+import { findRangeHint } from './fields';
+import {
+  VALUE_FIELDS,
+  type DateOrderOption,
+  type Survey,
+  type ValueCount,
+  type ValueField,
+} from './survey';
+
+// Step 3 of an import: the user settles what Fennel does not recognize in the matched columns.
+
+/**
+ * By question id. The answer to a `value` question is text that the field's parser recognizes, such
+ * as "5" or "dairy;fried", or `LEFT_OUT`.
+ */
+export type Answers = Readonly<Partial<Record<string, string>>>;
+
+export const LEFT_OUT = '';
+
+type QuestionSubject =
+  | { kind: 'dateOrder'; options: DateOrderOption[] }
+  | { kind: 'emptyDates'; rowCount: number }
+  | { kind: 'scale'; field: GradedField }
+  | ({ kind: 'value'; field: ValueField } & ValueCount)
+  | { kind: 'foodList' };
+
+/** `answer` is the user's, or else Fennel's suggestion. It is undefined while the question is open. */
+export type Question = QuestionSubject & { id: string; answer: string | undefined };
+
+export interface ValueMapping {
+  dateOrder: DateOrder;
+  fillsEmptyDates: boolean;
+  hasOnlyMidnights: boolean;
+  /** If false, the file's foods go to the day's note instead of a check-in. */
+  isFoodListComplete: boolean;
+  getScale: (field: GradedField) => Scale;
+  /** Returns the answer that replaces `text`, or `text` itself. */
+  resolveValue: (field: ValueField, text: string) => string;
+}
+
+const MAX_BRISTOL_TYPE = 7;
+
+function getValueId(field: ValueField, text: string): string {
+  return `value:${field}:${text.toLowerCase()}`;
+}
+
+export function isGradedField(field: ValueField): field is GradedField {
+  return GRADED_FIELDS.some((gradedField) => gradedField === field);
+}
+
+function listNumbers(values: ValueCount[]): number[] {
+  return values.flatMap(({ text }) => parseInteger(text) ?? []);
+}
+
+function suggestScale(columnName: string, numbers: number[]): Scale | undefined {
+  const hint = findRangeHint(columnName);
+  if (hint === '0-10' || hint === '1-10') {
+    return '0-10';
+  }
+  if (hint !== null) {
+    return hint === '0-3' ? hint : 'other';
+  }
+  return numbers.every((number) => number < SEVERITIES.length) ? '0-3' : undefined;
+}
+
+function listDateQuestions(survey: Survey, answers: Answers): Question[] {
+  const { dateOrderOptions: options, fittingOrder, emptyDateRowCount: rowCount } = survey;
+  const questions: Question[] = [];
+  if (options.length > 0) {
+    const answer = options.find(({ order }) => order === answers.dateOrder)?.order ?? fittingOrder;
+    questions.push({ kind: 'dateOrder', id: 'dateOrder', options, answer });
+  }
+  if (rowCount > 0) {
+    questions.push({ kind: 'emptyDates', id: 'emptyDates', rowCount, answer: answers.emptyDates });
+  }
+  return questions;
+}
+
+function createValueQuestion(field: ValueField, value: ValueCount, answers: Answers): Question {
+  const id = getValueId(field, value.text);
+  const suggestions: Partial<Record<ValueField, string>> = {
+    bristol: guessType(value.text)?.toString(),
+    tags: LEFT_OUT,
+  };
+  return { kind: 'value', id, field, ...value, answer: answers[id] ?? suggestions[field] };
+}
+
+function listGradedQuestions(
+  field: GradedField,
+  columnName: string,
+  values: ValueCount[],
+  answers: Answers,
+): Question[] {
+  const id = `scale:${field}`;
+  const numbers = listNumbers(values);
+  const scale = SCALES.find((name) => name === answers[id]) ?? suggestScale(columnName, numbers);
+  const valueQuestions = values
+    // Numbers wait for their scale.
+    .filter(({ text }) => scale !== undefined || parseInteger(text) === undefined)
+    .filter(({ text }) => parseSeverity(text, scale ?? 'other') === undefined)
+    .map((value) => createValueQuestion(field, value, answers));
+  return numbers.length === 0
+    ? valueQuestions
+    : [{ kind: 'scale', id, field, answer: scale }, ...valueQuestions];
+}
+
+function listUnknownValues(field: Exclude<ValueField, GradedField>, values: ValueCount[]) {
+  if (field === 'bristol') {
+    // Where most numbers are above 7, the column has another scale, on which 5 is not type 5.
+    const numbers = listNumbers(values);
+    const highCount = numbers.filter((number) => number > MAX_BRISTOL_TYPE).length;
+    const hasOtherScale = highCount > numbers.length / 2;
+    return values.filter(({ text }) => hasOtherScale || parseType(text) === undefined);
+  }
+  const parsers: Partial<Record<ValueField, (text: string) => unknown>> = {
+    color: parseColor,
+    bloodAmount: parseBloodAmount,
+    tags: parseFood,
+  };
+  const parseValue = parsers[field] ?? parseBoolean;
+  return values.filter(({ text }) => parseValue(text) === undefined);
+}
+
+export function listQuestions(
+  mapping: ColumnMapping,
+  survey: Survey,
+  answers: Answers,
+): Question[] {
+  const fieldQuestions = VALUE_FIELDS.flatMap((field) => {
+    const values = survey.values[field];
+    return isGradedField(field)
+      ? listGradedQuestions(field, findColumn(mapping, field)?.name ?? '', values, answers)
+      : listUnknownValues(field, values).map((value) => createValueQuestion(field, value, answers));
+  });
+  const questions = [...listDateQuestions(survey, answers), ...fieldQuestions];
+  return questions.some((question) => question.kind === 'value' && question.field === 'tags')
+    ? [{ kind: 'foodList', id: 'foodList', answer: answers.foodList }, ...questions]
+    : questions;
+}
+
+export function isOpenQuestion({ answer }: Question): boolean {
+  return answer === undefined;
+}
+
+export function createValueMapping(survey: Survey, questions: Question[]): ValueMapping {
+  const answers = new Map(questions.map(({ id, answer }) => [id, answer]));
+  const hasValueQuestions = questions.some(({ kind }) => kind === 'value');
+  return {
+    dateOrder:
+      DATE_ORDERS.find((order) => order === answers.get('dateOrder')) ??
+      survey.fittingOrder ??
+      'dayFirst',
+    fillsEmptyDates: answers.get('emptyDates') === 'yes',
+    hasOnlyMidnights: survey.hasOnlyMidnights,
+    isFoodListComplete: !answers.has('foodList') || answers.get('foodList') === 'yes',
+    getScale: memoizeFunction(
+      (field) => SCALES.find((scale) => scale === answers.get(`scale:${field}`)) ?? '0-3',
+    ),
+    resolveValue: (field, text) =>
+      hasValueQuestions ? (answers.get(getValueId(field, text)) ?? text) : text,
+  };
+}

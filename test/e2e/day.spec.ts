@@ -28,7 +28,12 @@ test('the oldest entry of a very long day can be reached', async ({ page }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 1_000_000);
-    await expect(page.getByText('6:30 AM').first()).toBeInViewport({ timeout: 1000 });
+    // Recycled rows are in no particular DOM order, so the last row is found by its position.
+    const lastRowText = await page.evaluate(
+      () =>
+        document.elementFromPoint(innerWidth / 2, innerHeight - 50)?.closest('button')?.textContent,
+    );
+    expect(lastRowText).toContain('6:30 AM');
   }).toPass();
   expect(await rows.count()).toBeLessThan(100);
 });

@@ -43,7 +43,7 @@ test('a detailed log is listed under its picked day', async ({ page }) => {
   ).toBeVisible();
 });
 
-test('swiping the diet sheet down closes it without a check-in', async ({ page }) => {
+test('swiping the diet sheet down asks before it discards a tick', async ({ page }) => {
   await page.goto('/');
   await clickButton(page, 'Add foods, Today');
   await getControl(page, 'checkbox', 'Spicy').click();
@@ -52,6 +52,7 @@ test('swiping the diet sheet down closes it without a check-in', async ({ page }
   await page.mouse.down();
   await page.mouse.move(150, 830, { steps: 20 });
   await page.mouse.up();
+  await clickButton(page, 'Discard');
 
   await expect(getControl(page, 'button', 'Add foods, Today')).toBeVisible();
 });

@@ -21,7 +21,6 @@ import {
   formatInstruction,
   formatProgress,
   formatTrialRange,
-  getDayNumber,
 } from '@/domain/trial/trialLabels';
 import type { OpenTrialOverview } from '@/domain/trial/trialOverview';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -29,7 +28,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 
 import { useDayFormatter } from './TrialLinks';
 
-const RING_SIZE = 136;
+const RING_SIZE = 148;
 /** Keeps the text inside the ring and the tiles. The same facts stand below them at full size. */
 const MAX_FIXED_FONT_SCALE = 1.15;
 const TILE_GAP = SPACING.xs;

@@ -57,11 +57,6 @@ export function formatRoundSummary(rounds: readonly FoodMeans[]): string {
     : `Worse in ${worseCount} of ${formatCount(differences.length, 'round')}`;
 }
 
-/** Returns the number of today within the plan, from 1. Only a running trial has one. */
-export function getDayNumber({ trial, todayKey }: OpenTrialOverview): number {
-  return countDaysBetween(trial.startDayKey, todayKey) + 1;
-}
-
 /** Returns "Have dairy" or "No dairy". */
 export function formatInstruction(trial: FoodTrial, dayKey: DayKey): string {
   return `${isFoodDay(trial, dayKey) ? 'Have' : 'No'} ${FOOD_NOUNS[trial.tagId]}`;

@@ -49,3 +49,9 @@ export function computeTrialOverview(
     warningDayKey: warningDay?.dayKey ?? null,
   };
 }
+
+/** Returns the number of today within the plan, from 1. It is outside the plan unless the trial is running. */
+export function getDayNumber({ trial, todayKey }: OpenTrialOverview): number {
+  return countDaysBetween(trial.startDayKey, todayKey) + 1;
+}
+

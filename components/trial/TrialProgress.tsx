@@ -22,7 +22,7 @@ import {
   formatProgress,
   formatTrialRange,
 } from '@/domain/trial/trialLabels';
-import type { OpenTrialOverview } from '@/domain/trial/trialOverview';
+import { getDayNumber, type OpenTrialOverview } from '@/domain/trial/trialOverview';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 

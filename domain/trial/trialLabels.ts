@@ -5,7 +5,7 @@ import { FOOD_NOUNS } from '@/domain/insights/foodLabels';
 import { formatCount } from '@/domain/text';
 
 import { countTrialDays, getTrialRange, isFoodDay, type FoodTrial } from './foodTrial';
-import type { OpenTrialOverview } from './trialOverview';
+import { getDayNumber, type OpenTrialOverview } from './trialOverview';
 import type { Adherence, TrialVerdict } from './trialResult';
 
 /** Accompanies every result. */

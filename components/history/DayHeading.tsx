@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/textStyles';
 import type { DayKey } from '@/domain/days';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 
@@ -37,6 +38,7 @@ export function DayHeading({ dayKey, summary, isAbnormal }: DayHeadingProps) {
           <AppText
             variant={isAbnormal ? 'captionStrong' : 'caption'}
             color={isAbnormal ? 'abnormal' : 'foregroundMuted'}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bodyStrong}
           >
             {summary}
           </AppText>

@@ -7,6 +7,7 @@ import { TEXT_STYLES } from '@/constants/textStyles';
 import { MAX_SEARCH_LENGTH } from '@/domain/history/search';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const DEBOUNCE_DELAY_MS = 150;
 
@@ -14,6 +15,7 @@ const DEBOUNCE_DELAY_MS = 150;
 export function SearchBar({ onSearch }: { onSearch: (searchText: string) => void }) {
   const { colors } = useAppTheme();
   const closeScreen = useCloseScreen();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
 
@@ -35,7 +37,7 @@ export function SearchBar({ onSearch }: { onSearch: (searchText: string) => void
           ref={inputRef}
           role="searchbox"
           aria-label="Search your diary"
-          placeholder="Notes, symptoms, foods"
+          placeholder={isLargeText ? 'Search' : 'Notes, symptoms, foods'}
           placeholderTextColor={colors.foregroundMuted}
           value={text}
           onChangeText={setText}

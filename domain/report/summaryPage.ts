@@ -1,8 +1,14 @@
+import { countRangeDays, createTrailingRange, DAYS_PER_WEEK } from '@/domain/days';
 import { listMovements } from '@/domain/diaryDay';
 import { BLOOD_AMOUNTS, isNoPoopEntry } from '@/domain/entry';
 import { BLOOD_AMOUNT_LABELS } from '@/domain/entryLabels';
 import { DISCLAIMER } from '@/domain/insights/disclaimer';
-import { formatRate, formatRateBase } from '@/domain/insights/frequency';
+import {
+  computeFrequency,
+  formatRate,
+  formatRateBase,
+  isComparable,
+} from '@/domain/insights/frequency';
 import { formatPercent } from '@/domain/insights/rates';
 import { computeGroupPercent, countStoolGroups } from '@/domain/insights/stoolTypes';
 import { formatGapDetail, listSymptomDetails } from '@/domain/insights/trendLabels';
@@ -14,17 +20,28 @@ import { html, renderTableRow, type Html } from './html';
 import { formatRange, formatSymptomLabel, type Report } from './report';
 import { renderWeekTable } from './weekTable';
 
-function renderFigure(label: string, value: string, caption: string): Html {
+function renderFigure(label: string, value: string, ...captions: (string | false)[]): Html {
   return html`
     <div>
       <dt>${label}</dt>
       <dd class="value">${value}</dd>
-      <dd class="caption">${caption}</dd>
+      ${captions.map((caption) => caption !== false && html`<dd class="caption">${caption}</dd>`)}
     </div>
   `;
 }
 
-function renderFigures({ days, frequency, longestGap }: Report): Html {
+/** The mean of a long range hides a flare at its end. */
+function formatLastWeekRate({ days, countedRange }: Report): string | false {
+  if (countedRange === null || countRangeDays(countedRange) < 2 * DAYS_PER_WEEK) {
+    return false;
+  }
+  const lastWeek = createTrailingRange(countedRange.lastDayKey, DAYS_PER_WEEK);
+  const frequency = computeFrequency(days, lastWeek);
+  return isComparable(frequency) && `Last 7 days: ${formatRate(frequency)}`;
+}
+
+function renderFigures(report: Report): Html {
+  const { days, frequency, longestGap } = report;
   if (frequency === null || longestGap === null) {
     return html`<p class="notice">
       No movement and no day without one was logged, so there is no frequency.
@@ -40,7 +57,12 @@ function renderFigures({ days, frequency, longestGap }: Report): Html {
     );
 
   const figures = [
-    renderFigure('Movements', formatRate(frequency), formatRateBase(frequency)),
+    renderFigure(
+      'Movements',
+      formatRate(frequency),
+      formatRateBase(frequency),
+      formatLastWeekRate(report),
+    ),
     renderFigure(
       'Longest gap',
       formatCount(longestGap.dayCount, 'day'),
@@ -89,8 +111,10 @@ function renderSymptoms(report: Report): Html {
     <table class="ruled symptoms">
       ${symptoms.map((symptom) => renderSymptom(symptom, report))}
     </table>
-    ${absentLabels.length > 0 &&
-    html`<p class="caption">Not recorded: ${absentLabels.join(', ')}.</p>`}
+    ${
+      absentLabels.length > 0 &&
+      html`<p class="caption">Not recorded: ${absentLabels.join(', ')}.</p>`
+    }
   `;
 }
 

@@ -2,7 +2,7 @@
 import { sumValues } from '@/domain/insights/rates';
 
 /** Widths in em. */
-const NARROW_WIDTH = 0.54;
+const NARROW_WIDTH = 0.56;
 const MEDIUM_WIDTH = 0.85;
 const FULL_WIDTH = 1.3;
 

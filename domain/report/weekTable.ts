@@ -83,7 +83,7 @@ export function renderWeekTable(report: Report): Html | false {
       By week
       <span class="caption">${caption}</span>
     </h2>
-    <table>
+    <table class="weeks">
       <thead>
         ${renderHeaderRow(COLUMN_LABELS)}
       </thead>

@@ -8,7 +8,7 @@ import { groupByDay } from '@/domain/diaryDay';
 import { BLOOD_AMOUNTS } from '@/domain/entry';
 import { computeFrequency, findLongestGap } from '@/domain/insights/frequency';
 
-import { clickButton, getControl } from './pageActions';
+import { clickButton, getControl, openTab } from './pageActions';
 import { buildDiary, LAST_DAY_KEY, repeatDays } from '../support/diaryFactory';
 import { buildDayRecord, buildMedicine } from '../support/factories';
 import { renderReportHtml } from '../support/reportText';
@@ -87,7 +87,8 @@ test('a note holding HTML is rendered as text', async ({ page }) => {
   await getControl(page, 'textbox', 'Notes').fill(note);
   await clickButton(page, 'Save');
   await clickButton(page, 'Skip');
-  await page.goto('/settings/report');
+  await openTab(page, 'Settings');
+  await clickButton(page, 'Report for your doctor');
 
   const reportPage = await openReport(page);
 

@@ -73,6 +73,17 @@ describe('the figures', () => {
     expect(await buildReportText(diary)).toContain(expectedText);
   });
 
+  test('include the rate of the last 7 days', async () => {
+    const diary = buildDiary([
+      ...repeatDays(21, { types: [4] }),
+      ...repeatDays(7, { types: Array(8).fill(7) }),
+    ]);
+
+    expect(await buildReportText(diary)).toContain(
+      '2.8 a day 77 on 28 logged days Last 7 days: 8.0 a day',
+    );
+  });
+
   test('have no share of hard stools without a movement', async () => {
     const diary = buildDiary(repeatDays(3, { types: ['noPoop'] }));
 

@@ -3,7 +3,7 @@ import { truncateText, wrapText } from '@/domain/report/textWidth';
 test.each([
   ['between words', 'one two three', ['one two ', 'three']],
   ['at a line break', 'a\n\nb', ['a\n', '\n', 'b']],
-  ['inside a word that exceeds a line', 'abcdefghijk', ['abcdefghi', 'jk']],
+  ['inside a word that exceeds a line', 'abcdefghijk', ['abcdefgh', 'ijk']],
   ['sooner in full-width text', '腹痛があった', ['腹痛が', 'あった']],
   ['between surrogate pairs', '🍞🍞🍞🍞', ['🍞🍞🍞', '🍞']],
 ])('wrapText breaks %s', (_, text, expectedLines) => {

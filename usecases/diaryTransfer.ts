@@ -3,7 +3,7 @@ import type { DayRange } from '@/domain/days';
 import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
 import { countStoolTypes, type StoolTypeCount } from '@/domain/insights/stoolTypes';
 import { isEmptyDiary } from '@/domain/recordTypes';
-import type { Timestamp } from '@/domain/timestamps';
+import { getDayKey, type Timestamp } from '@/domain/timestamps';
 import {
   createBackupFile,
   pickPreferences,
@@ -18,6 +18,7 @@ import {
   type Resolution,
 } from '@/domain/transfer/csv/planImport';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
+import { createDaysFile } from '@/domain/transfer/daysFile';
 import { planMerge, type MergePlan, type MergeSummary } from '@/domain/transfer/merge/planMerge';
 import type { FileKind, ImportedDiary, TextFile } from '@/domain/transfer/types';
 
@@ -27,6 +28,10 @@ const PREVIEW_DAY_COUNT = 3;
 
 export async function exportCsv(repos: Repos, now: Timestamp): Promise<TextFile> {
   return createCsvFile(await readDiary(repos), now);
+}
+
+export async function exportDays(repos: Repos, now: Timestamp): Promise<TextFile> {
+  return createDaysFile(await readDiary(repos), getDayKey(now));
 }
 
 export async function exportBackup(repos: Repos, now: Timestamp): Promise<TextFile> {

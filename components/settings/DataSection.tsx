@@ -23,7 +23,8 @@ export function DataSection() {
           title="Report for your doctor"
           onPress={() => router.navigate('/settings/report')}
         />
-        <ExportCsvRow />
+        <ExportCsvRow kind="entries" />
+        <ExportCsvRow kind="days" />
         <ListRow
           icon="archive-outline"
           title="Back up and restore"

@@ -2,44 +2,45 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
-import { FILE_ERROR_MESSAGE, SHARING_UNAVAILABLE_MESSAGE } from '@/constants/messages';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { openToast } from '@/store/toastSlice';
-import { shareCsv } from '@/store/transfer/exportThunks';
+import { shareCsv, type CsvKind } from '@/store/transfer/exportThunks';
 
-import { useFileExport } from './useFileExport';
+import { getExportErrorMessage, useFileExport } from './useFileExport';
 
-export function ExportCsvRow() {
+const ROW_CONTENTS = {
+  entries: { icon: 'share-outline', title: 'Export CSV', description: 'One row for each entry' },
+  days: { icon: 'grid-outline', title: 'Export days', description: 'One row for each day' },
+} as const;
+
+export function ExportCsvRow({ kind }: { kind: CsvKind }) {
   const dispatch = useAppDispatch();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
 
   const { isExporting, startExport } = useFileExport((outcome) => {
-    if (outcome === 'emptyDiary') {
-      setIsWarningOpen(true);
-    } else if (outcome === 'unavailable') {
-      dispatch(openToast({ kind: 'error', message: SHARING_UNAVAILABLE_MESSAGE }));
-    } else if (outcome === 'failed') {
-      dispatch(openToast({ kind: 'error', message: FILE_ERROR_MESSAGE }));
+    setIsWarningOpen(outcome === 'emptyDiary');
+    const message = getExportErrorMessage(outcome);
+    if (message !== null) {
+      dispatch(openToast({ kind: 'error', message }));
     }
   });
 
   function exportEmptyFile() {
     setIsWarningOpen(false);
-    startExport(shareCsv({ allowsEmptyFile: true }));
+    startExport(shareCsv(kind, { allowsEmptyFile: true }));
   }
 
   return (
     <>
       <ListRow
-        icon="share-outline"
-        title="Export CSV"
+        {...ROW_CONTENTS[kind]}
         value={isExporting ? 'Preparing…' : undefined}
-        onPress={() => startExport(shareCsv())}
+        onPress={() => startExport(shareCsv(kind))}
       />
       {isWarningOpen && (
         <ConfirmDialog
-          title="No entries to export"
-          message="Your diary has no entries yet, so the file will hold only the column names."
+          title={`No ${kind} to export`}
+          message={`Your diary has no ${kind} yet, so the file will hold only the column names.`}
           confirmLabel="Export anyway"
           onConfirm={exportEmptyFile}
           onCancel={() => setIsWarningOpen(false)}

@@ -1,9 +1,10 @@
+import type { Repos } from '@/database/types';
 import { exceedsFileSizeLimit } from '@/domain/transfer/parseDiaryFile';
 import type { TextFile } from '@/domain/transfer/types';
 import type { ShareResult } from '@/services/types';
 import { encryptBackup, type PasswordRequest } from '@/usecases/backupPassword';
 import { isDiaryEmpty } from '@/usecases/dayReads';
-import { exportBackup, exportCsv } from '@/usecases/diaryTransfer';
+import { exportBackup, exportCsv, exportDays } from '@/usecases/diaryTransfer';
 
 import type { AppThunk } from '../createAppStore';
 import { selectIsLocked } from '../lock/lockSlice';
@@ -21,15 +22,24 @@ function shareFile({ name, content }: TextFile, type: 'csv' | 'json'): ExportThu
   };
 }
 
-export function shareCsv({ allowsEmptyFile = false } = {}): ExportThunk {
+async function hasNoEntries({ entries }: Repos): Promise<boolean> {
+  return (await entries.findFirstDayKey()) === null;
+}
+
+const CSV_EXPORTS = {
+  entries: { isEmpty: hasNoEntries, createFile: exportCsv },
+  days: { isEmpty: isDiaryEmpty, createFile: exportDays },
+};
+
+export type CsvKind = keyof typeof CSV_EXPORTS;
+
+export function shareCsv(kind: CsvKind, { allowsEmptyFile = false } = {}): ExportThunk {
+  const { isEmpty, createFile } = CSV_EXPORTS[kind];
   return async (dispatch, _getState, { clock, database }) => {
-    const dayKeys = await database.runQuery(({ entries }) =>
-      entries.listDayKeys({ beforeDayKey: null, limit: 1 }),
-    );
-    if (dayKeys.length === 0 && !allowsEmptyFile) {
+    if (!allowsEmptyFile && (await database.runQuery(isEmpty))) {
       return 'emptyDiary';
     }
-    const file = await database.runQuery((repos) => exportCsv(repos, clock.getTimestamp()));
+    const file = await database.runQuery((repos) => createFile(repos, clock.getTimestamp()));
     return dispatch(shareFile(file, 'csv'));
   };
 }

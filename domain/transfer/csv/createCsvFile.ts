@@ -44,18 +44,27 @@ export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text.slice(1)) ? text.slice(1) : text;
 }
 
-function formatRow(entry: Entry, checkin: DietCheckin | undefined): string {
+function formatRow(cells: unknown[]): string {
+  return unparse([cells], {
+    escapeFormulae: FORMULA_PATTERN,
+    // A spreadsheet can be set to split on semicolons and tabs as well as commas.
+    quotes: (value) => typeof value === 'string' && /[;\t]/.test(value),
+  });
+}
+
+/** Returns a CSV in which a spreadsheet runs no cell as a formula. */
+export function formatCsvText(columnNames: readonly string[], rows: unknown[][]): string {
+  return [BYTE_ORDER_MARK + columnNames.join(','), ...rows.map(formatRow), ''].join(LINE_ENDING);
+}
+
+function listCells(entry: Entry, checkin: DietCheckin | undefined): unknown[] {
   const values = {
     abnormal: isAbnormalDay([entry]),
     dietLogged: checkin !== undefined,
     tags: checkin?.tags.join(';'),
     ...entry,
   };
-  return unparse([EXPORT_COLUMNS.map((column) => values[column])], {
-    escapeFormulae: FORMULA_PATTERN,
-    // A spreadsheet can be set to split on semicolons and tabs as well as commas.
-    quotes: (value) => typeof value === 'string' && /[;\t]/.test(value),
-  });
+  return EXPORT_COLUMNS.map((column) => values[column]);
 }
 
 export function createCsvFile(
@@ -64,8 +73,7 @@ export function createCsvFile(
 ): TextFile {
   const checkinsByDay = new Map(checkins.map((checkin) => [checkin.dayKey, checkin]));
   const rows = sortEntries(entries).map((entry) =>
-    formatRow(entry, checkinsByDay.get(entry.dayKey)),
+    listCells(entry, checkinsByDay.get(entry.dayKey)),
   );
-  const header = BYTE_ORDER_MARK + EXPORT_COLUMNS.join(',');
-  return { name: `fennel-${getDayKey(now)}.csv`, content: [header, ...rows, ''].join(LINE_ENDING) };
+  return { name: `fennel-${getDayKey(now)}.csv`, content: formatCsvText(EXPORT_COLUMNS, rows) };
 }

@@ -41,9 +41,8 @@ function findMostCommonCellCount(rows: readonly CsvRow[]): number {
  * harmless unless a text cell seems to continue in its neighbor.
  */
 function createShiftCheck({ table, columnIndexes }: ColumnMapping): (row: CsvRow) => boolean {
-  const { header, columns, rows, excessIndexes } = table;
+  const { header, columns, rows, excessIndexes, isPadded } = table;
   const commonCellCount = findMostCommonCellCount(rows);
-  const isPadded = header?.cells.some((cell) => cell?.startsWith(' '));
   const { notes, tags, ...codedIndexes } = columnIndexes;
   const isTextColumn = columns.map(({ index }) => !Object.values(codedIndexes).includes(index));
 
@@ -115,7 +114,7 @@ export function forEachMappedRow(
     for (const { field, index } of mappedFields) {
       const text = source.cells[index] ?? '';
       if (field === 'notes') {
-        cells.notes = text;
+        cells.notes = mapping.table.isPadded ? text.trim() : text;
       } else if (!EMPTY_VALUES.has(text.trim().toLowerCase())) {
         cells[field] = text.trim();
       }

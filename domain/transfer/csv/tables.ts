@@ -21,6 +21,8 @@ export interface CsvTable {
   header: CsvRow | null;
   /** The column indexes that lie beyond the header's last cell. */
   excessIndexes: number[];
+  /** True if the file has spaces after its delimiters. */
+  isPadded: boolean;
 }
 
 type Section = Pick<CsvTable, 'header' | 'rows'>;
@@ -145,7 +147,8 @@ function createTable({ header, rows }: Section, columnPositions: number[]): CsvT
       samples: listSamples(rows, index),
     }));
   const excessIndexes = allColumns.slice(columns.length).map(({ index }) => index);
-  return { columns, rows, header, excessIndexes };
+  const isPadded = (header ?? rows[0])?.cells.some((cell) => cell?.startsWith(' ')) ?? false;
+  return { columns, rows, header, excessIndexes, isPadded };
 }
 
 /** Returns no table for a file without dates. */

@@ -43,6 +43,12 @@ describe('layout', () => {
     );
   });
 
+  test('a space after each delimiter of an export is not a note', async () => {
+    const entries = await readCsvEntries('id, date, notes, type, updatedAt\nabc, 2026-03-25, , 4, 2026-03-25');
+
+    expect(entries).toMatchObject([{ notes: '' }]);
+  });
+
   test('reads a quoted column name after a delimiter and a space', async () => {
     expect(
       (await readCsvEntries('date, "where, when", type\n2026-03-25, Home, 4'))[0].bristol,

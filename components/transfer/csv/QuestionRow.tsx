@@ -91,7 +91,7 @@ function FoodRow({ question, onAnswer }: QuestionProps<ValueQuestion>) {
     <>
       <ListRow
         title={quoteValue(question.text)}
-        description={describeValue(question)}
+        description={formatCount(question.rowCount, 'row')}
         value={formatTagList(tags) || UNTAGGED_FOOD_LABEL}
         onPress={() => setIsOpen(true)}
       />
@@ -130,7 +130,7 @@ export function QuestionRow({ question, onAnswer }: QuestionProps<Question>) {
           title="Date order"
           description={question.options[0]?.exampleText}
           question="Which comes first?"
-          hint="Your answer applies to every date in the file."
+          hint="This applies to the whole file."
           choices={question.options.map(({ order, exampleText, exampleDayKey }) => ({
             value: order,
             label: DATE_ORDER_LABELS[order],

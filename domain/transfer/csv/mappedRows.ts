@@ -23,6 +23,17 @@ export interface RowRejection {
   reason: string;
   /** True if Fennel cannot have exported such a row. */
   isDamage: boolean;
+  isFiltered?: boolean;
+}
+
+/** Leaves one row out. `message` is shown to the user. */
+export class RowError extends Error {
+  constructor(
+    message: string,
+    readonly isDamage = true,
+  ) {
+    super(message);
+  }
 }
 
 const EMPTY_VALUES = new Set(['', '-', '–', '—', 'n/a', 'na', 'null']);
@@ -90,7 +101,7 @@ function createRejectionCheck(mapping: ColumnMapping) {
       filter &&
       source.cells[filter.columnIndex]?.trim().toLowerCase() !== filter.value.toLowerCase()
     ) {
-      return { reason: filterReason, isDamage: false };
+      return { reason: filterReason, isDamage: false, isFiltered: true };
     }
     return null;
   };

@@ -1,11 +1,5 @@
-import {
-  createEmptyDayRecord,
-  isEmptyDayRecord,
-  MAX_STORED_DAY_NOTE_LENGTH,
-  type DayRecord,
-} from '@/domain/dayRecord';
-import type { DayKey } from '@/domain/days';
-import { normalizeTags, type DietCheckin, type FoodTagId } from '@/domain/diet';
+import type { DayRecord } from '@/domain/dayRecord';
+import type { DietCheckin } from '@/domain/diet';
 import {
   createNoPoopEntry,
   isMovement,
@@ -13,14 +7,9 @@ import {
   MAX_NOTES_LENGTH,
   type BristolType,
   type Entry,
-  type NoPoopEntry,
-  type Severity,
 } from '@/domain/entry';
-import { listEntryDetails } from '@/domain/entryLabels';
-import { sumValues } from '@/domain/insights/rates';
 import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
 import { countCharacters, formatCount } from '@/domain/text';
-import type { Timestamp } from '@/domain/timestamps';
 import { ID_PATTERN } from '@/domain/transfer/fieldSchemas';
 import { InvalidFileError, InvalidValueError, quoteValue } from '@/domain/transfer/invalidFile';
 import type { ReportProgress } from '@/domain/transfer/progress';
@@ -33,9 +22,11 @@ import type { Imported, ReadContext } from '@/domain/transfer/types';
 
 import { NO_POOP, parseBoolean } from './cellValues';
 import { isFennelExport, type ColumnMapping } from './columnMapping';
+import { createDayCollector } from './dayCollector';
 import { FIELDS, type Field } from './fields';
-import { forEachMappedRow, type MappedRow, type RowRejection } from './mappedRows';
-import { createTimeReader, createValueReader, RowError, type RowTime } from './rowReader';
+import { forEachMappedRow, RowError, type MappedRow, type RowRejection } from './mappedRows';
+import { createTimeReader, type RowTime } from './rowTime';
+import { createValueReader, type RowDetails, type RowStool } from './rowValues';
 import { MAX_ROW_COUNT, type CsvRow } from './splitRows';
 import type { ValueMapping } from './valueMapping';
 
@@ -52,18 +43,8 @@ export interface CsvRecords {
   dayRecords: DayRecord[];
   /** The details that the file has a column for. An import leaves an entry's other details alone. */
   statedFields: (keyof Entry)[];
+  /** The rows that the filter drops come last, so that they do not bury the others. */
   leftOutRows: LeftOutRow[];
-}
-
-/** What the rows of one day say about the day itself. */
-interface DayContent {
-  record: DayRecord;
-  /** Null if the day has no check-in. */
-  tags: Set<FoodTagId> | null;
-  noteLines: Set<string>;
-  foodNames: Set<string>;
-  /** An upper bound of the length of the day's note. */
-  noteLength: number;
 }
 
 interface RowEntry extends Imported<Entry> {
@@ -72,7 +53,6 @@ interface RowEntry extends Imported<Entry> {
 
 /** Matches the start of a timestamp. A whole date is more likely retyped than cut. */
 const CUT_TIMESTAMP_PATTERN = /^(\d{0,4}|\d{4}-[\d-]{0,4}|\d{4}-\d\d-\d\dT[\d:+-]{0,13})$/;
-const FOODS_PREFIX = 'Foods: ';
 const ENTRY_FIELDS_BY_FIELD: Partial<Record<Field, (keyof Entry)[]>> = {
   ...Object.fromEntries([...GRADED_SYMPTOM_IDS, ...FLAG_SYMPTOM_IDS].map((id) => [id, [id]])),
   color: ['color'],
@@ -137,39 +117,6 @@ function createIdSource({ table, columnIndexes }: ColumnMapping) {
   return { readStatedId, deriveId };
 }
 
-function findWorseSeverity(left: Severity | null, right: Severity | undefined): Severity | null {
-  return right !== undefined && right > (left ?? -1) ? right : left;
-}
-
-function createDayContent(dayKey: DayKey, updatedAt: Timestamp): DayContent {
-  return {
-    record: createEmptyDayRecord(dayKey, updatedAt),
-    tags: null,
-    noteLines: new Set(),
-    foodNames: new Set(),
-    noteLength: FOODS_PREFIX.length,
-  };
-}
-
-function addDayTexts(day: DayContent, noteLines: string[], foodNames: string[]): void {
-  const newTexts = [
-    ...noteLines.filter((line) => !day.noteLines.has(line)),
-    ...foodNames.filter((name) => !day.foodNames.has(name)),
-  ];
-  const noteLength = day.noteLength + sumValues(newTexts.map((text) => `${text}, `.length));
-  if (noteLength > MAX_STORED_DAY_NOTE_LENGTH) {
-    throw new RowError('Its day has more text than a note can hold.', false);
-  }
-  day.noteLength = noteLength;
-  noteLines.forEach((line) => day.noteLines.add(line));
-  foodNames.forEach((name) => day.foodNames.add(name));
-}
-
-function createDayRecord({ record, noteLines, foodNames }: DayContent): DayRecord {
-  const foodLines = foodNames.size === 0 ? [] : [FOODS_PREFIX + [...foodNames].join(', ')];
-  return { ...record, note: [...noteLines, ...foodLines].join('\n') };
-}
-
 /** A day holds either movements or one no-poop entry. */
 function removeDayConflicts(rowEntries: RowEntry[], leftOutRows: LeftOutRow[]): Entry[] {
   const newestVersions = new Set(indexNewestVersions(rowEntries, ({ id }) => id).values());
@@ -218,88 +165,74 @@ export async function readCsvRecords(
   const { readStatedId, deriveId } = createIdSource(mapping);
   const checkDuplicateId = createDuplicateIdCheck();
   const rowEntries: RowEntry[] = [];
-  const days = new Map<DayKey, DayContent>();
+  const days = createDayCollector(context.now);
   const leftOutRows: LeftOutRow[] = [];
+  const filteredRows: LeftOutRow[] = [];
 
-  function readRow(row: MappedRow): void {
+  function addEntries(
+    row: MappedRow,
+    time: RowTime,
+    stool: RowStool,
+    details: RowDetails,
+    notes: string,
+  ): void {
     const { source, cells } = row;
-    const time = readRowTime(cells, row.dateAbove);
-    const stool = reader.readStool(cells);
-    const details = reader.readDetails(cells);
-    const foods = reader.readFoods(cells);
-    const bloating = reader.readSeverity('bloating', cells);
-    const notes = reader.readNotes(cells, time);
-    const timeUnknown = time.timeUnknown || reader.readExportFlag('timeUnknown', cells);
+    const { bristol, count } = stool;
     const createdAt = readAuditTime(cells.createdAt) ?? time.timestamp;
     const updatedAt = readAuditTime(cells.updatedAt);
-    const isNoteTooLong =
-      notes.length > MAX_NOTES_LENGTH && countCharacters(notes) > MAX_NOTES_LENGTH;
-    const baseEntry: NoPoopEntry = {
-      ...createNoPoopEntry({ id: '', occurredAt: time.timestamp, now: createdAt }),
-      timeUnknown,
-      notes: isNoteTooLong ? '' : notes,
-      updatedAt: limitTimestamp(updatedAt ?? createdAt, context.now),
-    };
+    const timeUnknown = time.timeUnknown || reader.readExportFlag('timeUnknown', cells);
 
-    const { dayKey } = baseEntry;
-    const day =
-      days.get(dayKey) ?? createDayContent(dayKey, limitTimestamp(time.timestamp, context.now));
-    days.set(dayKey, day);
-    const isNoPoop = stool?.bristol === null;
-    const otherSymptoms = isNoPoop
-      ? listEntryDetails({ ...baseEntry, ...details, pain: 0, blood: false })
-      : [];
-    const noteLines = [stool && isNoteTooLong ? notes : '', otherSymptoms.join(', ')];
-    addDayTexts(day, noteLines.filter(Boolean), foods.notedNames);
-    day.record.bloating = findWorseSeverity(day.record.bloating, bloating);
-    if (isNoPoop) {
-      day.record.bellyPain = findWorseSeverity(day.record.bellyPain, details.pain || undefined);
-      day.record.factors = details.blood ? ['bleeding'] : day.record.factors;
-    }
-    if (foods.isCheckin) {
-      day.tags = new Set([...(day.tags ?? []), ...foods.tags]);
-    }
-
-    if (!stool) {
-      const hasDayContent =
-        foods.isCheckin || foods.notedNames.length > 0 || bloating !== undefined;
-      const hasEntryContent =
-        notes !== '' || cells.kind !== undefined || Object.values(details).some(Boolean);
-      if (!hasDayContent) {
-        throw new RowError('It has no stool type.');
-      }
-      if (hasEntryContent) {
-        throw new RowError('It has no stool type, so only its foods and bloating are kept.');
-      }
-      return;
-    }
-
-    const { bristol, count } = stool;
     for (let index = 0; index < count; index += 1) {
       const id = (index === 0 ? readStatedId(row) : undefined) ?? deriveId(time, bristol);
+      const noPoopEntry = {
+        ...createNoPoopEntry({ id, occurredAt: time.timestamp, now: createdAt }),
+        timeUnknown,
+        notes: index === 0 ? notes : '',
+        updatedAt: limitTimestamp(updatedAt ?? createdAt, context.now),
+      };
       const record: Entry =
-        bristol === null
-          ? { ...baseEntry, id }
-          : {
-              ...baseEntry,
-              ...details,
-              id,
-              kind: 'movement',
-              bristol,
-              notes: index === 0 ? baseEntry.notes : '',
-            };
+        bristol === null ? noPoopEntry : { ...noPoopEntry, ...details, kind: 'movement', bristol };
       const rowEntry = { record, canOverwrite: updatedAt !== undefined, rowNumber: source.number };
       checkDuplicateId(rowEntry, `Row ${source.number}`);
       rowEntries.push(rowEntry);
     }
   }
 
-  function rejectRow({ source, cells }: MappedRow, { reason, isDamage }: RowRejection): void {
+  function readRow(row: MappedRow): void {
+    const { cells } = row;
+    const time = readRowTime(cells, row.dateAbove);
+    const stool = reader.readStool(cells);
+    const details = reader.readDetails(cells);
+    const foods = reader.readFoods(cells);
+    const bloating = reader.readSeverity('bloating', cells);
+    const notes = reader.readNotes(cells, time);
+    const isNoteTooLong =
+      notes.length > MAX_NOTES_LENGTH && countCharacters(notes) > MAX_NOTES_LENGTH;
+
+    days.addRow(time.timestamp, {
+      foods,
+      bloating,
+      noPoopDetails: stool?.bristol === null ? details : null,
+      note: stool && isNoteTooLong ? notes : '',
+    });
+    if (stool) {
+      addEntries(row, time, stool, details, isNoteTooLong ? '' : notes);
+    } else if (!foods.isCheckin && foods.notedNames.length === 0 && bloating === undefined) {
+      throw new RowError('It has no stool type.');
+    } else if (notes !== '' || cells.kind !== undefined || Object.values(details).some(Boolean)) {
+      throw new RowError('It has no stool type, so only its foods and bloating are kept.');
+    }
+  }
+
+  function rejectRow(
+    { source, cells }: MappedRow,
+    { reason, isDamage, isFiltered }: RowRejection,
+  ): void {
     // A row without an id was added to the export by hand.
     if (isExport && isDamage && cells.id !== undefined) {
       throw new InvalidFileError(`Row ${source.number}: ${reason}`);
     }
-    leftOutRows.push({ rowNumber: source.number, reason });
+    (isFiltered ? filteredRows : leftOutRows).push({ rowNumber: source.number, reason });
   }
 
   if (isExport) {
@@ -320,15 +253,13 @@ export async function readCsvRecords(
   const entries = removeDayConflicts(rowEntries, leftOutRows);
   return {
     entries,
-    checkins: [...days.values()].flatMap(({ tags, record: { dayKey, updatedAt } }) =>
-      tags ? [{ dayKey, tags: normalizeTags([...tags]), updatedAt }] : [],
-    ),
-    dayRecords: [...days.values()]
-      .map(createDayRecord)
-      .filter((record) => !isEmptyDayRecord(record)),
+    checkins: days.listCheckins(),
+    dayRecords: days.listDayRecords(),
     statedFields: FIELDS.filter((field) => mapping.columnIndexes[field] !== undefined).flatMap(
       (field) => ENTRY_FIELDS_BY_FIELD[field] ?? [],
     ),
-    leftOutRows: leftOutRows.sort((left, right) => left.rowNumber - right.rowNumber),
+    leftOutRows: leftOutRows
+      .sort((left, right) => left.rowNumber - right.rowNumber)
+      .concat(filteredRows),
   };
 }

@@ -1,17 +1,9 @@
-import { isInRange, type DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
-import type { BristolType, Severity } from '@/domain/entry';
-import { memoizeFunction } from '@/domain/memoize';
-import {
-  createTimestamp,
-  getEpochMs,
-  getTimestampForDay,
-  resolveLocalDateTime,
-  type Timestamp,
-} from '@/domain/timestamps';
+import type { BristolType, Entry, Severity } from '@/domain/entry';
+import { truncateText } from '@/domain/report/textWidth';
+import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
 import { sanitizeText } from '@/domain/transfer/fieldSchemas';
-import { quoteValue, truncateText } from '@/domain/transfer/invalidFile';
-import type { ReadContext } from '@/domain/transfer/types';
+import { quoteValue } from '@/domain/transfer/invalidFile';
 
 import {
   NO_POOP,
@@ -29,25 +21,25 @@ import {
 } from './cellValues';
 import { findColumn, type ColumnMapping } from './columnMapping';
 import { unescapeFormula } from './createCsvFile';
-import {
-  createImportedRange,
-  FIRST_IMPORTED_YEAR,
-  listPossibleDays,
-  parseDateText,
-  splitDateTime,
-} from './dateText';
 import type { Field } from './fields';
-import type { Cells } from './mappedRows';
+import { RowError, type Cells } from './mappedRows';
+import type { RowTime } from './rowTime';
 import type { ValueField } from './survey';
-import { convertDayFraction, listAmbiguousTimes, parseTimeText, type ClockTime } from './timeText';
 import { LEFT_OUT, type ValueMapping } from './valueMapping';
 
-export interface RowTime {
-  timestamp: Timestamp;
-  timeUnknown: boolean;
-  /** The day and time that the cells state. It depends on neither the clock nor the time zone. */
-  wallClockKey: string;
+export interface RowStool {
+  /** Null for a no-poop day. */
+  bristol: BristolType | null;
+  count: number;
 }
+
+export type RowDetails = Pick<
+  Entry,
+  | (typeof GRADED_SYMPTOM_IDS | typeof FLAG_SYMPTOM_IDS)[number]
+  | 'color'
+  | 'bloodAmount'
+  | 'durationSec'
+>;
 
 export interface RowFoods {
   /** True if the row makes a check-in for its day, even one without tags. */
@@ -57,115 +49,7 @@ export interface RowFoods {
   notedNames: string[];
 }
 
-/** Leaves one row out. `message` is shown to the user. */
-export class RowError extends Error {
-  constructor(
-    message: string,
-    readonly isDamage = true,
-  ) {
-    super(message);
-  }
-}
-
-const MIDNIGHT = '00:00:00';
 const MAX_MOVEMENTS_PER_ROW = 50;
-
-/** Returns the readers of a row's dates and times, which throw a `RowError` for unusable ones. */
-export function createTimeReader(values: ValueMapping, { now, timeZone }: ReadContext) {
-  const parseDate = memoizeFunction(parseDateText);
-  const range = createImportedRange(now);
-
-  function readDay(dateText: string, cell: string | undefined): DayKey {
-    const readings = parseDate(dateText);
-    const dayKey = readings[values.dateOrder];
-    if (dayKey === null) {
-      const cause = Object.values(readings).some(Boolean)
-        ? 'The other dates in this file have another order.'
-        : 'It must be a real date with a year, such as 2026-03-25.';
-      throw new RowError(`The date is ${quoteValue(cell)}. ${cause}`);
-    }
-    if (!isInRange(dayKey, range)) {
-      const cause = dayKey < range.firstDayKey ? `before ${FIRST_IMPORTED_YEAR}` : 'in the future';
-      throw new RowError(`The date is ${quoteValue(cell)}, which is ${cause}.`, false);
-    }
-    return dayKey;
-  }
-
-  /** Returns null for no text, and for words such as "morning". */
-  function readClockTime(text: string | undefined, period: string | undefined): ClockTime | null {
-    const fullText = period === undefined || /[ap]/i.test(text ?? '') ? text : `${text} ${period}`;
-    const clockTime = text === undefined ? null : parseTimeText(fullText ?? '');
-    if (clockTime === null && /\d/.test(text ?? '')) {
-      throw new RowError(
-        `The time is ${quoteValue(fullText)}. It must be a time of day, such as 19:30 or 7:30 PM.`,
-      );
-    }
-    return clockTime;
-  }
-
-  /** Unlike a time that follows a date, a time in its own cell can be a fraction of a day. */
-  function readTimeCell({ time, period }: Cells): ClockTime | null {
-    const ambiguousTimes = listAmbiguousTimes(time ?? '');
-    if (ambiguousTimes) {
-      throw new RowError(
-        `The time is ${quoteValue(time)}. That could mean ${ambiguousTimes.join(' or ')}.`,
-      );
-    }
-    return readClockTime(time && convertDayFraction(time), period);
-  }
-
-  function resolveClockTime(wallClockKey: string, { offset }: ClockTime): Timestamp {
-    if (offset === null) {
-      return resolveLocalDateTime(wallClockKey, timeZone);
-    }
-    // `Z` says nothing of the local time, so it becomes `timeZone`.
-    return offset === 'Z'
-      ? createTimestamp(getEpochMs(`${wallClockKey}Z`), timeZone)
-      : wallClockKey + offset;
-  }
-
-  /** Reads a date cell, which can include a time, with the optional time and AM/PM cells. */
-  function readRowTime(cells: Cells, dateAbove?: string): RowTime {
-    const dateCell = cells.date ?? (values.fillsEmptyDates ? dateAbove : undefined);
-    const { dateText, timeText } = splitDateTime(dateCell ?? '');
-    const dayKey = readDay(dateText, dateCell);
-    const inlineTime = cells.date === undefined ? null : readClockTime(timeText, cells.period);
-    // Spreadsheets append midnight to a date that has no time.
-    const hasInlineTime = inlineTime !== null && inlineTime.time !== MIDNIGHT;
-    const clockTime = hasInlineTime ? inlineTime : (readTimeCell(cells) ?? inlineTime);
-    const wallClockKey = clockTime ? `${dayKey}T${clockTime.time}` : dayKey;
-    if (
-      clockTime === null ||
-      (clockTime === inlineTime && !hasInlineTime && values.hasOnlyMidnights)
-    ) {
-      return {
-        timestamp: getTimestampForDay(dayKey, now, timeZone),
-        timeUnknown: true,
-        wallClockKey,
-      };
-    }
-    return {
-      timestamp: resolveClockTime(wallClockKey, clockTime),
-      timeUnknown: false,
-      wallClockKey,
-    };
-  }
-
-  /** Reads `createdAt` or `updatedAt`. Neither is shown, so an unreadable one costs no row. */
-  function readAuditTime(text: string | undefined): Timestamp | undefined {
-    try {
-      return text === undefined ? undefined : readRowTime({ date: text }).timestamp;
-    } catch (error) {
-      if (!(error instanceof RowError)) {
-        throw error;
-      }
-      const isFuture = listPossibleDays(text ?? '').some((dayKey) => dayKey > range.lastDayKey);
-      return isFuture ? now : undefined;
-    }
-  }
-
-  return { readRowTime, readAuditTime };
-}
 
 /** Returns the readers of a row's values, which throw a `RowError` for text without a meaning. */
 export function createValueReader(mapping: ColumnMapping, values: ValueMapping) {
@@ -202,7 +86,7 @@ export function createValueReader(mapping: ColumnMapping, values: ValueMapping) 
   }
 
   /** Returns null if the row states neither a movement nor a no-poop day. */
-  function readStool(cells: Cells): { bristol: BristolType | null; count: number } | null {
+  function readStool(cells: Cells): RowStool | null {
     const count = parseInteger(cells.count ?? '1');
     if (count === undefined || count > MAX_MOVEMENTS_PER_ROW) {
       throw createCellError(
@@ -237,7 +121,7 @@ export function createValueReader(mapping: ColumnMapping, values: ValueMapping) 
     return durationSec === undefined ? parseMinutes(durationMin ?? '') : parseInteger(durationSec);
   }
 
-  function readDetails(cells: Cells) {
+  function readDetails(cells: Cells): RowDetails {
     const readFlag = (field: ValueField) => readValue(field, cells, parseBoolean);
     const bloodAmount = readValue('bloodAmount', cells, parseBloodAmount) ?? null;
     const blood = readFlag('blood') ?? bloodAmount !== null;

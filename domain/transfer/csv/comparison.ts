@@ -1,0 +1,198 @@
+import type { DayRecord } from '@/domain/dayRecord';
+import type { DayKey } from '@/domain/days';
+import type { Diary } from '@/domain/diary';
+import { getDay, groupByDay, type DiaryDay } from '@/domain/diaryDay';
+import { isNoPoopEntry, sortEntries, type Entry } from '@/domain/entry';
+import { DAY_SYMPTOM_IDS } from '@/domain/symptoms';
+import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '@/domain/timestamps';
+import { hasEqualFields } from '@/domain/transfer/recordVersions';
+
+import type { CsvRecords } from './records';
+
+export interface DifferingDay {
+  diary: DiaryDay;
+  file: DiaryDay;
+}
+
+export interface ImportComparison {
+  stored: Diary;
+  file: CsvRecords;
+  /** The stored entry that each row equals, and that entry with the row's values. */
+  matches: Map<Entry, { storedEntry: Entry; updatedEntry: Entry }>;
+  differingDayKeys: Set<DayKey>;
+}
+
+const MINUTE_FORMAT = 'YYYY-MM-DDTHH:mm';
+/** The id of a row without a time. Version 1 stored such a row at noon, without `timeUnknown`. */
+const TIMELESS_ID_PATTERN = /^csv-\d{8}-/;
+
+export function indexByDay<Item extends { dayKey: DayKey }>(
+  records: readonly Item[],
+): Map<DayKey, Item> {
+  return new Map(records.map((record) => [record.dayKey, record]));
+}
+
+function isTimeless(entry: Entry): boolean {
+  return entry.timeUnknown || isNoPoopEntry(entry) || TIMELESS_ID_PATTERN.test(entry.id);
+}
+
+function getWallClockMinute({ occurredAt }: Entry): string {
+  return occurredAt.slice(0, MINUTE_FORMAT.length);
+}
+
+function getEpochMinute({ occurredAt }: Entry): number {
+  return Math.floor(getEpochMs(occurredAt) / MS_PER_MINUTE);
+}
+
+type GetMatchKey = (entry: Entry) => string | false;
+
+const getIdKey: GetMatchKey = (entry) => entry.id;
+const getWallClockKey: GetMatchKey = (entry) =>
+  !entry.timeUnknown && `${getWallClockMinute(entry)} ${entry.bristol}`;
+const getInstantKey: GetMatchKey = (entry) =>
+  !entry.timeUnknown && `${getEpochMinute(entry)} ${entry.bristol}`;
+const getDayTypeKey: GetMatchKey = (entry) => `${entry.dayKey} ${entry.bristol}`;
+const getTimelessKey: GetMatchKey = (entry) => isTimeless(entry) && getDayTypeKey(entry);
+
+/** The keys of a row and of a stored entry, from the most certain match to the least. */
+const MATCH_PASSES = [
+  [getIdKey, getIdKey],
+  [getWallClockKey, getWallClockKey],
+  [getInstantKey, getInstantKey],
+  [getDayTypeKey, getTimelessKey],
+  [getTimelessKey, getDayTypeKey],
+] as const;
+
+/** Pairs each row with at most one stored entry, and each stored entry with at most one row. */
+function matchEntries(storedEntries: Entry[], rows: Entry[]): Map<Entry, Entry> {
+  const matches = new Map<Entry, Entry>();
+  const unmatchedEntries = new Set(storedEntries);
+  for (const [getRowKey, getStoredKey] of MATCH_PASSES) {
+    if (unmatchedEntries.size === 0 || matches.size === rows.length) {
+      break;
+    }
+    const candidatesByKey = new Map<string | false, Entry[]>();
+    // Reversed, so that `pop` returns the earliest candidate.
+    for (const entry of sortEntries([...unmatchedEntries]).reverse()) {
+      const key = getStoredKey(entry);
+      const candidates = candidatesByKey.get(key) ?? [];
+      candidates.push(entry);
+      candidatesByKey.set(key, candidates);
+    }
+    candidatesByKey.delete(false);
+    for (const row of rows) {
+      const entry = matches.has(row) ? undefined : candidatesByKey.get(getRowKey(row))?.pop();
+      if (entry) {
+        matches.set(row, entry);
+        unmatchedEntries.delete(entry);
+      }
+    }
+  }
+  return matches;
+}
+
+/** Returns false if the row has no time, or has the entry's minute. */
+function changesTime(entry: Entry, row: Entry): boolean {
+  if (row.timeUnknown || isNoPoopEntry(row)) {
+    return row.dayKey !== entry.dayKey && row.occurredAt !== entry.occurredAt;
+  }
+  return (
+    entry.timeUnknown ||
+    (getWallClockMinute(row) !== getWallClockMinute(entry) &&
+      getEpochMinute(row) !== getEpochMinute(entry))
+  );
+}
+
+/** Returns `entry` with the values that `row` states, or `entry` itself if it has them all. */
+function applyRow(entry: Entry, row: Entry, statedFields: (keyof Entry)[], now: Timestamp): Entry {
+  const { id, createdAt } = entry;
+  if (entry.kind !== row.kind) {
+    return { ...row, id, createdAt, updatedAt: now };
+  }
+  const timeFields = changesTime(entry, row)
+    ? (['occurredAt', 'dayKey', 'timeUnknown'] as const)
+    : [];
+  const fields = ['bristol' as const, ...timeFields, ...statedFields];
+  if (fields.every((field) => entry[field] === row[field])) {
+    return entry;
+  }
+  const updatedEntry = {
+    ...entry,
+    ...Object.fromEntries(fields.map((field) => [field, row[field]])),
+  };
+  return {
+    ...updatedEntry,
+    bloodAmount: updatedEntry.blood ? updatedEntry.bloodAmount : null,
+    updatedAt: now,
+  };
+}
+
+function hasConflictingSymptoms(left: DayRecord, right: DayRecord): boolean {
+  return DAY_SYMPTOM_IDS.some(
+    (id) => left[id] !== null && right[id] !== null && left[id] !== right[id],
+  );
+}
+
+export function compareWithDiary(
+  stored: Diary,
+  file: CsvRecords,
+  now: Timestamp,
+): ImportComparison {
+  const matchedEntries = matchEntries(stored.entries, file.entries);
+  const matches: ImportComparison['matches'] = new Map();
+  const differingDayKeys = new Set<DayKey>();
+
+  const storedDays = indexByDay(stored.entries);
+  for (const row of file.entries) {
+    const storedEntry = matchedEntries.get(row);
+    if (storedEntry) {
+      const updatedEntry = applyRow(storedEntry, row, file.statedFields, now);
+      matches.set(row, { storedEntry, updatedEntry });
+      if (updatedEntry !== storedEntry) {
+        differingDayKeys.add(storedEntry.dayKey).add(updatedEntry.dayKey);
+      }
+    } else if (storedDays.has(row.dayKey)) {
+      differingDayKeys.add(row.dayKey);
+    }
+  }
+
+  const fileDays = indexByDay(file.entries);
+  const matchedSet = new Set(matchedEntries.values());
+  const storedCheckins = indexByDay(stored.checkins);
+  const storedRecords = indexByDay(stored.dayRecords);
+  [
+    ...stored.entries.filter((entry) => fileDays.has(entry.dayKey) && !matchedSet.has(entry)),
+    ...file.checkins.filter(
+      (checkin) =>
+        !hasEqualFields(checkin, storedCheckins.get(checkin.dayKey) ?? checkin, ['tags']),
+    ),
+    ...file.dayRecords.filter((record) =>
+      hasConflictingSymptoms(record, storedRecords.get(record.dayKey) ?? record),
+    ),
+  ].forEach(({ dayKey }) => differingDayKeys.add(dayKey));
+
+  return { stored, file, matches, differingDayKeys };
+}
+
+/** Returns both versions of each differing day, oldest first. */
+export function listDifferingDays({
+  stored,
+  file,
+  differingDayKeys,
+}: ImportComparison): DifferingDay[] {
+  const isDiffering = ({ dayKey }: { dayKey: DayKey }) => differingDayKeys.has(dayKey);
+  const indexDays = ({ entries, checkins, dayRecords }: Diary | CsvRecords) =>
+    indexByDay(
+      groupByDay({
+        entries: entries.filter(isDiffering),
+        checkins: checkins.filter(isDiffering),
+        dayRecords: dayRecords.filter(isDiffering),
+      }),
+    );
+  const storedDays = indexDays(stored);
+  const fileDays = indexDays(file);
+  return [...differingDayKeys].sort().map((dayKey) => ({
+    diary: storedDays.get(dayKey) ?? getDay([], dayKey),
+    file: fileDays.get(dayKey) ?? getDay([], dayKey),
+  }));
+}

@@ -24,7 +24,7 @@ const READY_STATUS = {
   message: 'Nothing changes until you tap Restore.',
 } as const;
 
-const NO_CHANGES_STATUS = {
+export const NO_CHANGES_STATUS = {
   icon: 'checkmark-done-outline',
   title: 'Nothing new',
   message: 'This file has nothing to add to your diary.',

@@ -6,7 +6,7 @@ const EXCERPT_PATTERN = /^.{0,40}/u;
 export class InvalidFileError extends Error {}
 
 /** Returns the start of the first line of `text`, so that no text from a file can flood a screen. */
-export function truncateText(text: string): string {
+export function abbreviateText(text: string): string {
   const excerpt = EXCERPT_PATTERN.exec(text)?.[0] ?? '';
   return excerpt === text ? text : `${excerpt}…`;
 }
@@ -19,7 +19,7 @@ export function quoteValue(value: unknown): string {
   if (typeof value === 'object') {
     return Array.isArray(value) ? 'a list' : 'a group of values';
   }
-  return `“${truncateText(typeof value === 'string' ? value : JSON.stringify(value))}”`;
+  return `“${abbreviateText(typeof value === 'string' ? value : JSON.stringify(value))}”`;
 }
 
 /** Its message reads as "Row 3: pain is “9”. It must be 0, 1, 2 or 3." */

@@ -112,7 +112,7 @@ export const IMPORT_STATES: Record<string, ScreenState> = {
   'import-undo-row': {
     url: BACKUP_URL,
     steps: [importSpreadsheet, 'Import', 'Done'],
-    expectedText: 'Possible until',
+    expectedText: 'take the last file out',
   },
   'import-write-error': {
     url: `${BACKUP_URL}?failWrites=1`,

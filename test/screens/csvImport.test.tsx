@@ -122,6 +122,14 @@ describe('a day that differs', () => {
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
+  test('says how many entries the file’s version would remove', async () => {
+    await pickCorrection();
+
+    await pressButton(/^1 day differs/);
+
+    expect(screen.getByText(/That removes 1 entry/)).toBeVisible();
+  });
+
   test('takes the file’s version on request', async () => {
     const tables = await pickCorrection();
 

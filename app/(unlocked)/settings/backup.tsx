@@ -2,6 +2,9 @@ import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { CreateBackupCard } from '@/components/transfer/CreateBackupCard';
 import { usePickImportFile, useUndoImport } from '@/components/transfer/useImportActions';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 
@@ -25,15 +28,15 @@ export default function BackupRoute() {
           description="A diary from a spreadsheet, another app or Fennel."
           onPress={pickCsv}
         />
-        {undoAction && (
-          <ListRow
-            icon="arrow-undo-outline"
-            title={undoAction.label}
-            description="Possible until your diary changes or Fennel closes."
-            onPress={undoAction.onPress}
-          />
-        )}
       </ListCard>
+      {undoAction && (
+        <Card>
+          <AppText color="foregroundMuted">
+            You can take the last file out again until your diary changes or Fennel closes.
+          </AppText>
+          <Button variant="secondary" icon="arrow-undo-outline" {...undoAction} />
+        </Card>
+      )}
     </StackScreen>
   );
 }

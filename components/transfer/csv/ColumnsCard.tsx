@@ -21,7 +21,7 @@ import {
   type SelectableField,
 } from '@/domain/transfer/csv/fields';
 import type { CsvColumn, CsvTable } from '@/domain/transfer/csv/tables';
-import { quoteValue, truncateText } from '@/domain/transfer/invalidFile';
+import { quoteValue, abbreviateText } from '@/domain/transfer/invalidFile';
 
 import { ChoiceRow, ChoiceSheet, type Choice } from './ChoiceRow';
 
@@ -33,13 +33,13 @@ interface MappingProps {
 }
 
 function formatSamples({ samples }: CsvColumn): string {
-  return samples.map(truncateText).join(', ');
+  return samples.map(abbreviateText).join(', ');
 }
 
 function listColumnChoices(columns: CsvColumn[]): Choice<number>[] {
   return columns.map((column) => ({
     value: column.index,
-    label: truncateText(column.name),
+    label: abbreviateText(column.name),
     description: formatSamples(column) || 'Empty',
   }));
 }
@@ -48,7 +48,7 @@ function TableRow({ tables, mapping, onChange }: MappingProps & { tables: CsvTab
   const choices = tables.map((table) => ({
     value: table,
     label: `From row ${(table.header ?? table.rows[0])?.number}`,
-    description: `${formatCount(table.rows.length, 'row')}: ${truncateText(table.columns.map(({ name }) => name).join(', '))}`,
+    description: `${formatCount(table.rows.length, 'row')}: ${abbreviateText(table.columns.map(({ name }) => name).join(', '))}`,
   }));
   return (
     <ChoiceRow
@@ -105,7 +105,7 @@ function FilterRow({ mapping, onChange }: MappingProps) {
         title="Only rows where"
         value={
           filterColumn
-            ? `${truncateText(filterColumn.name)} is ${quoteValue(filter?.value)}`
+            ? `${abbreviateText(filterColumn.name)} is ${quoteValue(filter?.value)}`
             : 'All rows'
         }
         onPress={() => setIsOpen(true)}
@@ -126,7 +126,7 @@ function FilterRow({ mapping, onChange }: MappingProps) {
       )}
       {pickedColumn && (
         <ChoiceSheet
-          title={`${truncateText(pickedColumn.name)} is…`}
+          title={`${abbreviateText(pickedColumn.name)} is…`}
           choices={listColumnValues(table, pickedColumn.index).map(({ text, rowCount }) => ({
             value: text,
             label: quoteValue(text),

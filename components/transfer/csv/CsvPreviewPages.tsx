@@ -1,4 +1,5 @@
 import { StoolTypeBars } from '@/components/insights/trends/StoolTypeCountsCard';
+import { NO_CHANGES_STATUS } from '@/components/transfer/BackupPreviewPage';
 import { ChangeSummary } from '@/components/transfer/ChangeSummary';
 import { DiscardedNotesCard } from '@/components/transfer/DiscardedNotesCard';
 import {
@@ -21,7 +22,7 @@ import { RECORD_NAMES } from '@/domain/recordTypes';
 import { formatCount } from '@/domain/text';
 import { listUnusedColumns } from '@/domain/transfer/csv/columnMapping';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
-import { truncateText } from '@/domain/transfer/invalidFile';
+import { abbreviateText } from '@/domain/transfer/invalidFile';
 import { hasChanges } from '@/domain/transfer/merge/planMerge';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -34,6 +35,12 @@ import { DayContent } from './DayContent';
 import { DifferingDaysPage, RESOLUTION_CHOICES } from './DifferingDaysPage';
 
 const ROWS_PER_PAGE = 50;
+const READY_LABEL = 'Ready to import';
+const NO_ROWS_STATUS = {
+  icon: 'help-outline',
+  title: 'No row can be imported',
+  message: 'See why the rows are left out, or check the columns.',
+} as const;
 
 interface PageProps {
   step: CsvPreviewStep;
@@ -45,7 +52,8 @@ function LeftOutRowsPage({ step }: PageProps) {
   return (
     <ImportScreen title="Rows left out">
       <AppText color="foregroundMuted">
-        You can fix a row in your spreadsheet and import the file again. Nothing doubles.
+        You can fix a row in your spreadsheet and import the file again. Fennel recognizes the rows
+        it already has.
       </AppText>
       <ListCard>
         {visibleItems.map(({ rowNumber, reason }, index) => (
@@ -68,7 +76,7 @@ function describeDayContent({ entries, checkins, dayRecords }: CsvRecords): stri
     .join(' · ');
 }
 
-function ContentCard({ step, range, label }: PageProps & { range: DayRange; label: string }) {
+function ContentCard({ step, range }: PageProps & { range: DayRange }) {
   const { formatDate } = useDateFormatter();
   const { records, preview } = step;
   const { firstDayKey, lastDayKey } = range;
@@ -79,10 +87,10 @@ function ContentCard({ step, range, label }: PageProps & { range: DayRange; labe
   const heading = `${formatCount(records.entries.length, 'entry', 'entries')}, ${dates}`;
   const dayContent = describeDayContent(records);
 
-  useAnnouncement(`${label}\n${heading}`);
+  useAnnouncement(`${READY_LABEL}\n${heading}`);
 
   return (
-    <Card label={label}>
+    <Card label={READY_LABEL}>
       <AppText variant="cardHeading">{heading}</AppText>
       {records.entries.some(isMovement) && <StoolTypeBars counts={preview.typeCounts} />}
       {dayContent !== '' && (
@@ -129,7 +137,7 @@ function DecisionsCard({ step }: PageProps) {
         title="Columns and values"
         value="Change"
         description={
-          unusedNames.length > 0 ? `Not used: ${truncateText(unusedNames.join(', '))}` : undefined
+          unusedNames.length > 0 ? `Not used: ${abbreviateText(unusedNames.join(', '))}` : undefined
         }
         onPress={() => dispatch(setImportStep({ status: 'mapping', draft, isSurveying: false }))}
       />
@@ -150,7 +158,7 @@ function SummaryPage({ step }: PageProps) {
     const { updatedCount, removedCount, skippedCount } = summary[name];
     return updatedCount + removedCount + skippedCount === 0;
   });
-  const [firstDay, ...nextDays] = preview.firstDays;
+  const [firstDay, ...nextDays] = canImport ? preview.firstDays : [];
 
   function leaveFlow() {
     dispatch(setImportStep({ ...step, followsMapping: false }));
@@ -169,18 +177,10 @@ function SummaryPage({ step }: PageProps) {
 
   return (
     <ImportScreen footer={footer}>
-      {preview.range ? (
-        <ContentCard
-          step={step}
-          range={preview.range}
-          label={canImport ? 'Ready to import' : 'Nothing new'}
-        />
+      {canImport && preview.range ? (
+        <ContentCard step={step} range={preview.range} />
       ) : (
-        <ImportStatusCard
-          icon="help-outline"
-          title="No row can be imported"
-          message="See why the rows are left out, or check the columns."
-        />
+        <ImportStatusCard {...(preview.range ? NO_CHANGES_STATUS : NO_ROWS_STATUS)} />
       )}
       {firstDay && <FirstDayCard day={firstDay} isFirst />}
       <DecisionsCard step={step} />

@@ -59,6 +59,15 @@ export function DifferingDaysPage({ step }: { step: CsvPreviewStep }) {
     DAYS_PER_PAGE,
     'Show more days',
   );
+  const { removedCount } = step.preview.summaries.useFile.entries;
+  const choices = RESOLUTION_CHOICES.map((choice) =>
+    choice.value === 'useFile' && removedCount > 0
+      ? {
+          ...choice,
+          description: `${choice.description} That removes ${formatCount(removedCount, 'entry', 'entries')}.`,
+        }
+      : choice,
+  );
   const footer = (
     <GuardedButton
       label="Continue"
@@ -74,7 +83,7 @@ export function DifferingDaysPage({ step }: { step: CsvPreviewStep }) {
       </AppText>
       <ChoiceList
         label="Days that differ"
-        choices={RESOLUTION_CHOICES}
+        choices={choices}
         isSelected={(resolution) => resolution === step.resolution}
         onSelect={(resolution) => dispatch(setImportStep({ ...step, resolution }))}
       />

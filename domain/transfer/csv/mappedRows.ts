@@ -1,4 +1,4 @@
-import { quoteValue, truncateText } from '@/domain/transfer/invalidFile';
+import { quoteValue, abbreviateText } from '@/domain/transfer/invalidFile';
 import { forEachInBatches, type ReportProgress } from '@/domain/transfer/progress';
 
 import type { ColumnMapping } from './columnMapping';
@@ -84,7 +84,7 @@ function createRejectionCheck(mapping: ColumnMapping) {
   const { table, filter } = mapping;
   const isShifted = createShiftCheck(mapping);
   const filterName = table.columns.find(({ index }) => index === filter?.columnIndex)?.name ?? '';
-  const filterReason = `${truncateText(filterName)} isn’t ${quoteValue(filter?.value)}.`;
+  const filterReason = `${abbreviateText(filterName)} isn’t ${quoteValue(filter?.value)}.`;
 
   return (source: CsvRow, cells: Cells): RowRejection | null => {
     if (source.hasUnclosedQuote) {

@@ -1,9 +1,8 @@
 import type { FoodTagId } from '@/domain/diet';
 import type { BristolType, Entry, Severity } from '@/domain/entry';
-import { truncateText } from '@/domain/report/textWidth';
 import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
 import { sanitizeText } from '@/domain/transfer/fieldSchemas';
-import { quoteValue } from '@/domain/transfer/invalidFile';
+import { abbreviateText, quoteValue } from '@/domain/transfer/invalidFile';
 
 import {
   NO_POOP,
@@ -54,7 +53,7 @@ const MAX_MOVEMENTS_PER_ROW = 50;
 /** Returns the readers of a row's values, which throw a `RowError` for text without a meaning. */
 export function createValueReader(mapping: ColumnMapping, values: ValueMapping) {
   function createCellError(field: Field, cells: Cells, cause: string, isDamage = true): RowError {
-    const columnName = truncateText(findColumn(mapping, field)?.name ?? field);
+    const columnName = abbreviateText(findColumn(mapping, field)?.name ?? field);
     return new RowError(`${columnName} is ${quoteValue(cells[field])}. ${cause}`, isDamage);
   }
 

@@ -3,6 +3,8 @@ import './preview.css';
 import type { ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 
+import { SAMPLE_PROFILES } from './sampleDiary';
+
 /** Makes the Escape key act as Android's Back, which react-native-web lacks. */
 export function emulateBackButton(): void {
   const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
@@ -25,10 +27,15 @@ export function PreviewFrame({ children }: { children: ReactNode }) {
       <aside className="preview-controls">
         <h1>Fennel preview</h1>
         <p>The phone app, with browser stand-ins for the phone’s own features.</p>
-        <button onClick={() => window.location.assign('/?sampleDayCount=180')}>
-          Load sample diary
-        </button>
-        <p>It fills an empty diary only.</p>
+        {SAMPLE_PROFILES.map((profile) => (
+          <button
+            key={profile}
+            onClick={() => window.location.assign(`/?sampleDayCount=180&sampleProfile=${profile}`)}
+          >
+            Load the {profile} sample
+          </button>
+        ))}
+        <p>A sample fills an empty diary only.</p>
         <p>The Escape key is Android’s Back.</p>
       </aside>
     </div>

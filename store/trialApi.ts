@@ -1,4 +1,5 @@
 import type { DayKey } from '@/domain/days';
+import type { DiaryChange } from '@/domain/diary';
 import type { FoodTrial } from '@/domain/trial/foodTrial';
 import type { TrialOverview } from '@/domain/trial/trialOverview';
 import {
@@ -17,7 +18,7 @@ const trialApi = api.injectEndpoints({
     ),
     getTrialOverviews: build.query<TrialOverview[], DayKey>(defineDiaryQuery(readTrialOverviews)),
     getCurrentTrial: build.query<TrialOverview | null, DayKey>(defineDiaryQuery(readCurrentTrial)),
-    startTrial: build.mutation<'started' | 'blocked', FoodTrial>(defineDiaryMutation(startTrial)),
+    startTrial: build.mutation<DiaryChange | null, FoodTrial>(defineDiaryMutation(startTrial)),
   }),
 });
 

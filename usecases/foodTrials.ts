@@ -1,5 +1,6 @@
 import type { Repos } from '@/database/types';
 import { shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
+import type { DiaryChange } from '@/domain/diary';
 import type { DiaryDay } from '@/domain/diaryDay';
 import { getDayKey } from '@/domain/timestamps';
 import {
@@ -15,6 +16,7 @@ import { computeTrialOverview, type TrialOverview } from '@/domain/trial/trialOv
 import { computeTrialResult, type TrialResult } from '@/domain/trial/trialResult';
 
 import { readDays } from './dayReads';
+import { writeRecords } from './diaryRecords';
 
 export interface EndedTrial {
   trial: FoodTrial;
@@ -55,16 +57,10 @@ export async function readCurrentTrial(
   return trial && readOverview(repos, trial, todayKey);
 }
 
-/** Writes nothing and returns `blocked` if another trial has not ended. */
-export async function startTrial(
-  { foodTrials }: Repos,
-  trial: FoodTrial,
-): Promise<'started' | 'blocked'> {
-  if (findOpenTrial(await foodTrials.listAll(), getDayKey(trial.updatedAt))) {
-    return 'blocked';
-  }
-  await foodTrials.saveAll([trial]);
-  return 'started';
+/** Writes nothing and returns null if another trial has not ended. */
+export async function startTrial(repos: Repos, trial: FoodTrial): Promise<DiaryChange | null> {
+  const openTrial = findOpenTrial(await repos.foodTrials.listAll(), getDayKey(trial.updatedAt));
+  return openTrial ? null : writeRecords(repos, { saved: { foodTrials: [trial] } });
 }
 
 /** Returns the finished and stopped trials that overlap `range`, the latest start first. */

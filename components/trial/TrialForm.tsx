@@ -56,7 +56,7 @@ export function TrialForm({ requestedTagId }: { requestedTagId?: string }) {
     createTrialDraft(requestedTagId),
   );
   const [startTrial, start] = useStartTrialMutation();
-  const isStarting = start.isLoading || start.data === 'started';
+  const isStarting = start.isLoading || Boolean(start.data);
   const { data: currentTrial } = useGetCurrentTrialQuery(todayKey, { skip: isStarting });
   const [isConfirmed, setIsConfirmed] = useState(false);
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
@@ -103,7 +103,7 @@ export function TrialForm({ requestedTagId }: { requestedTagId?: string }) {
         { ...draft, tagId: selectedTagId },
         { id: crypto.createUuid(), now, randomBytes },
       );
-      if ((await startTrial(trial).unwrap()) === 'started') {
+      if (await startTrial(trial).unwrap()) {
         replaceWithTrial(trial);
       }
     },

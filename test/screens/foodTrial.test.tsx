@@ -204,8 +204,8 @@ describe('a running test', () => {
 
 describe('a past test', () => {
   test('gets its verdict from the diary as it is now', async () => {
-    const entries = buildTrialDiary(FINISHED_TRIAL, () => [4]).entries.slice(0, 30);
-    const { checkins } = buildTrialDiary(FINISHED_TRIAL, () => []);
+    const diary = buildTrialDiary(FINISHED_TRIAL, () => [4]);
+    const [entries, checkins] = [diary.entries.slice(0, 30), diary.checkins.slice(0, 30)];
     await renderApp('/insights', { entries, checkins, foodTrials: [FINISHED_TRIAL] });
     expect(screen.getByText(/^No clear difference/)).toBeVisible();
 

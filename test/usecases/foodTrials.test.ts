@@ -7,17 +7,20 @@ import { buildTrialDiary } from '../support/trialFactory';
 const TRIAL = buildFoodTrial('2027-01-01');
 
 test.each([
-  ['2027-02-12', 'blocked'],
-  ['2027-02-13', 'started'],
-])('with a result due on 2027-02-13, a start on %s is %s', async (dayKey, expected) => {
-  const database = await createDiaryDatabase({ foodTrials: [TRIAL] });
+  ['2027-02-12', 1],
+  ['2027-02-13', 2],
+])(
+  'with a result due on 2027-02-13, a start on %s leaves %i trials',
+  async (dayKey, expectedCount) => {
+    const database = await createDiaryDatabase({ foodTrials: [TRIAL] });
 
-  const result = await database.runTransaction((repos) =>
-    startTrial(repos, buildFoodTrial(dayKey)),
-  );
+    await database.runTransaction((repos) => startTrial(repos, buildFoodTrial(dayKey)));
 
-  expect(result).toBe(expected);
-});
+    expect(await database.runQuery(({ foodTrials }) => foodTrials.listAll())).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test('the result reads the day after the last block', async () => {
   const trial = { ...TRIAL, startsWithFood: Array(7).fill(false) };

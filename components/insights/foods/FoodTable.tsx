@@ -16,8 +16,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { FoodRows } from './FoodRows';
 
-/** In points, at a font scale of 1. Without a definite width the segments fill the whole line. */
-const LAG_SELECTOR_WIDTH = 176;
+/** In points, at a font scale of 1. With less room, the selector moves below the label. */
+const MIN_LAG_SELECTOR_WIDTH = 168;
 
 /** At most one message stands above the rows. */
 function TableNotice({ rows, hasSignal }: { rows: FoodComparison[]; hasSignal: boolean }) {
@@ -67,7 +67,9 @@ export function FoodTable({ rows, signals, lag, onLagChange, onSelect }: FoodTab
     <>
       <View style={styles.heading}>
         <SectionLabel>Abnormal days</SectionLabel>
-        <View style={{ width: isLargeText ? '100%' : LAG_SELECTOR_WIDTH * fontScale }}>
+        <View
+          style={{ flexGrow: 1, width: isLargeText ? '100%' : MIN_LAG_SELECTOR_WIDTH * fontScale }}
+        >
           <SegmentedControl
             label="Day to compare"
             values={FOOD_LAGS}

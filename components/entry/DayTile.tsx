@@ -6,7 +6,7 @@ import { MIN_TARGET_SIZE, RADII } from '@/constants/layout';
 import type { DayDegree } from '@/domain/dayDegree';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-/** A seventh of a 320 pt window holds "!12×" and a two-digit day up to these font scales. */
+/** A seventh of a 320 pt window holds "! 8×" and a two-digit day up to these font scales. */
 const MAX_SYMBOL_FONT_SCALE = 1.15;
 export const MAX_DAY_NUMBER_FONT_SCALE = 1.6;
 const MAX_DISPLAYED_COUNT = 99;
@@ -50,6 +50,7 @@ export function DayTile({ degree, movementCount, dayOfMonth, isToday }: DayTileP
   const { colors } = useAppTheme();
   const { fill, text } = DEGREE_STYLES[degree];
   const hasDayNumber = dayOfMonth !== undefined;
+  const hasLongCount = movementCount > 9;
   const isDashed = degree === 'unlogged' && !isToday;
   return (
     <View
@@ -67,9 +68,9 @@ export function DayTile({ degree, movementCount, dayOfMonth, isToday }: DayTileP
         </AppText>
       )}
       <AppText
-        variant={hasDayNumber || movementCount > 9 ? 'iconLabel' : 'control'}
+        variant={hasDayNumber || hasLongCount ? 'iconLabel' : 'control'}
         color={text}
-        maxFontSizeMultiplier={MAX_SYMBOL_FONT_SCALE}
+        maxFontSizeMultiplier={hasLongCount ? 1 : MAX_SYMBOL_FONT_SCALE}
         numberOfLines={1}
       >
         {formatSymbol(degree, movementCount)}

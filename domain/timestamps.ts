@@ -1,5 +1,6 @@
 import { parseUtc } from './dayjs';
 import { DAY_KEY_FORMAT, MS_PER_DAY, type DayKey } from './days';
+import { memoizeFunction } from './memoize';
 
 /** An instant with its UTC offset, as `2027-01-09T07:42:00+09:00`. The offset is never `Z`. */
 export type Timestamp = string;
@@ -18,10 +19,10 @@ export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_DAY = MS_PER_DAY / MS_PER_SECOND;
 export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
 
-function formatUtcOffset(offsetMinutes: number): string {
+const formatUtcOffset = memoizeFunction((offsetMinutes: number) => {
   const sign = offsetMinutes < 0 ? '-' : '+';
   return sign + parseUtc(Math.abs(offsetMinutes) * MS_PER_MINUTE).format('HH:mm');
-}
+});
 
 /** Returns a `Date` whose UTC fields equal the wall-clock fields of `localDateTime`. */
 export function convertToUtcDate(localDateTime: LocalDateTime): Date {

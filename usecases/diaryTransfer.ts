@@ -1,7 +1,4 @@
 import type { Repos } from '@/database/types';
-import type { DayRange } from '@/domain/days';
-import { groupByDay, type DiaryDay } from '@/domain/diaryDay';
-import { countStoolTypes, type StoolTypeCount } from '@/domain/insights/stoolTypes';
 import { isEmptyDiary } from '@/domain/recordTypes';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
 import {
@@ -9,11 +6,7 @@ import {
   pickPreferences,
   type Preferences,
 } from '@/domain/transfer/backup/backupFormat';
-import {
-  compareWithDiary,
-  listDifferingDays,
-  type DifferingDay,
-} from '@/domain/transfer/csv/comparison';
+import { compareWithDiary } from '@/domain/transfer/csv/comparison';
 import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
 import { planImport, type Resolution } from '@/domain/transfer/csv/planImport';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
@@ -22,8 +15,6 @@ import { planMerge, type MergePlan, type MergeSummary } from '@/domain/transfer/
 import type { FileKind, ImportedDiary, TextFile } from '@/domain/transfer/types';
 
 import { applyChange, readDiary, revertChange } from './diaryRecords';
-
-const PREVIEW_DAY_COUNT = 3;
 
 export async function exportCsv(repos: Repos, now: Timestamp): Promise<TextFile> {
   return createCsvFile(await readDiary(repos), now);
@@ -49,40 +40,6 @@ export async function previewBackup(
 ): Promise<BackupPreview> {
   const stored = await readDiary(repos);
   return { summary: planMerge(stored, file, now).summary, isDiaryEmpty: isEmptyDiary(stored) };
-}
-
-export interface CsvPreview {
-  /** Null if the file holds no record. */
-  range: DayRange | null;
-  typeCounts: StoolTypeCount[];
-  /** Oldest first, as is `differingDays`. */
-  firstDays: DiaryDay[];
-  differingDays: DifferingDay[];
-  summaries: Record<Resolution, MergeSummary>;
-}
-
-export async function previewCsv(
-  repos: Repos,
-  records: CsvRecords,
-  now: Timestamp,
-): Promise<CsvPreview> {
-  const comparison = compareWithDiary(await readDiary(repos), records, now);
-  const differingDays = listDifferingDays(comparison);
-  const skip = planImport(comparison, 'skip', now).summary;
-  const summarize = (resolution: Resolution) =>
-    differingDays.length === 0 ? skip : planImport(comparison, resolution, now).summary;
-  const days = groupByDay(records).reverse();
-  const [firstDay] = days;
-  const lastDay = days.at(-1);
-
-  return {
-    range:
-      firstDay && lastDay ? { firstDayKey: firstDay.dayKey, lastDayKey: lastDay.dayKey } : null,
-    typeCounts: countStoolTypes(days),
-    firstDays: days.slice(0, PREVIEW_DAY_COUNT),
-    differingDays,
-    summaries: { useFile: summarize('useFile'), addNew: summarize('addNew'), skip },
-  };
 }
 
 export type ImportRequest =

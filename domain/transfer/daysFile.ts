@@ -66,7 +66,11 @@ function listCalendarDays(diary: Partial<Diary>, todayKey: DayKey): DiaryDay[] {
   }).map((dayKey) => daysByKey.get(dayKey) ?? getDay([], dayKey));
 }
 
-/** Returns a CSV with one row per day. It has no stool type, so an import finds no entry in it. */
+export function isDaysFileHeader(columnNames: readonly string[]): boolean {
+  return listColumns([]).every(({ name }) => columnNames.includes(name));
+}
+
+/** Returns a CSV with one row per day, which an import refuses. */
 export function createDaysFile(diary: Partial<Diary>, todayKey: DayKey): TextFile {
   const columns = listColumns(sortMedicines(diary.medicines ?? []));
   const rows = listCalendarDays(diary, todayKey).map((day) =>

@@ -8,7 +8,7 @@ import { countCharacters, formatCount } from '@/domain/text';
 import { createTimestamp, getDayKey, getEpochMs, type TimeZone } from '@/domain/timestamps';
 
 export const MAX_DATE_LENGTH = 100;
-const TIMESTAMP_PATTERN =
+export const TIMESTAMP_PATTERN =
   /^\d{4}-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:Z|[+-][01]\d:[0-5]\d)$/;
 const DAY_MESSAGE = 'It must be a real date, such as 2026-03-25.';
 const TIMESTAMP_MESSAGE = 'It must be a real date and time, such as 2026-03-25T07:42:00+01:00.';

@@ -3,14 +3,10 @@ import { createSlice, freeze, isFulfilled, type PayloadAction } from '@reduxjs/t
 import type { ProtectedBackup } from '@/domain/transfer/backup/protectedBackup';
 import type { CsvDraft } from '@/domain/transfer/csv/csvDraft';
 import type { Resolution } from '@/domain/transfer/csv/planImport';
+import type { CsvPreview } from '@/domain/transfer/csv/preview';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
 import type { FileKind, ImportedDiary } from '@/domain/transfer/types';
-import type {
-  BackupPreview,
-  CsvPreview,
-  ImportRequest,
-  ImportResult,
-} from '@/usecases/diaryTransfer';
+import type { BackupPreview, ImportRequest, ImportResult } from '@/usecases/diaryTransfer';
 
 export interface MappingStep {
   status: 'mapping';

@@ -6,6 +6,7 @@ import {
   readDraftRecords,
   type CsvDraft,
 } from '@/domain/transfer/csv/csvDraft';
+import { previewCsv } from '@/domain/transfer/csv/preview';
 import { surveyRows } from '@/domain/transfer/csv/survey';
 import type { Answers } from '@/domain/transfer/csv/valueMapping';
 import { InvalidFileError } from '@/domain/transfer/invalidFile';
@@ -17,10 +18,10 @@ import {
 import { scaleProgress, type ReportProgress } from '@/domain/transfer/progress';
 import type { FileKind } from '@/domain/transfer/types';
 import type { Services } from '@/services/types';
+import { readDiary } from '@/usecases/diaryRecords';
 import {
   applyImport,
   previewBackup,
-  previewCsv,
   revertImport,
   type ImportRequest,
   type ImportResult,
@@ -104,12 +105,10 @@ async function readCsvPreview(
   reportProgress: ReportProgress,
 ): Promise<ImportStep> {
   const now = clock.getTimestamp();
-  const records = await readDraftRecords(
-    draft,
-    { now, timeZone: clock.getTimeZone() },
-    reportProgress,
-  );
-  const preview = await database.runQuery((repos) => previewCsv(repos, records, now));
+  const context = { now, timeZone: clock.getTimeZone() };
+  const records = await readDraftRecords(draft, context, scaleProgress(reportProgress, 0, 0.7));
+  const stored = await database.runQuery(readDiary);
+  const preview = await previewCsv(stored, records, now, scaleProgress(reportProgress, 0.7, 1));
   return {
     status: 'csvPreview',
     page: 'summary',

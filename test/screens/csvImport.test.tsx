@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pickFile } from '../support/transferActions';
 import { buildMovement } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import { pickFile } from '../support/transferActions';
 import { flushUpdates, pressButton, pressControl } from '../support/userActions';
 
 const SIMPLE_CSV = 'Date,Time,Type\n2026-03-02,8:10,4\n2026-03-05,19:30,6';

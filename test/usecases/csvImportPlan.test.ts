@@ -1,9 +1,14 @@
 import { sortEntries } from '@/domain/entry';
 import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
-import { previewCsv } from '@/usecases/diaryTransfer';
+import { previewCsv } from '@/domain/transfer/csv/preview';
 
-import { createDiaryDatabase, importFile, readSortedDiary } from '../support/diaryDatabase';
-import { NOW, readCsv } from '../support/diaryFiles';
+import {
+  createDiaryDatabase,
+  importFile,
+  readSortedDiary,
+  sortDiary,
+} from '../support/diaryDatabase';
+import { ignoreProgress, NOW, readCsv } from '../support/diaryFiles';
 import { buildCheckin, buildDayRecord, buildMovement } from '../support/factories';
 
 const DAY = '2027-01-05';
@@ -22,9 +27,12 @@ async function importCsv(storedDiary, content: string, resolution?: string) {
 }
 
 async function listDifferingDayKeys(storedDiary, content: string) {
-  const database = await createDiaryDatabase(storedDiary);
-  const records = await readCsv(content);
-  const { differingDays } = await database.runQuery((repos) => previewCsv(repos, records, NOW));
+  const { differingDays } = await previewCsv(
+    sortDiary(storedDiary),
+    await readCsv(content),
+    NOW,
+    ignoreProgress,
+  );
   return differingDays.map(({ file }) => file.dayKey);
 }
 

@@ -46,7 +46,6 @@ function getEpochMinute({ occurredAt }: Entry): number {
 
 type GetMatchKey = (entry: Entry) => string | false;
 
-const getIdKey: GetMatchKey = (entry) => entry.id;
 const getWallClockKey: GetMatchKey = (entry) =>
   !entry.timeUnknown && `${getWallClockMinute(entry)} ${entry.bristol}`;
 const getInstantKey: GetMatchKey = (entry) =>
@@ -54,9 +53,8 @@ const getInstantKey: GetMatchKey = (entry) =>
 const getDayTypeKey: GetMatchKey = (entry) => `${entry.dayKey} ${entry.bristol}`;
 const getTimelessKey: GetMatchKey = (entry) => isTimeless(entry) && getDayTypeKey(entry);
 
-/** The keys of a row and of a stored entry, from the most certain match to the least. */
+/** The keys of a row and of a stored entry that share no id, from the most certain match to the least. */
 const MATCH_PASSES = [
-  [getIdKey, getIdKey],
   [getWallClockKey, getWallClockKey],
   [getInstantKey, getInstantKey],
   [getDayTypeKey, getTimelessKey],
@@ -67,6 +65,19 @@ const MATCH_PASSES = [
 function matchEntries(storedEntries: Entry[], rows: Entry[]): Map<Entry, Entry> {
   const matches = new Map<Entry, Entry>();
   const unmatchedEntries = new Set(storedEntries);
+  const entriesById = new Map(storedEntries.map((entry) => [entry.id, entry]));
+
+  function matchRows(findEntry: (row: Entry) => Entry | undefined): void {
+    for (const row of rows) {
+      const entry = matches.has(row) ? undefined : findEntry(row);
+      if (entry) {
+        matches.set(row, entry);
+        unmatchedEntries.delete(entry);
+      }
+    }
+  }
+
+  matchRows((row) => entriesById.get(row.id));
   for (const [getRowKey, getStoredKey] of MATCH_PASSES) {
     if (unmatchedEntries.size === 0 || matches.size === rows.length) {
       break;
@@ -80,13 +91,7 @@ function matchEntries(storedEntries: Entry[], rows: Entry[]): Map<Entry, Entry> 
       candidatesByKey.set(key, candidates);
     }
     candidatesByKey.delete(false);
-    for (const row of rows) {
-      const entry = matches.has(row) ? undefined : candidatesByKey.get(getRowKey(row))?.pop();
-      if (entry) {
-        matches.set(row, entry);
-        unmatchedEntries.delete(entry);
-      }
-    }
+    matchRows((row) => candidatesByKey.get(getRowKey(row))?.pop());
   }
   return matches;
 }

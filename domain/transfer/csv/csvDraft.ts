@@ -1,4 +1,5 @@
 import type { Timestamp } from '@/domain/timestamps';
+import { isDaysFileHeader } from '@/domain/transfer/daysFile';
 import { InvalidFileError } from '@/domain/transfer/invalidFile';
 import { memoizeTimeZone } from '@/domain/transfer/parseDiaryFile';
 import type { ReportProgress } from '@/domain/transfer/progress';
@@ -36,6 +37,11 @@ export async function createCsvDraft(
   now: Timestamp,
   reportProgress: ReportProgress,
 ): Promise<CsvDraft> {
+  if (tables.some(({ columns }) => isDaysFileHeader(columns.map(({ name }) => name)))) {
+    throw new InvalidFileError(
+      'This file is from Export days, which only sums up each day. Choose a file from Export CSV, or a backup.',
+    );
+  }
   const mappings = tables.map(inferColumnMapping);
   const mapping = mappings.find(hasRequiredColumns) ?? mappings[0];
   if (!mapping) {

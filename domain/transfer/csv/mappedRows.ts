@@ -6,7 +6,7 @@ import { FIELDS, type Field } from './fields';
 import type { CsvRow } from './splitRows';
 import type { CsvTable } from './tables';
 
-/** `notes` is verbatim. The other cells are trimmed, and absent if empty. */
+/** `notes` is verbatim. The other cells are trimmed, and undefined if empty. */
 export type Cells = Partial<Record<Field, string>>;
 
 export interface MappedRow {
@@ -36,8 +36,13 @@ export class RowError extends Error {
   }
 }
 
-const EMPTY_VALUES = new Set(['', '-', '–', '—', 'n/a', 'na', 'null']);
+const EMPTY_CELL_PATTERN = /^(?:[-–—]|n\/?a|null)?$/i;
 const SUMMARY_LABEL_PATTERN = /^(total|sum|average|mean|count)s?:?$/i;
+
+function trimCell(text: string): string | undefined {
+  const value = text.trim();
+  return EMPTY_CELL_PATTERN.test(value) ? undefined : value;
+}
 
 function findMostCommonCellCount(rows: readonly CsvRow[]): number {
   const rowCounts = new Map<number, number>();
@@ -118,16 +123,15 @@ export function forEachMappedRow(
     const index = mapping.columnIndexes[field];
     return index === undefined ? [] : [{ field, index }];
   });
+  const trimNotes = (text: string) => (mapping.table.isPadded ? text.trim() : text);
   let dateAbove: string | undefined;
 
   return forEachInBatches(mapping.table.rows, reportProgress, (source) => {
     const cells: Cells = {};
     for (const { field, index } of mappedFields) {
-      const text = source.cells[index] ?? '';
-      if (field === 'notes') {
-        cells.notes = mapping.table.isPadded ? text.trim() : text;
-      } else if (!EMPTY_VALUES.has(text.trim().toLowerCase())) {
-        cells[field] = text.trim();
+      const text = source.cells[index];
+      if (text !== undefined) {
+        cells[field] = field === 'notes' ? trimNotes(text) : trimCell(text);
       }
     }
     cells.date ??= cells.dayKey;

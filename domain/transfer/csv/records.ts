@@ -10,6 +10,7 @@ import {
 } from '@/domain/entry';
 import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
 import { countCharacters, formatCount } from '@/domain/text';
+import { getDayKey } from '@/domain/timestamps';
 import { ID_PATTERN } from '@/domain/transfer/fieldSchemas';
 import { InvalidFileError, InvalidValueError, quoteValue } from '@/domain/transfer/invalidFile';
 import type { ReportProgress } from '@/domain/transfer/progress';
@@ -178,20 +179,26 @@ export async function readCsvRecords(
   ): void {
     const { source, cells } = row;
     const { bristol, count } = stool;
-    const createdAt = readAuditTime(cells.createdAt) ?? time.timestamp;
+    const occurredAt = time.timestamp;
+    const createdAt = readAuditTime(cells.createdAt) ?? occurredAt;
     const updatedAt = readAuditTime(cells.updatedAt);
     const timeUnknown = time.timeUnknown || reader.readExportFlag('timeUnknown', cells);
 
     for (let index = 0; index < count; index += 1) {
       const id = (index === 0 ? readStatedId(row) : undefined) ?? deriveId(time, bristol);
-      const noPoopEntry = {
-        ...createNoPoopEntry({ id, occurredAt: time.timestamp, now: createdAt }),
+      const fields = {
+        id,
+        occurredAt,
         timeUnknown,
+        dayKey: getDayKey(occurredAt),
         notes: index === 0 ? notes : '',
+        createdAt,
         updatedAt: limitTimestamp(updatedAt ?? createdAt, context.now),
       };
       const record: Entry =
-        bristol === null ? noPoopEntry : { ...noPoopEntry, ...details, kind: 'movement', bristol };
+        bristol === null
+          ? { ...createNoPoopEntry({ id, occurredAt, now: createdAt }), ...fields }
+          : { kind: 'movement', bristol, ...fields, ...details };
       const rowEntry = { record, canOverwrite: updatedAt !== undefined, rowNumber: source.number };
       checkDuplicateId(rowEntry, `Row ${source.number}`);
       rowEntries.push(rowEntry);

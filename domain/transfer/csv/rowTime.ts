@@ -2,11 +2,14 @@ import { isInRange, type DayKey } from '@/domain/days';
 import { memoizeFunction } from '@/domain/memoize';
 import {
   createTimestamp,
+  getDayKey,
   getEpochMs,
+  getLocalDateTime,
   getTimestampForDay,
   resolveLocalDateTime,
   type Timestamp,
 } from '@/domain/timestamps';
+import { TIMESTAMP_PATTERN } from '@/domain/transfer/fieldSchemas';
 import { quoteValue } from '@/domain/transfer/invalidFile';
 import type { ReadContext } from '@/domain/transfer/types';
 
@@ -84,8 +87,29 @@ export function createTimeReader(values: ValueMapping, { now, timeZone }: ReadCo
       : wallClockKey + offset;
   }
 
+  /** An export has three such cells a row, and they need no conversion. */
+  function isStorableTimestamp(text: string): boolean {
+    return (
+      TIMESTAMP_PATTERN.test(text) &&
+      !text.endsWith('Z') &&
+      isInRange(parseDate(getDayKey(text)).yearFirst ?? '', range)
+    );
+  }
+
   /** Reads a date cell, which can include a time, with the optional time and AM/PM cells. */
   function readRowTime(cells: Cells, dateAbove?: string): RowTime {
+    if (
+      cells.date !== undefined &&
+      cells.time === undefined &&
+      cells.period === undefined &&
+      isStorableTimestamp(cells.date)
+    ) {
+      return {
+        timestamp: cells.date,
+        timeUnknown: false,
+        wallClockKey: getLocalDateTime(cells.date),
+      };
+    }
     const dateCell = cells.date ?? (values.fillsEmptyDates ? dateAbove : undefined);
     const { dateText, timeText } = splitDateTime(dateCell ?? '');
     const dayKey = readDay(dateText, dateCell);

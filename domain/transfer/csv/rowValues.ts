@@ -1,6 +1,7 @@
 import type { FoodTagId } from '@/domain/diet';
 import type { BristolType, Entry, Severity } from '@/domain/entry';
-import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
+import { memoizeFunction } from '@/domain/memoize';
+import { type FLAG_SYMPTOM_IDS, type GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
 import { sanitizeText } from '@/domain/transfer/fieldSchemas';
 import { abbreviateText, quoteValue } from '@/domain/transfer/invalidFile';
 
@@ -57,23 +58,40 @@ export function createValueReader(mapping: ColumnMapping, values: ValueMapping) 
     return new RowError(`${columnName} is ${quoteValue(cells[field])}. ${cause}`, isDamage);
   }
 
-  /** Returns undefined for an empty cell, and for a value that the user left out. */
-  function readValue<Value>(
+  /** The reader returns undefined for an empty cell, and for a value that the user left out. */
+  function createFieldReader<Value>(
     field: ValueField,
-    cells: Cells,
     parseValue: (text: string) => Value | undefined,
-  ): Value | undefined {
-    const cell = cells[field];
-    const text = cell === undefined ? LEFT_OUT : values.resolveValue(field, cell);
-    const value = text === LEFT_OUT ? undefined : parseValue(text);
-    if (text !== LEFT_OUT && value === undefined) {
-      throw createCellError(field, cells, 'Fennel doesn’t know what that means.');
-    }
-    return value;
+  ) {
+    const interpretCell = memoizeFunction((cell: string) => {
+      const text = values.resolveValue(field, cell);
+      return { isLeftOut: text === LEFT_OUT, value: parseValue(text) };
+    });
+    return (cells: Cells): Value | undefined => {
+      const cell = cells[field];
+      if (cell === undefined) {
+        return undefined;
+      }
+      const { isLeftOut, value } = interpretCell(cell);
+      if (!isLeftOut && value === undefined) {
+        throw createCellError(field, cells, 'Fennel doesn’t know what that means.');
+      }
+      return value;
+    };
   }
 
+  const readType = createFieldReader('bristol', parseType);
+  const readColor = createFieldReader('color', parseColor);
+  const readBloodAmount = createFieldReader('bloodAmount', parseBloodAmount);
+  const getFlagReader = memoizeFunction((field: ValueField) =>
+    createFieldReader(field, parseBoolean),
+  );
+  const getSeverityReader = memoizeFunction((field: GradedField) =>
+    createFieldReader(field, (text) => parseSeverity(text, values.getScale(field))),
+  );
+
   function readSeverity(field: GradedField, cells: Cells): Severity | undefined {
-    return readValue(field, cells, (text) => parseSeverity(text, values.getScale(field)));
+    return getSeverityReader(field)(cells);
   }
 
   function readExportFlag(field: 'dietLogged' | 'timeUnknown', cells: Cells): boolean {
@@ -98,7 +116,7 @@ export function createValueReader(mapping: ColumnMapping, values: ValueMapping) 
     if (kind === undefined) {
       throw createCellError('kind', cells, 'It must be movement or no_poop.');
     }
-    const type = readValue('bristol', cells, parseType);
+    const type = readType(cells);
     if (type === undefined && cells.bristol !== undefined) {
       throw createCellError('bristol', cells, 'You chose to leave that out.', false);
     }
@@ -121,11 +139,11 @@ export function createValueReader(mapping: ColumnMapping, values: ValueMapping) 
   }
 
   function readDetails(cells: Cells): RowDetails {
-    const readFlag = (field: ValueField) => readValue(field, cells, parseBoolean);
-    const bloodAmount = readValue('bloodAmount', cells, parseBloodAmount) ?? null;
+    const readFlag = (field: ValueField) => getFlagReader(field)(cells);
+    const bloodAmount = readBloodAmount(cells) ?? null;
     const blood = readFlag('blood') ?? bloodAmount !== null;
     return {
-      color: readValue('color', cells, parseColor) ?? null,
+      color: readColor(cells) ?? null,
       pain: readSeverity('pain', cells) ?? 0,
       strain: readSeverity('strain', cells) ?? 0,
       urgency: readSeverity('urgency', cells) ?? 0,
@@ -152,12 +170,14 @@ export function createValueReader(mapping: ColumnMapping, values: ValueMapping) 
     return sanitizeText(lines.filter(Boolean).join('\n'));
   }
 
+  const interpretFood = memoizeFunction((name: string) => {
+    const meanings = splitFoods(values.resolveValue('tags', name));
+    const tags = meanings.flatMap((meaning) => parseFood(meaning) ?? []);
+    return { name, tags, isKnown: meanings.some(parseFood) };
+  });
+
   function readFoods(cells: Cells): RowFoods {
-    const foods = splitFoods(cells.tags ?? '').map((name) => {
-      const meanings = splitFoods(values.resolveValue('tags', name));
-      const tags = meanings.flatMap((meaning) => parseFood(meaning) ?? []);
-      return { name, tags, isKnown: meanings.some(parseFood) };
-    });
+    const foods = cells.tags === undefined ? [] : splitFoods(cells.tags).map(interpretFood);
     const isCheckin =
       readExportFlag('dietLogged', cells) || (values.isFoodListComplete && foods.length > 0);
     return {

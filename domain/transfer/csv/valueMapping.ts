@@ -1,5 +1,4 @@
 import { SEVERITIES } from '@/domain/entry';
-import { memoizeFunction } from '@/domain/memoize';
 
 import {
   GRADED_FIELDS,
@@ -163,7 +162,6 @@ export function isOpenQuestion({ answer }: Question): boolean {
 
 export function createValueMapping(survey: Survey, questions: Question[]): ValueMapping {
   const answers = new Map(questions.map(({ id, answer }) => [id, answer]));
-  const hasValueQuestions = questions.some(({ kind }) => kind === 'value');
   return {
     dateOrder:
       DATE_ORDERS.find((order) => order === answers.get('dateOrder')) ??
@@ -172,10 +170,7 @@ export function createValueMapping(survey: Survey, questions: Question[]): Value
     fillsEmptyDates: answers.get('emptyDates') === 'yes',
     hasOnlyMidnights: survey.hasOnlyMidnights,
     isFoodListComplete: !answers.has('foodList') || answers.get('foodList') === 'yes',
-    getScale: memoizeFunction(
-      (field) => SCALES.find((scale) => scale === answers.get(`scale:${field}`)) ?? '0-3',
-    ),
-    resolveValue: (field, text) =>
-      hasValueQuestions ? (answers.get(getValueId(field, text)) ?? text) : text,
+    getScale: (field) => SCALES.find((scale) => scale === answers.get(`scale:${field}`)) ?? '0-3',
+    resolveValue: (field, text) => answers.get(getValueId(field, text)) ?? text,
   };
 }

@@ -71,7 +71,7 @@ export function ReportForm({ contents, switches, onSwitchesChange }: ReportFormP
         <SwitchRow
           icon="create-outline"
           title="Include notes"
-          description={`${formatPresence(contents.noteCount, 'note')}. Printed word for word.`}
+          description={formatPresence(contents.noteCount, 'note')}
           {...getSwitchProps('includesNotes')}
         />
         <SwitchRow
@@ -83,7 +83,7 @@ export function ReportForm({ contents, switches, onSwitchesChange }: ReportFormP
         <SwitchRow
           icon="medkit-outline"
           title="Include medicines"
-          description={`${formatPresence(contents.medicineDayCount, 'day')}. Also covers the names of marked changes.`}
+          description={`${formatPresence(contents.medicineDayCount, 'day')}. Off also hides the names of marked changes.`}
           {...getSwitchProps('includesMedicines')}
         />
       </ListCard>

@@ -1,3 +1,4 @@
+import type { ChangeMarker } from '@/domain/changeMarker';
 import { countDaysBetween, isInRange } from '@/domain/days';
 import {
   computeAxisMax,
@@ -10,7 +11,6 @@ import {
 import { STOOL_GROUP_LABELS, STOOL_GROUPS } from '@/domain/insights/stoolTypes';
 import { formatChartSummary } from '@/domain/insights/trendLabels';
 import { formatCount } from '@/domain/text';
-import type { ChangeMarker } from '@/domain/changeMarker';
 
 import { html, type Html } from './html';
 import { formatSymptomLabel, type Report } from './report';

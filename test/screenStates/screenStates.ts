@@ -6,6 +6,7 @@ import { HISTORY_STATES } from './historyStates';
 import { IMPORT_STATES } from './importStates';
 import { LOGGING_STATES } from './loggingStates';
 import { PRIVACY_STATES } from './privacyStates';
+import { REPORT_STATES } from './reportStates';
 import { NOW, waitForTransitions, type ScreenState } from './stateActions';
 import { TRANSFER_STATES } from './transferStates';
 import { TREND_STATES } from './trendStates';
@@ -18,6 +19,7 @@ export const SCREEN_STATES = {
   ...HISTORY_STATES,
   ...FOOD_STATES,
   ...PRIVACY_STATES,
+  ...REPORT_STATES,
   ...TRANSFER_STATES,
   ...IMPORT_STATES,
   ...TREND_STATES,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { DEFAULT_RANGE_DAY_COUNT, RangeSelector } from '@/components/insights/RangeSelector';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
+import { ReportForm } from '@/components/report/ReportForm';
 import { getExportErrorMessage, useFileExport } from '@/components/transfer/useFileExport';
 import { Button } from '@/components/ui/Button';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
@@ -11,7 +12,6 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { shareReport, useGetReportContentsQuery } from '@/store/reportApi';
 
-import { ReportForm } from '@/components/report/ReportForm';
 
 const DEFAULT_SWITCHES: ReportSwitches = {
   includesNotes: true,

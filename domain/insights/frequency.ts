@@ -15,7 +15,7 @@ const MIN_LOGGED_PERCENT = 80;
 const MIN_COMPARABLE_DAY_COUNT = 7;
 const MIN_DAILY_RATE = 2;
 
-type RateUnit = 'day' | 'week';
+export type RateUnit = 'day' | 'week';
 
 export interface Frequency {
   movementCount: number;

@@ -11,12 +11,12 @@ import { summarizeSymptoms } from '@/domain/symptoms';
 import { formatCount } from '@/domain/text';
 
 import { isRecordedDay, listDailyCounts, type DailyCount } from './dailySeries';
-import type { Frequency, Period } from './frequency';
+import { getRateUnit, type Frequency, type Period, type RateUnit } from './frequency';
 import { summarizeLoggedDays, type DayGroup } from './rates';
 import { countStoolGroups, type StoolGroupCounts } from './stoolTypes';
 import { computeMeanPoints } from './symptomPoints';
 
-export const MAX_SIDE_DAY_COUNT = 28;
+const MAX_SIDE_DAY_COUNT = 28;
 export const MIN_SIDE_LOGGED_DAY_COUNT = 7;
 
 export const COMPARISON_CAVEAT =
@@ -25,6 +25,8 @@ export const COMPARISON_CAVEAT =
 export const SIDE_NAMES = ['before', 'after'] as const;
 
 export type SideName = (typeof SIDE_NAMES)[number];
+
+export const SIDE_LABELS: Record<SideName, string> = { before: 'Before', after: 'Since' };
 
 export interface SymptomShare {
   id: string;
@@ -102,6 +104,14 @@ export function summarizeSide(
 
 export function hasEnoughDays({ before, after }: MarkerComparison): boolean {
   return before.missingDayCount === 0 && after.missingDayCount === 0;
+}
+
+/** Returns one unit for both rates: `day` if either side has that unit. */
+export function getSharedRateUnit({ before, after }: MarkerComparison): RateUnit {
+  const isDaily = [before, after].some(
+    ({ frequency }) => frequency && getRateUnit(frequency) === 'day',
+  );
+  return isDaily ? 'day' : 'week';
 }
 
 /** Returns a phrase such as "Needs 5 more logged days since the change". */

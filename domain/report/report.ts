@@ -11,6 +11,9 @@ import type { TrialResult } from '@/domain/trial/trialResult';
 
 export const REPORT_DAY_COUNTS = [14, 30, 90];
 
+export const POINTS_EXPLANATION =
+  'Symptom points add up a day’s stool types and symptoms, and are no clinical score.';
+
 const REDACTED_MARKER_LABEL = 'A change';
 
 export interface ReportSwitches {
@@ -80,6 +83,7 @@ export function createReport(
     ...data,
     days,
     range: trimReportRange(data.range, { ...data, days }),
+    medicines: switches.includesMedicines ? data.medicines : [],
     comparisons: switches.includesMedicines
       ? data.comparisons
       : data.comparisons.map(redactMarkerLabel),

@@ -16,6 +16,7 @@ import {
   formatMissingDays,
   hasEnoughDays,
   MIN_SIDE_LOGGED_DAY_COUNT,
+  SIDE_LABELS,
   SIDE_NAMES,
   type ComparisonSide,
   type MarkerComparison,
@@ -32,7 +33,7 @@ import { openToast } from '@/store/toastSlice';
 import { useGetMarkerComparisonQuery } from '@/store/trendsApi';
 
 import { ComparisonCards } from './ComparisonCards';
-import { SIDE_LABELS, SideBars } from './SideBars';
+import { SideBars } from './SideBars';
 
 function MarkerSummaryCard({ comparison }: { comparison: MarkerComparison }) {
   const dispatch = useAppDispatch();

@@ -9,16 +9,15 @@ import {
   formatRate,
   formatRateBase,
   formatRateValue,
-  getRateUnit,
   isComparable,
 } from '@/domain/insights/frequency';
 import {
+  getSharedRateUnit,
+  SIDE_LABELS,
   SIDE_NAMES,
   type MarkerComparison,
   type SideName,
 } from '@/domain/insights/markerComparison';
-
-export const SIDE_LABELS: Record<SideName, string> = { before: 'Before', after: 'Since' };
 
 const SIDE_COLORS: Record<SideName, ColorToken> = { before: 'chartBaseline', after: 'accent' };
 
@@ -56,7 +55,7 @@ export function SideRates({ comparison }: { comparison: MarkerComparison }) {
     return null;
   }
   const frequencies = { before, after };
-  const unit = getRateUnit(before) === 'day' ? 'day' : getRateUnit(after);
+  const unit = getSharedRateUnit(comparison);
   const hasBars = isComparable(before) && isComparable(after);
   return (
     <View style={styles.bars}>

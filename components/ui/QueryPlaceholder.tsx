@@ -1,7 +1,7 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { SPACING } from '@/constants/layout';
+import { ROW_HEIGHT, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { Button } from './Button';
@@ -18,6 +18,17 @@ export function Spinner({ label, size }: { label: string; size?: 'large' }) {
       <ActivityIndicator aria-hidden size={size} color={colors.accent} />
     </View>
   );
+}
+
+function DelayedSpinner() {
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return <View style={styles.spinner}>{isVisible && <Spinner label="Loading" />}</View>;
 }
 
 interface QueryPlaceholderProps {
@@ -38,13 +49,9 @@ export function QueryPlaceholder({ query }: QueryPlaceholderProps) {
       </MessageCard>
     );
   }
-  return (
-    <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.spinner}>
-      <Spinner label="Loading" />
-    </Animated.View>
-  );
+  return <DelayedSpinner />;
 }
 
 const styles = StyleSheet.create({
-  spinner: { padding: SPACING.xxl },
+  spinner: { justifyContent: 'center', height: ROW_HEIGHT + SPACING.lg },
 });

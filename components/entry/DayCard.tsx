@@ -14,7 +14,7 @@ import { useTodayKey } from '@/hooks/useTodayKey';
 
 import { EntryRow } from './EntryRow';
 
-const FOLDED_ENTRY_COUNT = 5;
+export const FOLDED_ENTRY_COUNT = 5;
 /** A day with more entries opens as a virtualized list instead of unfolding. */
 const MAX_UNFOLDED_ENTRY_COUNT = 30;
 

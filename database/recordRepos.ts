@@ -128,7 +128,12 @@ async function listSymptomGroups(
     [firstDayKey, lastDayKey],
   );
   return rows.map(({ dayKeys, blood, mucus, accident, ...fields }) => ({
-    symptoms: { ...fields, blood: blood === 1, mucus: mucus === 1, accident: accident === 1 },
+    symptoms: {
+      ...fields,
+      blood: blood === 1,
+      mucus: mucus === 1,
+      accident: accident === 1,
+    } as EntrySymptoms,
     dayKeys: JSON.parse(dayKeys) as DayKey[],
   }));
 }

@@ -1,10 +1,5 @@
-import {
-  isMovement,
-  type BristolType,
-  type Entry,
-  type MovementEntry,
-  type StoolColor,
-} from './entry';
+import { isMovement, type BristolType, type Entry, type StoolColor } from './entry';
+import type { EntrySymptoms, MovementSymptoms } from './insights/symptomPoints';
 
 export type DayStatus = 'normal' | 'abnormal' | 'noPoop' | 'unlogged';
 
@@ -24,7 +19,7 @@ export function hasAbnormalColor({ color }: Pick<Entry, 'color'>): boolean {
   return color !== null && ABNORMAL_COLORS.includes(color);
 }
 
-export function isAbnormalMovement(movement: MovementEntry): boolean {
+export function isAbnormalMovement(movement: MovementSymptoms): boolean {
   return (
     isHardType(movement.bristol) ||
     isLooseType(movement.bristol) ||
@@ -35,7 +30,7 @@ export function isAbnormalMovement(movement: MovementEntry): boolean {
   );
 }
 
-export function getDayStatus(dayEntries: readonly Entry[]): DayStatus {
+export function getDayStatus(dayEntries: readonly EntrySymptoms[]): DayStatus {
   if (dayEntries.length === 0) {
     return 'unlogged';
   }

@@ -1,6 +1,5 @@
 import { getDayStatus, type DayStatus } from './abnormality';
-import type { DiaryDay } from './diaryDay';
-import { computeDayPoints } from './insights/symptomPoints';
+import { computeDayPoints, type SymptomDay } from './insights/symptomPoints';
 import { formatCount } from './text';
 
 /** A `DayStatus` in which `abnormal` is split by the day's symptom points. */
@@ -19,7 +18,7 @@ const DEGREE_LABELS: Record<DayDegree, string> = {
   unlogged: 'Not logged',
 };
 
-export function getDayDegree(day: DiaryDay): DayDegree {
+export function getDayDegree(day: SymptomDay): DayDegree {
   const status = getDayStatus(day.entries);
   if (status !== 'abnormal') {
     return status;

@@ -62,7 +62,7 @@ export function listMovements(days: readonly DiaryDay[]): MovementEntry[] {
   return days.flatMap((day) => day.entries.filter(isMovement));
 }
 
-export function countMovements(day: DiaryDay): number {
+export function countMovements(day: { entries: readonly Pick<Entry, 'kind'>[] }): number {
   return day.entries.filter(isMovement).length;
 }
 

@@ -95,7 +95,9 @@ export function createNoPoopEntry(params: NewEntryParams): NoPoopEntry {
   return { ...createEntryFields(params), kind: 'no_poop', bristol: null };
 }
 
-export function isMovement(entry: Entry): entry is MovementEntry {
+export function isMovement<Item extends Pick<Entry, 'kind'>>(
+  entry: Item,
+): entry is Extract<Item, { kind: 'movement' }> {
   return entry.kind === 'movement';
 }
 

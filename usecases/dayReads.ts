@@ -7,11 +7,12 @@ import {
   type DayRange,
 } from '@/domain/days';
 import type { Diary } from '@/domain/diary';
-import { groupByDay, listMovements, type DiaryDay } from '@/domain/diaryDay';
+import { createEmptyDay, groupByDay, listMovements, type DiaryDay } from '@/domain/diaryDay';
 import { sortEntries, type MovementEntry } from '@/domain/entry';
 import { getYearRange, summarizeCalendarDays, type CalendarDays } from '@/domain/history/calendar';
 import { findPreviousMovement } from '@/domain/history/previousMovement';
 import type { SearchCriteria } from '@/domain/history/search';
+import type { SymptomDay } from '@/domain/insights/symptomPoints';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
 
 import { readRecords } from './diaryRecords';
@@ -57,13 +58,28 @@ export async function readDayPage(repos: Repos, query: DayKeyQuery): Promise<Day
   };
 }
 
-/** A day's degree does not depend on its foods, so the check-ins are not read. */
-async function readCalendarDays(repos: Repos, range: DayRange): Promise<CalendarDays> {
-  const [entries, dayRecords] = await Promise.all([
-    repos.entries.listInRange(range),
+/** Like `readDays`, in no order and with far fewer rows, which matters for a whole year. */
+export async function readSymptomDays(repos: Repos, range: DayRange): Promise<SymptomDay[]> {
+  const [symptomGroups, checkins, dayRecords] = await Promise.all([
+    repos.entries.listSymptomGroups(range),
+    repos.checkins.listInRange(range),
     repos.dayRecords.listInRange(range),
   ]);
-  return summarizeCalendarDays(groupByDay({ entries, dayRecords }));
+  const daysByKey = new Map<DayKey, SymptomDay>(
+    groupByDay({ checkins, dayRecords }).map((day) => [day.dayKey, day]),
+  );
+  for (const { symptoms, dayKeys } of symptomGroups) {
+    for (const dayKey of dayKeys) {
+      const day: SymptomDay = daysByKey.get(dayKey) ?? createEmptyDay(dayKey);
+      day.entries.push(symptoms);
+      daysByKey.set(dayKey, day);
+    }
+  }
+  return [...daysByKey.values()];
+}
+
+async function readCalendarDays(repos: Repos, range: DayRange): Promise<CalendarDays> {
+  return summarizeCalendarDays(await readSymptomDays(repos, range));
 }
 
 export interface CalendarMonth {

@@ -1,14 +1,12 @@
 import type { Repos } from '@/database/types';
-import { createTrailingRange, shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
-import { createEmptyDay, groupByDay } from '@/domain/diaryDay';
+import { createTrailingRange, shiftDayKey, type DayKey } from '@/domain/days';
 import { computeCompleteness, findNudge, NUDGE_DAY_COUNT } from '@/domain/insights/completeness';
 import { findFoodSignals, SIGNAL_DAY_COUNT } from '@/domain/insights/foodSignal';
 import { buildFoodTable } from '@/domain/insights/foodTable';
 import { listObservations } from '@/domain/insights/observations';
 import { summarizeLoggedDays } from '@/domain/insights/rates';
-import type { SymptomDay } from '@/domain/insights/symptomPoints';
 
-import { readDays } from './dayReads';
+import { readDays, readSymptomDays } from './dayReads';
 
 /** The `dayCount` calendar days that end on `todayKey`. */
 export interface InsightPeriod {
@@ -31,26 +29,6 @@ export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: Ins
       nextDay: listObservations(days, 'nextDay'),
     },
   };
-}
-
-/** Like `readDays`, in no order and with far fewer rows, which matters for a whole year. */
-async function readSymptomDays(repos: Repos, range: DayRange): Promise<SymptomDay[]> {
-  const [symptomGroups, checkins, dayRecords] = await Promise.all([
-    repos.entries.listSymptomGroups(range),
-    repos.checkins.listInRange(range),
-    repos.dayRecords.listInRange(range),
-  ]);
-  const daysByKey = new Map<DayKey, SymptomDay>(
-    groupByDay({ checkins, dayRecords }).map((day) => [day.dayKey, day]),
-  );
-  for (const { symptoms, dayKeys } of symptomGroups) {
-    for (const dayKey of dayKeys) {
-      const day: SymptomDay = daysByKey.get(dayKey) ?? createEmptyDay(dayKey);
-      day.entries.push(symptoms);
-      daysByKey.set(dayKey, day);
-    }
-  }
-  return [...daysByKey.values()];
 }
 
 export async function readFoodSignals(repos: Repos, todayKey: DayKey) {

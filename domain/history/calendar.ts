@@ -1,3 +1,5 @@
+import type { SymptomDay } from '@/domain/insights/symptomPoints';
+
 import { getDayDegree, type DayDegree } from '../dayDegree';
 import { parseUtc } from '../dayjs';
 import {
@@ -8,7 +10,7 @@ import {
   type DayKey,
   type DayRange,
 } from '../days';
-import { countMovements, type DiaryDay } from '../diaryDay';
+import { countMovements } from '../diaryDay';
 import { formatCount } from '../text';
 
 export interface CalendarDay {
@@ -61,7 +63,7 @@ export function listWeekDayKeys(dayKey: DayKey, firstWeekdayIndex: number): DayK
   });
 }
 
-export function summarizeCalendarDays(days: readonly DiaryDay[]): CalendarDays {
+export function summarizeCalendarDays(days: readonly SymptomDay[]): CalendarDays {
   return Object.fromEntries(
     days.map((day) => [
       day.dayKey,

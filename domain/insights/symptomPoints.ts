@@ -1,6 +1,6 @@
 import { hasAbnormalColor } from '@/domain/abnormality';
 import { isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
-import type { BristolType, Entry } from '@/domain/entry';
+import type { BristolType, MovementEntry, NoPoopEntry } from '@/domain/entry';
 
 import { computeMean, sumValues } from './rates';
 
@@ -11,6 +11,7 @@ const ACCIDENT_POINTS = 2;
 const NO_POOP_POINTS = 2;
 
 export const ENTRY_SYMPTOM_FIELDS = [
+  'kind',
   'bristol',
   'color',
   'pain',
@@ -21,8 +22,12 @@ export const ENTRY_SYMPTOM_FIELDS = [
   'accident',
 ] as const;
 
-/** The fields of an entry that its points depend on. A null `bristol` is a no-poop entry. */
-export type EntrySymptoms = Pick<Entry, (typeof ENTRY_SYMPTOM_FIELDS)[number]>;
+type SymptomField = (typeof ENTRY_SYMPTOM_FIELDS)[number];
+
+export type MovementSymptoms = Pick<MovementEntry, SymptomField>;
+
+/** The fields of an entry that its points and its abnormality depend on. */
+export type EntrySymptoms = MovementSymptoms | Pick<NoPoopEntry, SymptomField>;
 
 /** A diary day whose entries need only their symptoms. */
 export interface SymptomDay extends Omit<DiaryDay, 'entries'> {

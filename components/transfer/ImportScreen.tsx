@@ -72,12 +72,7 @@ export function GuardedButton({ label, blocker, onPress }: GuardedButtonProps) {
           {blocker}
         </AppText>
       )}
-      <Button
-        label={label}
-        variant={blocker ? 'secondary' : 'primary'}
-        disabled={blocker !== false}
-        onPress={onPress}
-      />
+      <Button label={label} disabled={blocker !== false} onPress={onPress} />
     </>
   );
 }

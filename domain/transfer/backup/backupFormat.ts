@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { Diary } from '@/domain/diary';
+import { sortEntries } from '@/domain/entry';
 import {
   ACCENT_NAMES,
   FOOD_PROMPT_MODES,
@@ -41,6 +42,7 @@ export function createBackupFile(diary: Diary, settings: Settings, now: Timestam
     version: BACKUP_VERSION,
     createdAt: now,
     ...diary,
+    entries: sortEntries(diary.entries),
     settings: pickPreferences(settings),
   };
   return { name: `fennel-backup-${getDayKey(now)}.json`, content: JSON.stringify(backup) };

@@ -84,6 +84,7 @@ export function useEntrySaver({
     title: 'Remove the no-poop mark?',
     message: `${formatRelativeDate(unconfirmedRequest.entry.dayKey, 'full')} ${DAY_CONFLICT_MESSAGES.movementOnNoPoopDay}. Saving this movement removes the mark. A note on it moves to the day’s note.`,
     confirmLabel: 'Remove and save',
+    isDestructive: true,
     onConfirm: () => confirmReplacement({ ...unconfirmedRequest, shouldReplaceNoPoopEntry: true }),
     onCancel: () => setUnconfirmedRequest(null),
   };

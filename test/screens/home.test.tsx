@@ -138,6 +138,14 @@ describe('Normal on a no-poop day', () => {
     expect(database.tables.entries).toMatchObject([{ kind: 'movement' }]);
   });
 
+  test('the second tap of a double tap cannot confirm', async () => {
+    await renderApp('/', { entries: [noPoopEntry] });
+
+    await pressButton('Normal');
+
+    expect(screen.getByRole('button', { name: 'Remove and save' })).toBeDisabled();
+  });
+
   test('writes nothing after Cancel', async () => {
     const { database } = await renderApp('/', { entries: [noPoopEntry] });
 

@@ -33,8 +33,6 @@ function selectReminderInputs(state: RootState) {
     selectSettings(state);
   return {
     isReady: state.startup.status === 'ready' && selectAreSettingsLoaded(state),
-    // The permission can change in the system settings while the app is in the background.
-    isForeground: state.device.isForeground,
     timerNotificationId: selectTimerSession(state)?.notificationId ?? null,
     remindersOn,
     timerThresholdMin,
@@ -93,9 +91,13 @@ export function startReminderSync(startListening: StartAppListening): void {
   startListening({
     predicate(action, state, previousState) {
       const inputs = selectReminderInputs(state);
+      // The permission can change while the app is away. Leaving triggers no update, which would
+      // dismiss a delivered reminder and could be suspended between its cancel and its schedule.
+      const hasEnteredForeground = state.device.isForeground && !previousState.device.isForeground;
       return (
         requestNotificationPermission.match(action) ||
-        (inputs.isReady && !shallowEqual(inputs, selectReminderInputs(previousState)))
+        (inputs.isReady &&
+          (hasEnteredForeground || !shallowEqual(inputs, selectReminderInputs(previousState))))
       );
     },
     async effect(action, { dispatch, getState, getOriginalState, extra: services }) {

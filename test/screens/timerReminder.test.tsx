@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { suspendApp, tapNotification } from '../support/deviceEvents';
+import { setAppState, suspendApp, tapNotification } from '../support/deviceEvents';
 import { renderApp, restartApp } from '../support/renderApp';
 import { advanceTime, flushUpdates, pressButton, pressControl } from '../support/userActions';
 
@@ -112,6 +112,15 @@ test('a permission granted in the system settings schedules the reminder on retu
   await suspendApp(10_000);
 
   expect(notifications.listPendingReminders()).toMatchObject([{ message: FIVE_MINUTE_MESSAGE }]);
+});
+
+test('leaving the foreground cancels no reminder', async () => {
+  const { notifications } = await startTimer();
+
+  await setAppState('inactive');
+  await flushUpdates();
+
+  expect(notifications.cancelledIds).toEqual([]);
 });
 
 test('a scheduling failure is shown', async () => {

@@ -36,7 +36,8 @@ export const toastSlice = createSlice({
       delete state[slot];
     },
   },
-  extraReducers: (builder) => builder.addCase(lockApp, () => initialState),
+  // A failed Undo can hold the only copy of a deleted record, so it waits for the unlock.
+  extraReducers: (builder) => builder.addCase(lockApp, ({ failedUndo }) => ({ failedUndo })),
 });
 
 export const { openToast, closeToast } = toastSlice.actions;

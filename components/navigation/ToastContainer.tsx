@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Toast, ToastStack } from '@/components/ui/Toast';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { DiaryChange } from '@/domain/diary';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { useRevertChangeMutation } from '@/store/diaryApi';
@@ -25,6 +25,7 @@ const TIMEOUTS_MS: Record<ToastSlot, number | null> = {
 
 function useUndo(slot: ToastSlot): (change: DiaryChange) => void {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [revertChange] = useRevertChangeMutation();
 
   return useExclusiveAction(async (change: DiaryChange) => {
@@ -37,8 +38,8 @@ function useUndo(slot: ToastSlot): (change: DiaryChange) => void {
         openToast({ kind: 'info', message: 'That has changed since, so it stays as it is' }),
       );
     } else {
-      // The diet sheet belongs to the entry that opened it.
-      if (change.after.entries?.length) {
+      // The diet sheet closes with the entry that opened it, unless it has unsaved ticks.
+      if (change.after.entries?.length && !store.getState().drafts.sheets.dietSheet?.tags) {
         dispatch(closeSheet('dietSheet'));
       }
       dispatch(openToast({ kind: 'success', message: 'Undone' }));

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
+import { suspendApp } from '../support/deviceEvents';
 import { buildMovement, buildNoPoopEntry } from '../support/factories';
+import { CORRECT_PATTERN, enterPattern, renderUnlockedApp } from '../support/patternLock';
 import { renderApp, TODAY } from '../support/renderApp';
 import {
   advanceTime,
@@ -158,4 +160,26 @@ test('a failed Undo does not expire', async () => {
   await advanceTime(60_000);
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('a failed Undo is still offered after a lock', async () => {
+  const { database } = await renderUnlockedApp();
+  await pressButton('Normal');
+  database.failNextWrite();
+  await pressButton('Undo');
+
+  await suspendApp(60_000);
+  await enterPattern(CORRECT_PATTERN);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('Undo of a log keeps the unsaved ticks of the diet sheet', async () => {
+  await renderApp();
+  await pressButton('Normal');
+  await pressControl('checkbox', 'Spicy');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('checkbox', { name: 'Spicy' })).toBeChecked();
 });

@@ -72,3 +72,16 @@ test('a discarded form leaves the database', async () => {
 
   expect(database.tables.drafts).toBeNull();
 });
+
+test('an edit comes back with its notes although Undo has removed its entry', async () => {
+  const services = await renderApp();
+  await pressButton('Normal');
+  await pressButton('Skip');
+  await pressButton(/^Type 4 · Smooth/);
+  await pressButton('Undo');
+  await typeText('Notes', 'Draft');
+
+  await endProcessInBackground(services);
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Draft');
+});

@@ -6,21 +6,23 @@ import { StackScreen } from '@/components/navigation/StackScreen';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { createEntryDraft } from '@/domain/entryDraft';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useGetEntryQuery } from '@/store/diaryApi';
 
 export default function EditEntryRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const href = `/entry/${id}`;
 
   const query = useGetEntryQuery(id);
-  const entry = query.currentData;
+  // Undo can delete the entry while its form is open, and the draft must still come back.
+  const draftEntry = useAppSelector(({ drafts: { forms } }) =>
+    forms.entryForm?.href === href ? forms.entryForm.draft.initialEntry : undefined,
+  );
+  const entry = draftEntry ?? query.currentData;
 
   if (entry) {
     return (
-      <EntryForm
-        key={id}
-        href={`/entry/${id}`}
-        createDraft={() => createEntryDraft('existing', entry)}
-      />
+      <EntryForm key={id} href={href} createDraft={() => createEntryDraft('existing', entry)} />
     );
   }
   return (

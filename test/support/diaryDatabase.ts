@@ -5,6 +5,13 @@ import { applyImport } from '@/usecases/diaryTransfer';
 
 import { NOW, parseBackupText, readCsv } from './diaryFiles';
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
+import { createFakeDatabase } from '../fakes/database';
+
+/** The in-memory fake must pass the same repo tests as SQLite. */
+export const DATABASE_FACTORIES = [
+  ['SQLite', () => createSqliteDatabase(createNodeSqliteDriver())],
+  ['in-memory fake', createFakeDatabase],
+];
 
 /** Property tests open hundreds of databases, and would spend most of their time in fsync. */
 export function createUnsyncedDriver() {

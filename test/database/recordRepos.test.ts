@@ -1,26 +1,12 @@
-import { createSqliteDatabase } from '@/database/sqliteDatabase';
-import { parseSearchTerms } from '@/domain/history/search';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { writeRecords } from '@/usecases/diaryRecords';
 
-import { createFakeDatabase } from '../fakes/database';
-import { readSortedDiary } from '../support/diaryDatabase';
-import {
-  buildCheckin,
-  buildDayRecord,
-  buildMedicine,
-  buildMovement,
-  buildNoPoopEntry,
-} from '../support/factories';
+import { DATABASE_FACTORIES, readSortedDiary } from '../support/diaryDatabase';
+import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factories';
 import { VERSION_2_DIARY } from '../support/fixtureDiary';
-import { createNodeSqliteDriver } from '../support/nodeSqliteDriver';
 
 const JANUARY = { firstDayKey: '2027-01-01', lastDayKey: '2027-01-31' };
 
-describe.each([
-  ['SQLite', () => createSqliteDatabase(createNodeSqliteDriver())],
-  ['in-memory fake', createFakeDatabase],
-])('%s', (_name, createDatabase) => {
+describe.each(DATABASE_FACTORIES)('%s', (_name, createDatabase) => {
   let database;
 
   beforeEach(async () => {
@@ -35,8 +21,6 @@ describe.each([
   const writeCheckins = (...checkins) =>
     database.runTransaction((repos) => repos.checkins.saveAll(checkins));
   const listCheckins = () => database.runQuery((repos) => repos.checkins.listInRange(JANUARY));
-  const callSettingsRepo = (task) =>
-    database.runTransaction(({ settingsRepo }) => task(settingsRepo));
 
   describe('EntryRepo', () => {
     test('returns every field of a saved entry', async () => {
@@ -203,161 +187,5 @@ describe.each([
     await database.runTransaction((repos) => writeRecords(repos, { saved: VERSION_2_DIARY }));
 
     expect(await readSortedDiary(database)).toEqual(VERSION_2_DIARY);
-  });
-
-  describe('IndexRepo', () => {
-    const records = {
-      entries: [
-        buildMovement('2027-01-04', {
-          id: 'bloody',
-          blood: true,
-          notes: 'Cramps, after 100% dinner',
-        }),
-        buildMovement('2027-01-03', { id: 'normal' }),
-        buildNoPoopEntry('2027-01-02', { id: 'noPoop' }),
-      ],
-      checkins: [buildCheckin('2027-01-04', ['dairy']), buildCheckin('2027-01-03', ['dairy'])],
-      dayRecords: [
-        buildDayRecord('2027-01-01', {
-          bloating: 2,
-          factors: ['bleeding'],
-          medicineIds: ['medicine-Macrogol'],
-          note: 'Train ride',
-        }),
-      ],
-      medicines: [buildMedicine('Macrogol')],
-    };
-
-    beforeEach(() => database.runTransaction((repos) => writeRecords(repos, { saved: records })));
-
-    function searchRecords(input, filters = {}, page = { limit: 10, offset: 0 }) {
-      const criteria = {
-        terms: parseSearchTerms(input),
-        isAbnormalOnly: false,
-        isBloodOnly: false,
-        ...filters,
-      };
-      return database.runQuery(({ indexRepo }) => indexRepo.searchRecords(criteria, page));
-    }
-
-    test('counts each day with an entry, a check-in or a day record once', async () => {
-      expect(await database.runQuery(({ indexRepo }) => indexRepo.countDiaryDays())).toBe(4);
-    });
-
-    test.each([
-      ['din cramp', {}, ['bloody']],
-      ['cramps lunch', {}, []],
-      ["'; DROP TABLE entries; --", {}, []],
-      ['blood', {}, ['bloody']],
-      ['dairy', {}, ['2027-01-04', '2027-01-03']],
-      ['train bloating', {}, ['2027-01-01']],
-      ['macrogol', {}, ['2027-01-01']],
-      ['', { isAbnormalOnly: true }, ['bloody', 'noPoop']],
-      ['', { isBloodOnly: true }, ['bloody', '2027-01-01']],
-      ['dairy', { isAbnormalOnly: true }, ['2027-01-04']],
-    ])('a search for %j with filters %j finds %j', async (input, filters, expectedKeys) => {
-      const { matches } = await searchRecords(input, filters);
-
-      expect(matches.map(({ key }) => key)).toEqual(expectedKeys);
-    });
-
-    test('a page of a search has the total count', async () => {
-      expect(await searchRecords('dairy', {}, { limit: 1, offset: 1 })).toEqual({
-        matches: [{ recordName: 'checkins', key: '2027-01-03' }],
-        totalCount: 2,
-      });
-    });
-  });
-
-  describe('SettingsRepo', () => {
-    const digest = { patternHash: 'hash', patternSalt: 'salt' };
-    const session = {
-      startedAt: '2027-01-09T08:00:00-08:00',
-      running: true,
-      stoppedAt: null,
-      notificationId: 'timer',
-    };
-
-    test('starts with the default settings', async () => {
-      expect(await callSettingsRepo((repo) => repo.readSettings())).toEqual(DEFAULT_SETTINGS);
-    });
-
-    test('changes only the given settings', async () => {
-      await callSettingsRepo((repo) => repo.updateSettings({ remindersOn: false }));
-      await callSettingsRepo((repo) => repo.updateSettings({ accentName: 'teal' }));
-
-      expect(await callSettingsRepo((repo) => repo.readSettings())).toEqual({
-        ...DEFAULT_SETTINGS,
-        remindersOn: false,
-        accentName: 'teal',
-      });
-    });
-
-    test('keeps the pattern digest when a setting changes', async () => {
-      await callSettingsRepo((repo) => repo.savePatternDigest(digest));
-
-      await callSettingsRepo((repo) => repo.updateSettings({ themeMode: 'dark' }));
-
-      expect(await callSettingsRepo((repo) => repo.readPatternDigest())).toEqual(digest);
-    });
-
-    test('clears the pattern digest', async () => {
-      await callSettingsRepo((repo) => repo.savePatternDigest(digest));
-
-      await callSettingsRepo((repo) => repo.savePatternDigest(null));
-
-      expect(await callSettingsRepo((repo) => repo.readPatternDigest())).toBeNull();
-    });
-
-    test('returns the saved timer session', async () => {
-      await callSettingsRepo((repo) => repo.saveTimerSession(session));
-
-      expect(await callSettingsRepo((repo) => repo.readTimerSession())).toEqual(session);
-    });
-
-    test('returns the saved drafts', async () => {
-      await callSettingsRepo((repo) => repo.saveDrafts('{"forms":{}}'));
-
-      expect(await callSettingsRepo((repo) => repo.readDrafts())).toBe('{"forms":{}}');
-    });
-
-    test('clears the timer session', async () => {
-      await callSettingsRepo((repo) => repo.saveTimerSession(session));
-
-      await callSettingsRepo((repo) => repo.saveTimerSession(null));
-
-      expect(await callSettingsRepo((repo) => repo.readTimerSession())).toBeNull();
-    });
-  });
-
-  describe('DiaryDatabase', () => {
-    function runFailingTransaction() {
-      return database.runTransaction(async (repos) => {
-        await repos.entries.saveAll([buildMovement('2027-01-08')]);
-        throw new Error('task failed');
-      });
-    }
-
-    test('rolls back a transaction whose task rejects', async () => {
-      await expect(runFailingTransaction()).rejects.toThrow('task failed');
-
-      expect(await listEntries()).toEqual([]);
-    });
-
-    test('commits a transaction that overlaps a failing one', async () => {
-      const entry = buildMovement('2027-01-09');
-
-      await Promise.allSettled([runFailingTransaction(), writeEntries(entry)]);
-
-      expect(await listEntries()).toEqual([entry]);
-    });
-
-    test('is empty after a reset', async () => {
-      await writeEntries(buildMovement('2027-01-09'));
-
-      await database.resetDatabase();
-
-      expect(await listEntries()).toEqual([]);
-    });
   });
 });

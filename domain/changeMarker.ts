@@ -1,5 +1,5 @@
 import { countDaysBetween, type DayKey } from './days';
-import { countCharacters } from './text';
+import { collapseWhitespace, countCharacters } from './text';
 import type { Timestamp } from './timestamps';
 
 export const MAX_MARKER_LABEL_LENGTH = 40;
@@ -27,13 +27,8 @@ export function sortMarkers(markers: readonly ChangeMarker[]): ChangeMarker[] {
   );
 }
 
-/** Trims `label` and replaces each run of whitespace, pasted line breaks included, with a space. */
-export function normalizeMarkerLabel(label: string): string {
-  return label.trim().replace(/\s+/g, ' ');
-}
-
 export function findMarkerLabelError(label: string): string | null {
-  const characterCount = countCharacters(normalizeMarkerLabel(label));
+  const characterCount = countCharacters(collapseWhitespace(label));
   if (characterCount === 0) {
     return 'Say what changed, in a few words';
   }

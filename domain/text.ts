@@ -10,6 +10,11 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** Trims `text` and replaces each run of whitespace, line breaks included, with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
 
 /**

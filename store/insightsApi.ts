@@ -6,15 +6,15 @@ import {
   readFoodSignals,
   readNudge,
   type FoodInsights,
-  type InsightPeriod,
 } from '@/usecases/insightReads';
+import type { PeriodRequest } from '@/usecases/periodReads';
 
 import { api, defineDiaryQuery } from './api';
 
 /** These endpoints cache aggregates, not the entries from which they are computed. */
 const insightsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getFoodInsights: build.query<FoodInsights, InsightPeriod>(defineDiaryQuery(readFoodInsights)),
+    getFoodInsights: build.query<FoodInsights, PeriodRequest>(defineDiaryQuery(readFoodInsights)),
     getFoodSignals: build.query<FoodSignal[], DayKey>(defineDiaryQuery(readFoodSignals)),
     getNudge: build.query<Nudge | null, DayKey>(defineDiaryQuery(readNudge)),
   }),

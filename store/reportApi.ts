@@ -2,7 +2,8 @@ import type { DateFormatter } from '@/domain/dateFormatter';
 import { createReportFile } from '@/domain/report/createReportFile';
 import { createReport, type ReportSwitches } from '@/domain/report/report';
 import type { ShareResult } from '@/services/types';
-import { readReportContents, readReportData, type ReportContents, type ReportRequest } from '@/usecases/reportReads';
+import type { PeriodRequest } from '@/usecases/periodReads';
+import { readReportContents, readReportData, type ReportContents } from '@/usecases/reportReads';
 
 import { api, defineDiaryQuery } from './api';
 import type { AppThunk } from './createAppStore';
@@ -10,7 +11,7 @@ import { selectIsLocked } from './lock/lockSlice';
 
 const reportApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getReportContents: build.query<ReportContents, ReportRequest>(
+    getReportContents: build.query<ReportContents, PeriodRequest>(
       defineDiaryQuery(readReportContents),
     ),
   }),
@@ -19,7 +20,7 @@ const reportApi = api.injectEndpoints({
 export const { useGetReportContentsQuery } = reportApi;
 
 export function shareReport(
-  request: ReportRequest,
+  request: PeriodRequest,
   switches: ReportSwitches,
   dateFormatter: DateFormatter,
 ): AppThunk<Promise<ShareResult | 'locked'>> {

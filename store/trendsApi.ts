@@ -1,12 +1,13 @@
 import type { MarkerComparison } from '@/domain/insights/markerComparison';
 import { findMarkerComparison, type MarkerRequest } from '@/usecases/markerReads';
-import { readTrends, type Trends, type TrendsRequest } from '@/usecases/trendReads';
+import type { PeriodRequest } from '@/usecases/periodReads';
+import { readTrends, type Trends } from '@/usecases/trendReads';
 
 import { api, defineDiaryQuery } from './api';
 
 const trendsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getTrends: build.query<Trends, TrendsRequest>(defineDiaryQuery(readTrends)),
+    getTrends: build.query<Trends, PeriodRequest>(defineDiaryQuery(readTrends)),
     getMarkerComparison: build.query<MarkerComparison | null, MarkerRequest>(
       defineDiaryQuery(findMarkerComparison),
     ),

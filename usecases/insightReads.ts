@@ -7,16 +7,11 @@ import { listObservations } from '@/domain/insights/observations';
 import { summarizeLoggedDays } from '@/domain/insights/rates';
 
 import { readDays, readSymptomDays } from './dayReads';
-
-/** The `dayCount` calendar days that end on `todayKey`. */
-export interface InsightPeriod {
-  todayKey: DayKey;
-  dayCount: number;
-}
+import type { PeriodRequest } from './periodReads';
 
 export type FoodInsights = Awaited<ReturnType<typeof readFoodInsights>>;
 
-export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: InsightPeriod) {
+export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: PeriodRequest) {
   const days = await readDays(repos, createTrailingRange(todayKey, dayCount));
   return {
     dayCount,

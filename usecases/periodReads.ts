@@ -12,6 +12,12 @@ import {
 
 import { readDays } from './dayReads';
 
+/** The `dayCount` calendar days that end on `todayKey`. */
+export interface PeriodRequest {
+  todayKey: DayKey;
+  dayCount: number;
+}
+
 /** A gap that is open on the first counted day is followed back to where it began. */
 async function readLongestGap(
   repos: Repos,

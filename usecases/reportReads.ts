@@ -1,7 +1,7 @@
 import type { Repos } from '@/database/types';
 import { sortMarkers } from '@/domain/changeMarker';
 import type { DayRecord } from '@/domain/dayRecord';
-import { createTrailingRange, isInRange, type DayKey } from '@/domain/days';
+import { createTrailingRange, isInRange } from '@/domain/days';
 import { listMovements } from '@/domain/diaryDay';
 import { isRecordedDay } from '@/domain/insights/dailySeries';
 import { summarizeLoggedDays } from '@/domain/insights/rates';
@@ -9,19 +9,13 @@ import { trimReportRange, type ReportData } from '@/domain/report/report';
 
 import { readEndedTrials } from './foodTrials';
 import { readMarkerComparison } from './markerReads';
-import { readPeriod } from './periodReads';
-
-/** The `dayCount` calendar days that end on `todayKey`. */
-export interface ReportRequest {
-  todayKey: DayKey;
-  dayCount: number;
-}
+import { readPeriod, type PeriodRequest } from './periodReads';
 
 export type ReportContents = Awaited<ReturnType<typeof readReportContents>>;
 
 export async function readReportData(
   repos: Repos,
-  { todayKey, dayCount }: ReportRequest,
+  { todayKey, dayCount }: PeriodRequest,
 ): Promise<ReportData> {
   const range = createTrailingRange(todayKey, dayCount);
   const markers = sortMarkers(await repos.changeMarkers.listAll()).reverse();
@@ -39,7 +33,7 @@ export async function readReportData(
 }
 
 /** Returns the counts that the report's screen shows, before any switch applies. */
-export async function readReportContents(repos: Repos, { todayKey, dayCount }: ReportRequest) {
+export async function readReportContents(repos: Repos, { todayKey, dayCount }: PeriodRequest) {
   const range = createTrailingRange(todayKey, dayCount);
   const period = await readPeriod(repos, range, todayKey);
   const { days } = period;

@@ -1,6 +1,6 @@
 import type { Repos } from '@/database/types';
 import { sortMarkers } from '@/domain/changeMarker';
-import { createTrailingRange, shiftDayKey, type DayKey } from '@/domain/days';
+import { createTrailingRange, shiftDayKey } from '@/domain/days';
 import { listDailyCounts, listStrips } from '@/domain/insights/dailySeries';
 import { isComparable } from '@/domain/insights/frequency';
 import { summarizeLoggedDays } from '@/domain/insights/rates';
@@ -9,18 +9,12 @@ import { computeMeanPoints } from '@/domain/insights/symptomPoints';
 import { summarizeSymptoms } from '@/domain/symptoms';
 
 import { readMarkerComparison } from './markerReads';
-import { readPeriod } from './periodReads';
-
-/** The `dayCount` calendar days that end on `todayKey`. */
-export interface TrendsRequest {
-  todayKey: DayKey;
-  dayCount: number;
-}
+import { readPeriod, type PeriodRequest } from './periodReads';
 
 export type Trends = Awaited<ReturnType<typeof readTrends>>;
 
 /** Returns the figures of the `dayCount` days before the range, or null if they are too sparse. */
-async function readPreviousFigures(repos: Repos, { todayKey, dayCount }: TrendsRequest) {
+async function readPreviousFigures(repos: Repos, { todayKey, dayCount }: PeriodRequest) {
   const range = createTrailingRange(shiftDayKey(todayKey, -dayCount), dayCount);
   const { days, frequency } = await readPeriod(repos, range, todayKey);
   return frequency && isComparable(frequency)
@@ -28,7 +22,7 @@ async function readPreviousFigures(repos: Repos, { todayKey, dayCount }: TrendsR
     : null;
 }
 
-export async function readTrends(repos: Repos, request: TrendsRequest) {
+export async function readTrends(repos: Repos, request: PeriodRequest) {
   const { todayKey, dayCount } = request;
   const range = createTrailingRange(todayKey, dayCount);
   const { days, frequency, longestGap } = await readPeriod(repos, range, todayKey);

@@ -11,6 +11,7 @@ import type { DayKey } from '@/domain/days';
 import { listDayRecordLabels } from '@/domain/entryLabels';
 import { sortMedicines } from '@/domain/medicine';
 import { DAY_SYMPTOM_IDS, SYMPTOM_LABELS } from '@/domain/symptoms';
+import { collapseWhitespace } from '@/domain/text';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -53,7 +54,7 @@ export function DayRecordRow({ dayRecord, noteContent }: DayRecordRowProps) {
     ...listDayRecordLabels(dayRecord),
     ...medicineNames,
   ];
-  const note = dayRecord.note.trim().replace(/\s+/g, ' ');
+  const note = collapseWhitespace(dayRecord.note);
   const spokenContent = [...details, note].filter(Boolean).join(', ');
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '@/constants/layout';
+import { MIN_TARGET_SIZE, RADII } from '@/constants/layout';
 import type { BristolType } from '@/domain/entry';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
@@ -19,8 +19,8 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 44,
-    height: 44,
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
     borderRadius: RADII.control,
   },
 });

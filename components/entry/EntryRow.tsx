@@ -9,6 +9,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { isAbnormalMovement } from '@/domain/abnormality';
 import { hasKnownTime, isMovement, type Entry } from '@/domain/entry';
 import { formatEntryTitle, listEntryDetails } from '@/domain/entryLabels';
+import { collapseWhitespace } from '@/domain/text';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -49,7 +50,7 @@ export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
   const title = formatEntryTitle(entry);
   const time = hasKnownTime(entry) ? formatTime(entry.occurredAt) : '';
   const details = listEntryDetails(entry).join(' · ');
-  const notes = entry.notes.trim().replace(/\s+/g, ' ');
+  const notes = collapseWhitespace(entry.notes);
   const isAbnormal = isMovement(entry) && isAbnormalMovement(entry);
   const label = [title, isAbnormal && 'Abnormal', time, details.replaceAll(' · ', ', '), notes]
     .filter(Boolean)

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { TwoColumnGrid } from '@/components/ui/Grid';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/layout';
+import { ROW_HEIGHT, SPACING } from '@/constants/layout';
 import { formatElapsedTime } from '@/domain/timer';
 
 interface ShortcutCardProps {
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
     paddingVertical: SPACING.sm,
     paddingEnd: SPACING.sm,
   },

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DayTile } from '@/components/entry/DayTile';
+import { openDay } from '@/components/history/DayHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
@@ -40,7 +40,7 @@ function WeekDay({ dayKey, degree, movementCount, isToday }: WeekDayProps) {
     <Touchable
       aria-label={`${formatRelativeDate(dayKey, 'full')}: ${formatDayDegree(degree, movementCount)}`}
       accessibilityHint="Opens this day"
-      onPress={() => router.navigate({ pathname: '/day/[dayKey]', params: { dayKey } })}
+      onPress={() => openDay(dayKey)}
       style={styles.day}
     >
       <View style={styles.tile}>

@@ -1,4 +1,5 @@
-import { findMarkerLabelError, normalizeMarkerLabel } from '@/domain/changeMarker';
+import { findMarkerLabelError } from '@/domain/changeMarker';
+import { collapseWhitespace } from '@/domain/text';
 
 test('a label of whitespace is empty', () => {
   expect(findMarkerLabelError(' \n ')).toBe('Say what changed, in a few words');
@@ -13,5 +14,5 @@ test('an overlong label is told its length', () => {
 });
 
 test('a pasted line break becomes a space', () => {
-  expect(normalizeMarkerLabel('Cut out\n dairy ')).toBe('Cut out dairy');
+  expect(collapseWhitespace('Cut out\n dairy ')).toBe('Cut out dairy');
 });

@@ -6,12 +6,9 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
-import {
-  findMarkerLabelError,
-  normalizeMarkerLabel,
-  type MarkerDraft,
-} from '@/domain/changeMarker';
+import { findMarkerLabelError, type MarkerDraft } from '@/domain/changeMarker';
 import type { DayKey } from '@/domain/days';
+import { collapseWhitespace } from '@/domain/text';
 import { getDayKey } from '@/domain/timestamps';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -66,7 +63,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
     const marker = {
       id: savedMarker?.id ?? crypto.createUuid(),
       dayKey,
-      label: normalizeMarkerLabel(label),
+      label: collapseWhitespace(label),
       updatedAt: clock.getTimestamp(),
     };
     const { data: undoableChange } = await writeRecords({ saved: { changeMarkers: [marker] } });

@@ -2,6 +2,7 @@ import {
   clickControl,
   fillField,
   injectDatabaseError,
+  SAMPLE,
   waitForTransitions,
   type ScreenState,
 } from './stateActions';
@@ -35,6 +36,9 @@ const REOPEN_SAVED_FOODS = [
 
 export const DAY_STATES: Record<string, ScreenState> = {
   'day-empty': { url: DAY, expectedText: 'Not logged' },
+  day: { url: `${DAY}?${SAMPLE}`, expectedText: 'Add entry' },
+  'day-constipated': { url: `${DAY}?${SAMPLE}&sampleProfile=constipated`, expectedText: 'Add entry' },
+  'day-three-days': { url: `${DAY}?sampleDayCount=3`, expectedText: 'Add entry' },
   'day-flare': { url: `${DAY}?${FLARE}`, expectedText: 'Abnormal day' },
   'day-no-poop': {
     url: DAY,

@@ -27,6 +27,7 @@ export const FOOD_STATES: Record<string, ScreenState> = {
     steps: [clickControl('radio', '90 days')],
     expectedText: /Diet logged on \d\d of [789]\d/,
   },
+  'insights-three-days': { url: '/insights?sampleDayCount=3', expectedText: 'Diet logged on' },
   'insights-not-enough-data': {
     url: '/',
     steps: [

@@ -22,6 +22,7 @@ export const HISTORY_STATES: Record<string, ScreenState> = {
   history: { url: `/history?${SAMPLE}`, expectedText: 'Yesterday' },
   'history-flare': { url: `/history?${FLARE}`, expectedText: 'Abnormal day' },
   'history-constipated': { url: `/history?${CONSTIPATED}`, expectedText: 'How the day was' },
+  'history-three-days': { url: '/history?sampleDayCount=3', expectedText: 'Yesterday' },
   'history-loading': {
     url: '/settings',
     steps: [suspendDatabase, openHistory],
@@ -44,6 +45,11 @@ export const HISTORY_STATES: Record<string, ScreenState> = {
   },
   'calendar-constipated': {
     url: `/history?${CONSTIPATED}`,
+    steps: [openCalendar],
+    expectedText: '2027 at a glance',
+  },
+  'calendar-three-days': {
+    url: '/history?sampleDayCount=3',
     steps: [openCalendar],
     expectedText: '2027 at a glance',
   },

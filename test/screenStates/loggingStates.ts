@@ -2,6 +2,7 @@ import {
   clickControl,
   DENSE_SAMPLE,
   fillField,
+  importCsv,
   restoreDays,
   SAMPLE,
   waitForTransitions,
@@ -31,6 +32,11 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
     url: '/entry/new',
     steps: [clickControl('checkbox', 'Blood'), 'Save', /^Logged at/, 'Skip'],
     expectedText: 'Worth keeping an eye on',
+  },
+  'home-blank-lines-note': {
+    url: '/entry/new',
+    steps: [fillField('Notes', '\n\n\nAfter a long walk'), 'Save', /^Logged at/, 'Skip'],
+    expectedText: 'After a long walk',
   },
   'home-write-error': { url: '/?failWrites=1', steps: ['Normal'], expectedText: 'Could not save' },
   'home-already-marked': {
@@ -95,6 +101,17 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
     expectedText: 'Discard what you typed?',
   },
   'entry-no-poop': { url: '/', steps: [...MARK_TODAY, 'No poop'], expectedText: 'Edit entry' },
+  'entry-unknown-time': {
+    url: '/settings/backup',
+    steps: [
+      importCsv('Date,Type\n2027-01-09,6\n'),
+      'Import',
+      'Done',
+      'Back',
+      /^Type 6 ·/,
+    ],
+    expectedText: 'Not known',
+  },
   'entry-delete': {
     url: `/?${SAMPLE}`,
     steps: [/^Type \d ·/, 'Delete entry'],

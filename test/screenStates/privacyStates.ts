@@ -48,6 +48,11 @@ export const PRIVACY_STATES: Record<string, ScreenState> = {
     steps: ['Start', advanceClock(4000)],
     expectedText: 'after 60 minutes',
   },
+  'timer-previous-day': {
+    url: '/timer?notifications=denied',
+    steps: ['Start', advanceClock(86_400)],
+    expectedText: 'Started Jan 9',
+  },
   'timer-denied': {
     url: '/timer?notifications=denied',
     steps: ['Start'],

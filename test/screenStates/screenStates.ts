@@ -23,6 +23,7 @@ export const SCREEN_STATES = {
   ...TRANSFER_STATES,
   ...IMPORT_STATES,
   ...TREND_STATES,
+  ...REPORT_STATES,
 };
 
 export async function openScreenState(

@@ -1,4 +1,4 @@
-import { injectDatabaseError, SAMPLE, suspendDatabase, type ScreenState } from './stateActions';
+import { fillField, injectDatabaseError, SAMPLE, suspendDatabase, type ScreenState } from './stateActions';
 
 export const TRANSFER_STATES: Record<string, ScreenState> = {
   'export-empty': { url: '/settings', steps: ['Export CSV'], expectedText: 'No entries to export' },
@@ -13,6 +13,21 @@ export const TRANSFER_STATES: Record<string, ScreenState> = {
     expectedText: 'Could not create the file',
   },
   backup: { url: `/settings/backup?${SAMPLE}`, expectedText: 'No backup yet' },
+  'backup-choice': {
+    url: `/settings/backup?${SAMPLE}`,
+    steps: ['Create a backup'],
+    expectedText: 'Protect this backup?',
+  },
+  'backup-password-errors': {
+    url: `/settings/backup?${SAMPLE}`,
+    steps: ['Create a backup', /^With a password/, fillField('Password', 'short'), 'Create backup'],
+    expectedText: 'Use 8 characters or more',
+  },
+  'backup-confirmation': {
+    url: `/settings/backup?${SAMPLE}`,
+    steps: ['Create a backup', /^Without/],
+    expectedText: 'Did you save the backup?',
+  },
   'backup-created': {
     url: `/settings/backup?${SAMPLE}`,
     steps: ['Create a backup', /^Without/, 'Yes'],

@@ -16,6 +16,7 @@ import { createDayRange, shiftDayKey, type DayKey } from '@/domain/days';
 import { formatDaySummary, getDay, isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
 import { createNoPoopEntry } from '@/domain/entry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetDaysQuery } from '@/store/diaryApi';
 
@@ -96,15 +97,17 @@ function DayCards({ day }: { day: DiaryDay }) {
 /** Shows and edits everything about one day. The stepper changes the route's `dayKey`. */
 export function DayScreen({ dayKey }: { dayKey: DayKey }) {
   const todayKey = useTodayKey();
-  const { formatAbsoluteDate, formatRelativeDate } = useDateFormatter();
+  const { formatAbsoluteDate, formatDate, formatRelativeDate } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const query = useGetDaysQuery(createDayRange(dayKey));
   const date = formatAbsoluteDate(dayKey, 'full');
+  const shortDate = `${formatDate(dayKey, 'weekday')}, ${formatAbsoluteDate(dayKey, 'short')}`;
   const relativeDate = formatRelativeDate(dayKey, 'full');
 
   return (
     <StackScreen header={<StackHeader title={relativeDate === date ? 'Day' : relativeDate} />}>
       <Stepper
-        title={date}
+        title={isLargeText ? shortDate : date}
         previousLabel="Previous day"
         nextLabel="Next day"
         isNextDisabled={dayKey >= todayKey}

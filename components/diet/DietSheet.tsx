@@ -25,21 +25,22 @@ function DietSheet(props: DietSheetProps) {
   const isToday = useTodayKey() === dayKey;
   const sheet = useDietSheet(props);
   const { selectedTags } = sheet;
-  const dateStyle = useIsLargeText() ? 'short' : 'full';
+  const isLargeText = useIsLargeText();
+  const dateStyle = isLargeText ? 'short' : 'full';
   const date = isToday ? formatDate(dayKey, dateStyle) : formatRelativeDate(dayKey, dateStyle);
 
+  const textButtons = (isToday || checkin) && (
+    <View style={styles.textButtons}>
+      {isToday && <Button variant="text" label="Add to yesterday" onPress={sheet.addToYesterday} />}
+      {checkin && (
+        <Button variant="destructiveText" label="Remove foods" onPress={sheet.removeCheckin} />
+      )}
+    </View>
+  );
+  // At large text sizes the text buttons scroll with the foods, which would otherwise have no room.
   const footer = (
     <>
-      {(isToday || checkin) && (
-        <View style={styles.textButtons}>
-          {isToday && (
-            <Button variant="text" label="Add to yesterday" onPress={sheet.addToYesterday} />
-          )}
-          {checkin && (
-            <Button variant="destructiveText" label="Remove foods" onPress={sheet.removeCheckin} />
-          )}
-        </View>
-      )}
+      {!isLargeText && textButtons}
       <TwoColumnGrid>
         <Button variant="secondary" label="None of these" onPress={sheet.recordNone} />
         <Button label="Done" onPress={sheet.saveSelection} />
@@ -70,6 +71,7 @@ function DietSheet(props: DietSheetProps) {
             />
           ))}
         </TwoColumnGrid>
+        {isLargeText && textButtons}
       </Sheet>
       {sheet.dialog && <ConfirmDialog {...sheet.dialog} isDestructive />}
     </>

@@ -35,7 +35,7 @@ export function BarRow({ label, value, ...barProps }: BarRowProps) {
         variant="control"
         align="right"
         hasTabularNumerals
-        style={!isLargeText && styles.value}
+        style={isLargeText ? styles.stackedValue : styles.value}
       >
         {value}
       </AppText>
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   },
   label: { width: '24%' },
   value: { width: '24%' },
+  stackedValue: { flexGrow: 1 },
   bar: { flex: 1 },
   stackedBar: { width: '100%', marginTop: SPACING.xs },
 });

@@ -26,25 +26,30 @@ const ICONS_BY_KIND = {
   error: { name: 'alert-circle', color: 'destructive' },
 } as const;
 
-/** The width that a stack screen's Back or Cancel needs, including the page gutter. */
-const HEADER_ACTION_WIDTH = 92;
+/** The widths that a stack screen's Back and the entry form's Cancel need, from the screen's edge. */
+const HEADER_ACTION_WIDTHS = { back: 48, cancel: 92 };
 /** Keeps a message that names a day to three lines beside Undo. */
 const MAX_MESSAGE_FONT_SCALE = 1.6;
 
-/** Positions its `Toast` children at the top, clear of a stack screen's Back or Cancel. */
+/**
+ * Positions its `Toast` children at the top, clear of a stack screen's Back or Cancel.
+ * At large text sizes they would cover the Day screen's stepper there, so they go to its bottom.
+ */
 export function ToastStack({ children }: { children: ReactNode }) {
   const { overlayIds, setToastHeight } = use(OverlayLayoutContext);
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const segments: string[] = useSegments();
   const hasHeaderAction = overlayIds.length === 0 && !segments.includes('(tabs)');
+  const headerActionWidth = HEADER_ACTION_WIDTHS[segments.includes('entry') ? 'cancel' : 'back'];
+  const isAtBottom = hasHeaderAction && isLargeText && segments.includes('day');
   return (
     <View
       onLayout={({ nativeEvent }) => setToastHeight?.(nativeEvent.layout.height)}
       style={[
         styles.stack,
-        { top: insets.top + SPACING.xs },
-        hasHeaderAction && (isLargeText ? styles.belowHeader : styles.besideHeaderAction),
+        isAtBottom ? { bottom: insets.bottom + SPACING.md } : { top: insets.top + SPACING.xs },
+        hasHeaderAction && (isLargeText ? styles.belowHeader : { start: headerActionWidth }),
       ]}
     >
       {children}
@@ -95,7 +100,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  besideHeaderAction: { start: HEADER_ACTION_WIDTH },
   belowHeader: { marginTop: HEADER_HEIGHT },
   card: { flexDirection: 'row', paddingVertical: SPACING.xs, boxShadow: TOAST_SHADOW },
   message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -48,6 +48,24 @@ test.describe('at 200% text on a small phone', () => {
     await expect(getControl(page, 'button', 'Add entry')).toBeInViewport({ ratio: 1 });
   });
 
+  test('a toast leaves the stepper uncovered', async ({ page }) => {
+    await page.goto(`${DAY}?fontScale=2`);
+
+    await clickButton(page, 'No poop');
+
+    await getControl(page, 'button', 'Undo').waitFor();
+    await getControl(page, 'button', 'Previous day').click({ trial: true });
+    await expect(getControl(page, 'button', 'Undo')).toBeVisible();
+  });
+
+  test('the food sheet of a day with saved foods shows two whole foods', async ({ page }) => {
+    await page.goto('/?fontScale=2&sampleDayCount=3');
+
+    await clickButton(page, /^Edit foods/);
+
+    await expect(getControl(page, 'checkbox', 'Fried')).toBeInViewport({ ratio: 0.99 });
+  });
+
   test('a failed save does not move the food sheet’s buttons', async ({ page }) => {
     await page.goto(`${DAY}?fontScale=2&failWrites=1`);
     await clickButton(page, /^Add foods/);

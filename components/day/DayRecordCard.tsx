@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BarRow } from '@/components/ui/BarRow';
@@ -46,6 +46,7 @@ export function DayRecordCard({ dayRecord }: { dayRecord: DayRecord }) {
           label="Edit"
           aria-label="Edit symptoms and note"
           onPress={() => dispatch(setSheetDraft({ daySheet: createDayDraft(dayKey) }))}
+          style={styles.editButton}
         />
       }
     >
@@ -77,3 +78,8 @@ export function DayRecordCard({ dayRecord }: { dayRecord: DayRecord }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The label is narrower than the touch target, and aligns with the "Edit" of the foods card.
+  editButton: { justifyContent: 'flex-end' },
+});

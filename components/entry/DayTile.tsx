@@ -23,7 +23,8 @@ export const DEGREE_STYLES: Record<DayDegree, DegreeStyle> = {
   abnormalMedium: { fill: 'abnormalMedium', text: 'onAbnormal', symbol: '!' },
   abnormalHigh: { fill: 'abnormalHigh', text: 'onAbnormal', symbol: '!' },
   noPoop: { fill: 'noPoopTint', text: 'noPoop', symbol: '–' },
-  unlogged: { fill: 'surface', text: 'foregroundMuted', symbol: ' ' },
+  // The no-break space keeps the symbol's line, so the day number aligns with the other tiles.
+  unlogged: { fill: 'surface', text: 'foregroundMuted', symbol: '\u00A0' },
 };
 
 /** The count appears from two movements. It replaces the check mark and follows the "!". */

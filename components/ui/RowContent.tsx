@@ -35,25 +35,32 @@ export function RowContent({
       {title}
     </AppText>
   );
+  // Beside two lines of text, the value is centered vertically to align with the accessory.
+  const isValueCentered = Boolean(children) && description !== undefined && !isLargeText;
+  const valueText = value !== undefined && (
+    <AppText
+      variant={isValuePrompt ? 'bodyStrong' : 'body'}
+      color={isValuePrompt ? 'accent' : 'foregroundMuted'}
+      align={isValueCentered ? 'right' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.bodyStrong}
+      style={isValueCentered && styles.centeredValue}
+    >
+      {value}
+    </AppText>
+  );
   return (
     <View style={styles.row}>
       {icon && !isLargeText && (
         <IconTile icon={icon} tone={isDestructive ? 'destructive' : 'accent'} />
       )}
       <View style={styles.textColumn}>
-        {value === undefined ? (
-          titleText
-        ) : (
+        {valueText && !isValueCentered ? (
           <View style={styles.titleLine}>
             {titleText}
-            <AppText
-              variant={isValuePrompt ? 'bodyStrong' : 'body'}
-              color={isValuePrompt ? 'accent' : 'foregroundMuted'}
-              maxFontSizeMultiplier={MAX_FONT_SCALES.bodyStrong}
-            >
-              {value}
-            </AppText>
+            {valueText}
           </View>
+        ) : (
+          titleText
         )}
         {description !== undefined && (
           <AppText variant="caption" color="foregroundMuted">
@@ -61,6 +68,7 @@ export function RowContent({
           </AppText>
         )}
       </View>
+      {isValueCentered && valueText}
       {children}
     </View>
   );
@@ -69,6 +77,7 @@ export function RowContent({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: ROW_HEIGHT },
   textColumn: { flex: 1, paddingVertical: SPACING.md },
+  centeredValue: { maxWidth: '45%' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

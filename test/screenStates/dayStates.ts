@@ -37,7 +37,10 @@ const REOPEN_SAVED_FOODS = [
 export const DAY_STATES: Record<string, ScreenState> = {
   'day-empty': { url: DAY, expectedText: 'Not logged' },
   day: { url: `${DAY}?${SAMPLE}`, expectedText: 'Add entry' },
-  'day-constipated': { url: `${DAY}?${SAMPLE}&sampleProfile=constipated`, expectedText: 'Add entry' },
+  'day-constipated': {
+    url: `${DAY}?${SAMPLE}&sampleProfile=constipated`,
+    expectedText: 'Add entry',
+  },
   'day-three-days': { url: `${DAY}?sampleDayCount=3`, expectedText: 'Add entry' },
   'day-flare': { url: `${DAY}?${FLARE}`, expectedText: 'Abnormal day' },
   'day-no-poop': {

@@ -103,13 +103,7 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
   'entry-no-poop': { url: '/', steps: [...MARK_TODAY, 'No poop'], expectedText: 'Edit entry' },
   'entry-unknown-time': {
     url: '/settings/backup',
-    steps: [
-      importCsv('Date,Type\n2027-01-09,6\n'),
-      'Import',
-      'Done',
-      'Back',
-      /^Type 6 ·/,
-    ],
+    steps: [importCsv('Date,Type\n2027-01-09,6\n'), 'Import', 'Done', 'Back', /^Type 6 ·/],
     expectedText: 'Not known',
   },
   'entry-delete': {

@@ -1,4 +1,10 @@
-import { fillField, injectDatabaseError, SAMPLE, suspendDatabase, type ScreenState } from './stateActions';
+import {
+  fillField,
+  injectDatabaseError,
+  SAMPLE,
+  suspendDatabase,
+  type ScreenState,
+} from './stateActions';
 
 export const TRANSFER_STATES: Record<string, ScreenState> = {
   'export-empty': { url: '/settings', steps: ['Export CSV'], expectedText: 'No entries to export' },

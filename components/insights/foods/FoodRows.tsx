@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { CARD_GAP, RADII, SPACING } from '@/constants/layout';
+import { FONT_FAMILIES } from '@/constants/textStyles';
 import { FOOD_TAG_LABELS, type FoodTagId } from '@/domain/diet';
 import type { FoodComparison } from '@/domain/insights/foodComparison';
 import { formatDayGroup, formatDifference, formatFoodRow } from '@/domain/insights/foodLabels';
@@ -55,7 +56,7 @@ function DifferenceBadge({ row: { difference }, isHighlighted }: FoodRowProps) {
   const { colors } = useAppTheme();
   if (difference === null) {
     return (
-      <AppText variant="iconLabel" color="foregroundMuted" align="center">
+      <AppText variant="iconLabel" color="foregroundMuted" align="center" style={styles.noData}>
         {formatDifference(difference)}
       </AppText>
     );
@@ -211,6 +212,7 @@ const styles = StyleSheet.create({
   nameBesideIcon: { paddingStart: SPACING.xs },
   stackedName: { width: '100%' },
   differenceCell: { alignItems: 'center' },
+  noData: { fontFamily: FONT_FAMILIES.regular },
   badge: {
     minWidth: BADGE_WIDTH,
     padding: SPACING.xs,

@@ -2,6 +2,10 @@ import { getDayStatus, isAbnormalDay, isAbnormalMovement } from './abnormality';
 import { isLoggedDay, listMovements, type DiaryDay } from './diaryDay';
 import { formatCount } from './text';
 
+function countNoPoopDays(days: readonly DiaryDay[]): number {
+  return days.filter((day) => getDayStatus(day.entries) === 'noPoop').length;
+}
+
 /** Returns the summary line of Home. `days` are the diary days of the last 7 calendar days. */
 export function formatWeekSummary(days: readonly DiaryDay[]): string {
   if (!days.some(isLoggedDay)) {
@@ -9,7 +13,7 @@ export function formatWeekSummary(days: readonly DiaryDay[]): string {
   }
 
   const movements = listMovements(days);
-  const noPoopDayCount = days.filter((day) => getDayStatus(day.entries) === 'noPoop').length;
+  const noPoopDayCount = countNoPoopDays(days);
   const counts = [
     formatCount(movements.length, 'movement'),
     formatCount(movements.filter(isAbnormalMovement).length, 'abnormal', 'abnormal'),
@@ -27,5 +31,6 @@ export function formatAbnormalDays(days: readonly DiaryDay[]): string | null {
   if (abnormalDayCount === listMovements(days).filter(isAbnormalMovement).length) {
     return null;
   }
-  return `${formatCount(abnormalDayCount, 'abnormal day')} out of ${loggedDays.length} logged`;
+  const label = `${formatCount(abnormalDayCount, 'abnormal day')} out of ${loggedDays.length} logged`;
+  return countNoPoopDays(days) > 0 ? `${label}, counting no-poop days` : label;
 }

@@ -31,7 +31,7 @@ import { useTodayKey } from '@/hooks/useTodayKey';
 import { useDayFormatter } from './TrialLinks';
 
 const LENGTH_CAPTIONS: Record<BlockDayCount, string> = {
-  3: 'Three days at a time. The better chance of a clear result.',
+  3: 'Three days at a time. More likely to give a clear result.',
   2: 'Two days at a time. Quicker, but it can miss a slow effect.',
 };
 
@@ -110,7 +110,7 @@ export function SetupStep({ draft, onChange }: SetupStepProps) {
       </View>
       <TextField
         label="Usual portion (optional)"
-        placeholder="One glass"
+        placeholder="A glass, a slice, a handful…"
         value={draft.portion}
         maxCharacterCount={MAX_PORTION_LENGTH}
         returnKeyType="done"

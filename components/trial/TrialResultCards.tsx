@@ -109,8 +109,9 @@ export function TrialResultCards({ overview }: { overview: EndedTrialOverview })
           <AppText variant="cardHeading">{formatRoundSummary(rounds)}</AppText>
           <RoundChart rounds={rounds} />
           <AppText variant="caption" color="foregroundMuted">
-            Each round has its days with the food on the left. {formatAdherence(adherence)}.
+            Left bar: with the food. Right bar: without.
             {hasEmptyBlock && ' A missing bar means that nothing was logged.'}
+            {`\n${formatAdherence(adherence)}.`}
             {trial.portion !== '' && `\nPortion: ${trial.portion}`}
           </AppText>
         </Card>

@@ -52,7 +52,7 @@ export function DeleteEntryButton({ entry, isDisabled }: { entry: Entry; isDisab
       {isDialogOpen && (
         <ConfirmDialog
           title="Delete this entry?"
-          message="It leaves your history and your counts. The day’s foods stay."
+          message="It is removed from your history and your counts. The day’s foods stay."
           confirmLabel="Delete"
           isDestructive
           errorMessage={isError ? SAVE_ERROR_MESSAGE : null}

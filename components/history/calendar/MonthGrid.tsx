@@ -43,7 +43,13 @@ function Legend() {
           {degrees.map((degree) => (
             <View
               key={degree}
-              style={[styles.swatch, { backgroundColor: colors[DEGREE_STYLES[degree].fill] }]}
+              style={[
+                styles.swatch,
+                {
+                  backgroundColor: colors[DEGREE_STYLES[degree].fill],
+                  borderColor: colors.outline,
+                },
+              ]}
             />
           ))}
           <AppText
@@ -149,5 +155,10 @@ const styles = StyleSheet.create({
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs / 2, maxWidth: '100%' },
   legendLabel: { marginStart: SPACING.xs / 2 },
-  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: SWATCH_SIZE / 3 },
+  swatch: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: SWATCH_SIZE / 3,
+  },
 });

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { FormContent } from '@/components/ui/TextField';
 import { CARD_GAP, PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 /** The distance between the caret and the keyboard, which keeps a field's counter visible. */
 const KEYBOARD_CLEARANCE = 56;
@@ -67,6 +70,16 @@ export function StackScreen({
         </KeyboardStickyView>
       )}
     </View>
+  );
+}
+
+/** The content of a screen whose route names a record that does not exist. */
+export function MissingRecordCard({ message }: { message: string }) {
+  const closeScreen = useCloseScreen();
+  return (
+    <MessageCard icon="search-outline" message={message}>
+      <Button variant="text" label="Go back" onPress={closeScreen} />
+    </MessageCard>
   );
 }
 

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '@/components/navigation/StackHeader';
-import { StackScreen } from '@/components/navigation/StackScreen';
+import { MissingRecordCard, StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { MessageCard } from '@/components/ui/MessageCard';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
@@ -98,7 +97,7 @@ export function TrialScreen({ id }: { id: string }) {
     return (
       <StackScreen header={<StackHeader title="Food test" />}>
         {overview === null ? (
-          <MessageCard icon="search-outline" message="This test is no longer in your diary." />
+          <MissingRecordCard message="This test is no longer in your diary." />
         ) : (
           <QueryPlaceholder query={query} />
         )}

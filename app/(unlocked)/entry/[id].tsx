@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { EntryForm } from '@/components/entry/form/EntryForm';
 import { StackHeader } from '@/components/navigation/StackHeader';
-import { StackScreen } from '@/components/navigation/StackScreen';
-import { MessageCard } from '@/components/ui/MessageCard';
+import { MissingRecordCard, StackScreen } from '@/components/navigation/StackScreen';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { createEntryDraft } from '@/domain/entryDraft';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -28,7 +27,7 @@ export default function EditEntryRoute() {
   return (
     <StackScreen header={<StackHeader title="Edit entry" />}>
       {entry === null ? (
-        <MessageCard icon="search-outline" message="This entry is no longer in your diary." />
+        <MissingRecordCard message="This entry is no longer in your diary." />
       ) : (
         <QueryPlaceholder query={query} />
       )}

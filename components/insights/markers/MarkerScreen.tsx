@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 
 import { StackHeader } from '@/components/navigation/StackHeader';
-import { StackScreen } from '@/components/navigation/StackScreen';
+import { MissingRecordCard, StackScreen } from '@/components/navigation/StackScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -140,9 +140,7 @@ export function MarkerScreen({ markerId }: { markerId: string }) {
     <StackScreen header={<StackHeader title="Before and after" />}>
       {comparison === undefined && <QueryPlaceholder query={query} />}
       {comparison === null && (
-        <MessageCard icon="flag-outline" message="This change is no longer in your diary.">
-          <Button variant="secondary" label="Go back" onPress={closeScreen} />
-        </MessageCard>
+        <MissingRecordCard message="This change is no longer in your diary." />
       )}
       {comparison && (
         <>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
+import { ErrorText } from '@/components/ui/ErrorNotice';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -92,7 +93,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
       }
       confirmsDismissButton
       isSaving={isLoading}
-      errorMessage={dayError ?? (isError ? SAVE_ERROR_MESSAGE : null)}
+      errorMessage={isError ? SAVE_ERROR_MESSAGE : null}
       footer={<Button label="Save" onPress={saveMarker} />}
       onDismiss={closeMarkerSheet}
     >
@@ -113,6 +114,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
           onChange={(pickedTime) => updateDraft({ dayKey: getDayKey(pickedTime) })}
         />
       </ListCard>
+      {dayError !== null && <ErrorText message={dayError} />}
     </Sheet>
   );
 }

@@ -110,7 +110,7 @@ export function SetupStep({ draft, onChange }: SetupStepProps) {
       </View>
       <TextField
         label="Usual portion (optional)"
-        placeholder="A glass, a slice, a handful…"
+        placeholder="One glass"
         value={draft.portion}
         maxCharacterCount={MAX_PORTION_LENGTH}
         returnKeyType="done"

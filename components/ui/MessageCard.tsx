@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -20,6 +21,7 @@ export interface MessageCardProps {
 
 /** The layout of empty, first-run, result and error states. */
 export function MessageCard({ icon, tone, title, message, children }: MessageCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <View style={styles.content}>
@@ -29,7 +31,7 @@ export function MessageCard({ icon, tone, title, message, children }: MessageCar
             {title}
           </AppText>
         )}
-        <AppText color="foregroundMuted" align="center">
+        <AppText variant={isLargeText ? 'detail' : 'body'} color="foregroundMuted" align="center">
           {message}
         </AppText>
       </View>

@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
+/** Keeps a long word on one line beside a switch, and the description smaller than the title. */
+const MAX_DESCRIPTION_FONT_SCALE = 3;
+
 export interface RowContentProps {
   icon?: IconName;
   title: string;
@@ -63,7 +66,11 @@ export function RowContent({
           titleText
         )}
         {description !== undefined && (
-          <AppText variant="caption" color="foregroundMuted">
+          <AppText
+            variant="caption"
+            color="foregroundMuted"
+            maxFontSizeMultiplier={MAX_DESCRIPTION_FONT_SCALE}
+          >
             {description}
           </AppText>
         )}

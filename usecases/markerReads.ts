@@ -25,8 +25,9 @@ export async function readMarkerComparison(
     return summarizeSide(await readPeriod(repos, range, todayKey), range, todayKey);
   }
 
-  const { before, after } = getSideRanges(marker.dayKey, markers);
-  return { marker, before: await readSide(before), after: await readSide(after) };
+  const ranges = getSideRanges(marker.dayKey, markers);
+  const [before, after] = await Promise.all([readSide(ranges.before), readSide(ranges.after)]);
+  return { marker, before, after };
 }
 
 /** Returns null if the diary has no marker with `markerId`. */

@@ -25,24 +25,28 @@ async function readPreviousFigures(repos: Repos, { todayKey, dayCount }: PeriodR
 export async function readTrends(repos: Repos, request: PeriodRequest) {
   const { todayKey, dayCount } = request;
   const range = createTrailingRange(todayKey, dayCount);
-  const { days, frequency, longestGap } = await readPeriod(repos, range, todayKey);
-  const markers = sortMarkers(await repos.changeMarkers.listAll());
+  const [{ days, frequency, longestGap }, markers, medicines] = await Promise.all([
+    readPeriod(repos, range, todayKey),
+    repos.changeMarkers.listAll().then(sortMarkers),
+    repos.medicines.listAll(),
+  ]);
   const [latestMarker] = markers;
+  const [previous, latestComparison] = await Promise.all([
+    frequency && isComparable(frequency) ? readPreviousFigures(repos, request) : null,
+    latestMarker ? readMarkerComparison(repos, latestMarker, markers, todayKey) : null,
+  ]);
   return {
     frequency,
     loggedDays: summarizeLoggedDays(days),
     meanPoints: computeMeanPoints(days),
-    previous:
-      frequency && isComparable(frequency) ? await readPreviousFigures(repos, request) : null,
+    previous,
     longestGap,
     dailyCounts: listDailyCounts(days, range),
-    strips: listStrips(days, range, await repos.medicines.listAll()),
+    strips: listStrips(days, range, medicines),
     stoolTypeCounts: countStoolTypes(days),
     stoolGroups: countStoolGroups(days),
     symptoms: summarizeSymptoms(days).filter((symptom) => symptom.dayKeys.length > 0),
     markers,
-    latestComparison: latestMarker
-      ? await readMarkerComparison(repos, latestMarker, markers, todayKey)
-      : null,
+    latestComparison,
   };
 }

@@ -62,3 +62,16 @@ export function defineDiaryMutation<Result, Argument>(
 export function selectDataOnly<Data>({ data }: { data?: Data }) {
   return { data };
 }
+
+/** Like `selectDataOnly`, for a screen that shows a placeholder until `data` arrives. */
+export function selectDataAndError<Data>({
+  data,
+  currentData,
+  isError,
+}: {
+  data?: Data;
+  currentData?: Data;
+  isError: boolean;
+}) {
+  return { data, currentData, isError };
+}

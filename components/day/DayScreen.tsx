@@ -18,6 +18,7 @@ import { createNoPoopEntry } from '@/domain/entry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTodayKey } from '@/hooks/useTodayKey';
+import { selectDataAndError } from '@/store/api';
 import { useGetDaysQuery } from '@/store/diaryApi';
 
 import { AddRow } from './AddRow';
@@ -99,7 +100,7 @@ export function DayScreen({ dayKey }: { dayKey: DayKey }) {
   const todayKey = useTodayKey();
   const { formatAbsoluteDate, formatDate, formatRelativeDate } = useDateFormatter();
   const isLargeText = useIsLargeText();
-  const query = useGetDaysQuery(createDayRange(dayKey));
+  const query = useGetDaysQuery(createDayRange(dayKey), { selectFromResult: selectDataAndError });
   const date = formatAbsoluteDate(dayKey, 'full');
   const shortDate = `${formatDate(dayKey, 'weekday')}, ${formatAbsoluteDate(dayKey, 'short')}`;
   const relativeDate = formatRelativeDate(dayKey, 'full');

@@ -8,6 +8,7 @@ import { MessageCard } from '@/components/ui/MessageCard';
 import { isAbnormalDay } from '@/domain/abnormality';
 import { formatDaySummary, type DiaryDay } from '@/domain/diaryDay';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
+import { selectDataAndError } from '@/store/api';
 import { useGetHistoryInfiniteQuery } from '@/store/historyApi';
 
 import { DayHeading } from './DayHeading';
@@ -45,7 +46,13 @@ function HistoryDay({ day }: { day: DiaryDay }) {
 export function HistoryList({ header }: { header: ReactElement }) {
   const contentPadding = useTabContentPadding();
   const isActiveTab = useIsActiveTab();
-  const query = useGetHistoryInfiniteQuery(undefined, { skip: !isActiveTab });
+  const query = useGetHistoryInfiniteQuery(undefined, {
+    skip: !isActiveTab,
+    selectFromResult: (result) => ({
+      ...selectDataAndError(result),
+      hasNextPage: result.hasNextPage,
+    }),
+  });
   // `data` keeps the rows of a hidden tab mounted. It is stale if a write has evicted the pages.
   const history = isActiveTab ? query.currentData : query.data;
   const days = history?.pages.flatMap((page) => page.days);

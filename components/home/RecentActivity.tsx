@@ -19,6 +19,7 @@ import { findWeekWarning } from '@/domain/warningSigns';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
+import { selectDataAndError } from '@/store/api';
 import { useGetWeekOverviewQuery } from '@/store/diaryApi';
 
 import { CompletenessNudge } from './CompletenessNudge';
@@ -68,8 +69,7 @@ export function RecentActivity() {
   const todayKey = useTodayKey();
   const query = useGetWeekOverviewQuery(todayKey, {
     skip: !useIsActiveTab(),
-    // Without `isFetching`, the start of a refetch renders nothing.
-    selectFromResult: ({ data, isError }) => ({ data, isError }),
+    selectFromResult: selectDataAndError,
   });
   if (!query.data || query.isError) {
     return <QueryPlaceholder query={query} />;

@@ -13,6 +13,7 @@ import { getMonthRange, getYear, shiftMonth } from '@/domain/history/calendar';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsActiveTab } from '@/hooks/useIsActiveTab';
 import { useTodayKey } from '@/hooks/useTodayKey';
+import { selectDataAndError } from '@/store/api';
 import { useGetCalendarMonthQuery } from '@/store/historyApi';
 
 import { MonthGrid } from './MonthGrid';
@@ -30,7 +31,10 @@ export function HistoryCalendar({ header }: { header: ReactElement }) {
   const [otherMonth, setOtherMonth] = useState<DayRange | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const month = otherMonth ?? getMonthRange(todayKey);
-  const query = useGetCalendarMonthQuery(month, { skip: !useIsActiveTab() });
+  const query = useGetCalendarMonthQuery(month, {
+    skip: !useIsActiveTab(),
+    selectFromResult: selectDataAndError,
+  });
   // `data` holds the previous month until the next one is read, so a step does not flash.
   const { data } = query;
   const maxDayKey =

@@ -33,6 +33,8 @@ const TRUE_PATTERN = /^(true|t|yes|y|1([.,]0+)?|x|✓|✔|wahr|vrai|verdadero|ve
 const FALSE_PATTERN = /^(false|f|no|n|0([.,]0+)?|none|falsch|faux|falso|onwaar)$/i;
 /** Matches "4", "4.0", "Type 4" and "Type 4 - smooth", but not "4.5" or "4 or 5". */
 const TYPE_PATTERN = /^(?:bristol\s*)?(?:type\s*)?(\d)(?:[.,]0+)?(?:\s*[-–—·:(][a-z\s,)-]+)?$/i;
+/** "6 (twice)" stands for more than one movement. */
+const REPETITION_PATTERN = /twice|times/i;
 const NO_POOP_NAMES = ['none', 'nopoop'];
 const SEVERITIES_OF_TEN_POINT_SCALE = [0, 1, 1, 1, 2, 2, 2, 3, 3, 3, 3] as const;
 
@@ -89,7 +91,7 @@ export function parseSeverity(text: string, scale: Scale): Severity | undefined 
 }
 
 export function parseType(text: string): BristolType | typeof NO_POOP | undefined {
-  const digit = TYPE_PATTERN.exec(text)?.[1];
+  const digit = REPETITION_PATTERN.test(text) ? undefined : TYPE_PATTERN.exec(text)?.[1];
   if (digit === '0' || NO_POOP_NAMES.includes(normalizeName(text))) {
     return NO_POOP;
   }
@@ -105,7 +107,7 @@ export function guessType(text: string): BristolType | typeof NO_POOP | undefine
   const digit = /^(?:type)?(\d)[a-z]{3,}$/.exec(name)?.[1];
   return BRISTOL_TYPES.find(
     (bristol) =>
-      (String(bristol) === digit && !name.endsWith('times')) ||
+      (String(bristol) === digit && !REPETITION_PATTERN.test(name)) ||
       normalizeName(BRISTOL_LABELS[bristol]) === name,
   );
 }

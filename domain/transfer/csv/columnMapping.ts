@@ -1,3 +1,4 @@
+import { memoizeFunction } from '@/domain/memoize';
 import { MAX_DATE_LENGTH } from '@/domain/transfer/fieldSchemas';
 import { InvalidFileError } from '@/domain/transfer/invalidFile';
 
@@ -13,6 +14,7 @@ import {
 } from './fields';
 import { countValue, sortValueCounts, type ValueCount } from './survey';
 import type { CsvColumn, CsvTable } from './tables';
+import { isEmptyOrMidnight, parseTimeText } from './timeText';
 
 // Step 2 of an import: each field is matched to a column.
 
@@ -33,7 +35,6 @@ export interface ColumnMapping {
 /** An export is recognized by these, since a spreadsheet can reorder its columns or add some. */
 const EXPORT_SIGNATURE = ['id', 'kind', 'dayKey', 'createdAt', 'updatedAt'] as const;
 const BRISTOL_RANGE_HINTS = [null, '1-7', '0-7'];
-const COMPARED_ROW_COUNT = 200;
 
 function listNamedColumns({ columns }: CsvTable, names: readonly string[]): CsvColumn[] {
   return names.flatMap((name) => columns.filter((column) => findKnownName(column.name) === name));
@@ -44,14 +45,16 @@ function hasDates({ samples }: CsvColumn): boolean {
 }
 
 function hasTimes({ samples }: CsvColumn): boolean {
-  return samples.some((sample) => !/^(0?0:00.*)?$/.test(splitDateTime(sample).timeText ?? ''));
+  return samples.some((sample) => !isEmptyOrMidnight(splitDateTime(sample).timeText));
 }
 
 /** A form's submission time, for example, is often on a later day than the date that was typed. */
 function haveSameDays({ rows }: CsvTable, left: CsvColumn, right: CsvColumn): boolean {
-  return rows.slice(0, COMPARED_ROW_COUNT).every(({ cells }) => {
-    const leftDays = listPossibleDays(cells[left.index] ?? '');
-    const rightDays = listPossibleDays(cells[right.index] ?? '');
+  const listDateDays = memoizeFunction(listPossibleDays);
+  const listCellDays = (cell = '') => listDateDays(splitDateTime(cell.trim()).dateText);
+  return rows.every(({ cells }) => {
+    const leftDays = listCellDays(cells[left.index]);
+    const rightDays = listCellDays(cells[right.index]);
     return (
       leftDays.length === 0 ||
       rightDays.length === 0 ||
@@ -64,7 +67,7 @@ function haveSameDays({ rows }: CsvTable, left: CsvColumn, right: CsvColumn): bo
 function matchDateColumns(table: CsvTable): ColumnIndexes {
   // A "Time" column can hold whole timestamps.
   const time = listNamedColumns(table, ['time']).find(
-    (column) => !hasDates(column) || !hasTimes(column),
+    (column) => column.samples.some(parseTimeText) || !hasDates(column) || !hasTimes(column),
   );
   const namedColumns = listNamedColumns(table, [...listFieldNames('date'), 'time']);
   const candidates = namedColumns.filter((column) => column !== time && hasDates(column));
@@ -81,7 +84,9 @@ function matchDateColumns(table: CsvTable): ColumnIndexes {
       (findKnownName(column.name) === 'daykey' ||
         (hasDates(column) && haveSameDays(table, date, column))),
   );
-  return { date: date?.index, time: time?.index, dayKey: dayKey?.index };
+  // Of two times the user picks one, so the time column starts unused.
+  const timeIndex = date && hasTimes(date) ? undefined : time?.index;
+  return { date: date?.index, time: timeIndex, dayKey: dayKey?.index };
 }
 
 /** Returns false for a column that has a field's name and another meaning. */

@@ -24,7 +24,7 @@ const UNIX_TIME_PATTERN = /^(1\d{9})(\d{3})?$/;
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const IGNORED_WORD_PATTERN = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*|st|nd|rd|th|of)$/;
 const TRAILING_TIME_PATTERN =
-  /^(.*?\d)(?:T|,?\s+(?:at\s+)?)(\d\d?(?:[:.h]\d\d(?!\d)|\s*[ap]\.?m\b).*)$/i;
+  /^(.*?\d)(?:T|,?\s+(?:(?:at|-)\s+)?)(\d\d?(?:[:.h]\d\d(?!\d)|\s*[ap]\.?m\b).*)$/i;
 
 function splitEpochMs(epochMs: number): { dateText: string; timeText: string } {
   const [dateText = '', timeText = ''] = new Date(epochMs).toISOString().split(/[T.]/);

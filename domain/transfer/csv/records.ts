@@ -16,6 +16,8 @@ import { InvalidFileError, InvalidValueError, quoteValue } from '@/domain/transf
 import type { ReportProgress } from '@/domain/transfer/progress';
 import {
   createDuplicateIdCheck,
+  ENTRY_CONTENT_FIELDS,
+  hasEqualFields,
   indexNewestVersions,
   limitTimestamp,
 } from '@/domain/transfer/recordVersions';
@@ -82,16 +84,32 @@ function checkExportEnd({ table, columnIndexes }: ColumnMapping): void {
   }
 }
 
+/** Returns the ids that occur in rows with different cells. */
+function findSharedIds(rows: readonly CsvRow[], idIndex: number): Set<string> {
+  const firstRowsById = new Map<string, CsvRow>();
+  const sharedIds = new Set<string>();
+  for (const row of rows) {
+    const id = row.cells[idIndex]?.trim() ?? '';
+    const firstRow = firstRowsById.get(id);
+    if (!firstRow) {
+      firstRowsById.set(id, row);
+    } else if (!sharedIds.has(id) && firstRow.cells.join() !== row.cells.join()) {
+      sharedIds.add(id);
+    }
+  }
+  return sharedIds;
+}
+
 /**
  * A row without a usable id gets `csv-<wallClockKey>-<bristol>-<index>`; `index` separates equal
  * rows. Released versions derive the same ids, which is how a second import finds its entries.
  */
 function createIdSource({ table, columnIndexes }: ColumnMapping) {
   const statedIds = new Set(table.rows.map(({ cells }) => cells[columnIndexes.id ?? -1]?.trim()));
-  const firstRowsById = new Map<string, CsvRow>();
+  const sharedIds = findSharedIds(table.rows, columnIndexes.id ?? -1);
   const nextIndexes = new Map<string, number>();
 
-  function readStatedId({ source, cells: { id, updatedAt } }: MappedRow): string | undefined {
+  function readStatedId({ cells: { id, updatedAt } }: MappedRow): string | undefined {
     if (id === undefined || !ID_PATTERN.test(id)) {
       return undefined;
     }
@@ -99,10 +117,7 @@ function createIdSource({ table, columnIndexes }: ColumnMapping) {
       return id;
     }
     // Row numbers recur in other files, and a patient's id recurs in this one.
-    const firstRow = firstRowsById.get(id) ?? source;
-    firstRowsById.set(id, firstRow);
-    const isUnique = firstRow === source || firstRow.cells.join() === source.cells.join();
-    return isUnique && !/^\d+$/.test(id) ? id : undefined;
+    return sharedIds.has(id) || /^\d+$/.test(id) ? undefined : id;
   }
 
   function deriveId({ wallClockKey }: RowTime, bristol: BristolType | null): string {
@@ -118,10 +133,21 @@ function createIdSource({ table, columnIndexes }: ColumnMapping) {
   return { readStatedId, deriveId };
 }
 
+/** Keeps the newest row of each id. A row that merely repeats it is not worth listing. */
+function removeOlderVersions(rowEntries: RowEntry[], leftOutRows: LeftOutRow[]): RowEntry[] {
+  const newestById = indexNewestVersions(rowEntries, ({ id }) => id);
+  return rowEntries.filter((version) => {
+    const { record, rowNumber } = version;
+    const newest = newestById.get(record.id) ?? version;
+    if (newest !== version && !hasEqualFields(record, newest.record, ENTRY_CONTENT_FIELDS)) {
+      leftOutRows.push({ rowNumber, reason: 'Another row has the same id and was updated later.' });
+    }
+    return newest === version;
+  });
+}
+
 /** A day holds either movements or one no-poop entry. */
-function removeDayConflicts(rowEntries: RowEntry[], leftOutRows: LeftOutRow[]): Entry[] {
-  const newestVersions = new Set(indexNewestVersions(rowEntries, ({ id }) => id).values());
-  const versions = rowEntries.filter((version) => newestVersions.has(version));
+function removeDayConflicts(versions: RowEntry[], leftOutRows: LeftOutRow[]): Entry[] {
   const movements = versions.map(({ record }) => record).filter(isMovement);
   const loggedDayKeys = new Set(movements.map(({ dayKey }) => dayKey));
 
@@ -257,7 +283,7 @@ export async function readCsvRecords(
     }
   });
 
-  const entries = removeDayConflicts(rowEntries, leftOutRows);
+  const entries = removeDayConflicts(removeOlderVersions(rowEntries, leftOutRows), leftOutRows);
   return {
     entries,
     checkins: days.listCheckins(),

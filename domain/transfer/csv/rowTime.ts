@@ -21,7 +21,13 @@ import {
   splitDateTime,
 } from './dateText';
 import { RowError, type Cells } from './mappedRows';
-import { convertDayFraction, listAmbiguousTimes, parseTimeText, type ClockTime } from './timeText';
+import {
+  convertDayFraction,
+  isEmptyOrMidnight,
+  listAmbiguousTimes,
+  parseTimeText,
+  type ClockTime,
+} from './timeText';
 import type { ValueMapping } from './valueMapping';
 
 export interface RowTime {
@@ -30,8 +36,6 @@ export interface RowTime {
   /** The day and time that the cells state. It depends on neither the clock nor the time zone. */
   wallClockKey: string;
 }
-
-const MIDNIGHT = '00:00:00';
 
 /** Returns the readers of a row's dates and times, which throw a `RowError` for unusable ones. */
 export function createTimeReader(values: ValueMapping, { now, timeZone }: ReadContext) {
@@ -96,9 +100,10 @@ export function createTimeReader(values: ValueMapping, { now, timeZone }: ReadCo
     );
   }
 
-  /** Reads a date cell, which can include a time, with the optional time and AM/PM cells. */
+  /** Reads a date cell, which can include a time, and the AM/PM cell. A filled time cell wins. */
   function readRowTime(cells: Cells, dateAbove?: string): RowTime {
     if (
+      !values.hasOnlyMidnights &&
       cells.date !== undefined &&
       cells.time === undefined &&
       cells.period === undefined &&
@@ -113,15 +118,12 @@ export function createTimeReader(values: ValueMapping, { now, timeZone }: ReadCo
     const dateCell = cells.date ?? (values.fillsEmptyDates ? dateAbove : undefined);
     const { dateText, timeText } = splitDateTime(dateCell ?? '');
     const dayKey = readDay(dateText, dateCell);
-    const inlineTime = cells.date === undefined ? null : readClockTime(timeText, cells.period);
-    // Spreadsheets append midnight to a date that has no time.
-    const hasInlineTime = inlineTime !== null && inlineTime.time !== MIDNIGHT;
-    const clockTime = hasInlineTime ? inlineTime : (readTimeCell(cells) ?? inlineTime);
+    const isDateOnly = values.hasOnlyMidnights && isEmptyOrMidnight(timeText);
+    const cellTime = readTimeCell(cells);
+    const inlineText = cells.date === undefined ? undefined : timeText;
+    const clockTime = cellTime ?? readClockTime(inlineText, isDateOnly ? undefined : cells.period);
     const wallClockKey = clockTime ? `${dayKey}T${clockTime.time}` : dayKey;
-    if (
-      clockTime === null ||
-      (clockTime === inlineTime && !hasInlineTime && values.hasOnlyMidnights)
-    ) {
+    if (clockTime === null || (cellTime === null && isDateOnly)) {
       return {
         timestamp: getTimestampForDay(dayKey, now, timeZone),
         timeUnknown: true,

@@ -5,7 +5,7 @@ import type { Timestamp } from '@/domain/timestamps';
 import type { ReportProgress } from '@/domain/transfer/progress';
 
 import { GRADED_FIELDS, splitFoods } from './cellValues';
-import type { ColumnMapping } from './columnMapping';
+import { isFennelExport, type ColumnMapping } from './columnMapping';
 import {
   createImportedRange,
   DATE_ORDERS,
@@ -15,6 +15,7 @@ import {
   type DateReadings,
 } from './dateText';
 import { forEachMappedRow } from './mappedRows';
+import { isEmptyOrMidnight } from './timeText';
 
 /** The fields whose values the user can give a meaning. */
 export const VALUE_FIELDS = [
@@ -48,7 +49,7 @@ export interface Survey {
   /** The only order that fits every date, if there is one. */
   fittingOrder: DateOrder | undefined;
   emptyDateRowCount: number;
-  /** True if every time in the date column is the midnight that a spreadsheet appends. */
+  /** True if every time in the date column is midnight. An export has `timeUnknown` instead. */
   hasOnlyMidnights: boolean;
 }
 
@@ -120,7 +121,7 @@ export async function surveyRows(
   }));
   const dates = new Set<SurveyedDate>();
   let emptyDateRowCount = 0;
-  let hasOnlyMidnights = true;
+  let hasOnlyMidnights = !isFennelExport(mapping);
 
   await forEachMappedRow(mapping, reportProgress, ({ cells, dateAbove, rejection }) => {
     const { dateText, timeText } = splitDateTime(cells.date ?? dateAbove ?? '');
@@ -135,8 +136,7 @@ export async function surveyRows(
     const hasContent = (cells.bristol ?? cells.count ?? cells.kind ?? cells.tags) !== undefined;
     date.hasContent ||= hasContent;
     emptyDateRowCount += hasContent && cells.date === undefined ? 1 : 0;
-    hasOnlyMidnights &&=
-      timeText === undefined || /^(0?0:00(:00)?|12:00(:00)?\s?am)$/i.test(timeText);
+    hasOnlyMidnights &&= isEmptyOrMidnight(timeText);
     for (const { field, counts } of fieldCounts) {
       const text = cells[field];
       if (text !== undefined) {

@@ -32,7 +32,7 @@ const SEARCH_LENGTH = 100_000;
 const SEARCH_LINE_COUNT = 100;
 const SAMPLE_COUNT = 3;
 const MAX_TABLE_COUNT = 50;
-/** Fewer dated rows under no known header are a title, such as "Exported, 2026-03-25". */
+/** Fewer dated rows above the first table, under no known header, are a title, such as "Exported, 2026-03-25". */
 const MIN_UNNAMED_ROW_COUNT = 3;
 const NUMERIC_DATE_PATTERN = /^\s*\d+[-/.]\d+[-/.]\d/;
 
@@ -61,7 +61,7 @@ function hasDate(row: CsvRow): boolean {
 }
 
 /** A header has known names, or else holds only words and starts a block of dated rows. */
-function isHeader(row: CsvRow, previousRow?: CsvRow, nextRow?: CsvRow): boolean {
+function isHeader(row: CsvRow, section: Section, previousRow?: CsvRow, nextRow?: CsvRow): boolean {
   if (row.cells.some((cell) => NUMERIC_DATE_PATTERN.test(cell ?? ''))) {
     return false;
   }
@@ -77,8 +77,10 @@ function isHeader(row: CsvRow, previousRow?: CsvRow, nextRow?: CsvRow): boolean 
     return false;
   }
   const followsGap = previousRow?.number !== row.number - 1;
-  if (previousRow && hasDate(previousRow)) {
-    return followsGap && cells.length >= listFilledCells(nextRow).length;
+  const fitsHeader = section.header && cells.length <= listFilledCells(section.header).length;
+  // Inside a table, a row of words can also be a heading, or an entry without a date.
+  if (fitsHeader || (previousRow && hasDate(previousRow))) {
+    return followsGap && section.rows.length > 0 && cells.length >= listFilledCells(nextRow).length;
   }
   // A title has fewer cells than the header below it.
   return followsGap || listFilledCells(previousRow).length < cells.length;
@@ -90,7 +92,7 @@ async function splitSections(rows: CsvRow[], reportProgress: ReportProgress): Pr
   const sectionsByHeader = new Map([['', section]]);
 
   await forEachInBatches(rows, reportProgress, (row, index) => {
-    if (!isHeader(row, rows[index - 1], rows[index + 1])) {
+    if (!isHeader(row, section, rows[index - 1], rows[index + 1])) {
       section.rows.push(row);
       return;
     }
@@ -109,13 +111,13 @@ function selectTableSections(sections: Section[]): Section[] {
     rows.slice(0, SEARCH_LINE_COUNT).filter(hasDate).length;
   const hasDateName = ({ header }: Section) => header !== null && namesField(header, 'date');
 
-  const tables = sections.filter((section) =>
+  const firstTableIndex = sections.findIndex((section) =>
     hasDateName(section)
       ? section.rows.length > 0
       : countDatedRows(section) >= MIN_UNNAMED_ROW_COUNT,
   );
-  if (tables.length > 0) {
-    return tables;
+  if (firstTableIndex !== -1) {
+    return sections.slice(firstTableIndex).filter(({ rows }) => rows.length > 0);
   }
   if (sections.some(hasDateName)) {
     throw new InvalidFileError('This file has no entries below its column names.');

@@ -6,9 +6,9 @@ import {
   pickPreferences,
   type Preferences,
 } from '@/domain/transfer/backup/backupFormat';
-import { compareWithDiary } from '@/domain/transfer/csv/comparison';
+import { compareWithDiary, type Resolution } from '@/domain/transfer/csv/comparison';
 import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
-import { planImport, type Resolution } from '@/domain/transfer/csv/planImport';
+import { planImport } from '@/domain/transfer/csv/planImport';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
 import { createDaysFile } from '@/domain/transfer/daysFile';
 import { planMerge, type MergePlan, type MergeSummary } from '@/domain/transfer/merge/planMerge';

@@ -1,8 +1,8 @@
 import { createSlice, freeze, isFulfilled, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ProtectedBackup } from '@/domain/transfer/backup/protectedBackup';
+import type { Resolution } from '@/domain/transfer/csv/comparison';
 import type { CsvDraft } from '@/domain/transfer/csv/csvDraft';
-import type { Resolution } from '@/domain/transfer/csv/planImport';
 import type { CsvPreview } from '@/domain/transfer/csv/preview';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
 import type { FileKind, ImportedDiary } from '@/domain/transfer/types';

@@ -32,8 +32,6 @@ export interface ColumnMapping {
   filter: RowFilter | null;
 }
 
-/** An export is recognized by these, since a spreadsheet can reorder its columns or add some. */
-const EXPORT_SIGNATURE = ['id', 'kind', 'dayKey', 'createdAt', 'updatedAt'] as const;
 const BRISTOL_RANGE_HINTS = [null, '1-7', '0-7'];
 
 function listNamedColumns({ columns }: CsvTable, names: readonly string[]): CsvColumn[] {
@@ -147,10 +145,6 @@ export function assignColumn(
     ...mapping,
     columnIndexes: { ...Object.fromEntries(otherEntries), [field]: columnIndex },
   };
-}
-
-export function isFennelExport({ columnIndexes }: ColumnMapping): boolean {
-  return EXPORT_SIGNATURE.every((field) => columnIndexes[field] !== undefined);
 }
 
 export function hasRequiredColumns({ columnIndexes }: ColumnMapping): boolean {

@@ -9,6 +9,11 @@ import { hasEqualFields } from '@/domain/transfer/recordVersions';
 
 import type { CsvRecords } from './records';
 
+/** What the user chose for the days on which the file and the diary differ. */
+export type Resolution = 'useFile' | 'addNew' | 'skip';
+
+export type GetResolution = (dayKey: DayKey) => Resolution;
+
 export interface DifferingDay {
   diary: DiaryDay;
   file: DiaryDay;

@@ -37,7 +37,7 @@ const EXPORT_COLUMNS = [
 const LINE_ENDING = '\r\n';
 
 /** Spreadsheets run such text as a formula. The apostrophe is included to keep escaping reversible. */
-export const FORMULA_PATTERN = /^[=+\-@'\t\r]/;
+const FORMULA_PATTERN = /^[=+\-@'\t\r]/;
 
 /** Removes the apostrophe that the export puts before text that matches `FORMULA_PATTERN`. */
 export function unescapeFormula(text: string): string {

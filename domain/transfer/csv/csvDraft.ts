@@ -9,9 +9,9 @@ import {
   hasRequiredColumns,
   inferColumnMapping,
   isCertainMapping,
-  isFennelExport,
   type ColumnMapping,
 } from './columnMapping';
+import { isFennelExport } from './ownExport';
 import { readCsvRecords, type CsvRecords } from './records';
 import { surveyRows, type Survey } from './survey';
 import type { CsvTable } from './tables';

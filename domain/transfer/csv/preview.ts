@@ -6,8 +6,13 @@ import type { Timestamp } from '@/domain/timestamps';
 import type { MergeSummary } from '@/domain/transfer/merge/planMerge';
 import type { ReportProgress } from '@/domain/transfer/progress';
 
-import { compareWithDiary, listDifferingDays, type DifferingDay } from './comparison';
-import { planImport, type Resolution } from './planImport';
+import {
+  compareWithDiary,
+  listDifferingDays,
+  type DifferingDay,
+  type Resolution,
+} from './comparison';
+import { planImport } from './planImport';
 import type { CsvRecords } from './records';
 
 const PREVIEW_DAY_COUNT = 3;

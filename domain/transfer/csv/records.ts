@@ -5,13 +5,11 @@ import {
   isMovement,
   isNoPoopEntry,
   MAX_NOTES_LENGTH,
-  type BristolType,
   type Entry,
 } from '@/domain/entry';
 import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
 import { countCharacters, formatCount } from '@/domain/text';
 import { getDayKey } from '@/domain/timestamps';
-import { ID_PATTERN } from '@/domain/transfer/fieldSchemas';
 import { InvalidFileError, InvalidValueError, quoteValue } from '@/domain/transfer/invalidFile';
 import type { ReportProgress } from '@/domain/transfer/progress';
 import {
@@ -23,19 +21,20 @@ import {
 } from '@/domain/transfer/recordVersions';
 import type { Imported, ReadContext } from '@/domain/transfer/types';
 
-import { NO_POOP, parseBoolean } from './cellValues';
-import { isFennelExport, type ColumnMapping } from './columnMapping';
+import type { ColumnMapping } from './columnMapping';
 import { createDayCollector } from './dayCollector';
 import { FIELDS, type Field } from './fields';
 import { forEachMappedRow, RowError, type MappedRow, type RowRejection } from './mappedRows';
+import { checkExportEnd, isFennelExport } from './ownExport';
+import { createIdSource } from './rowIds';
 import { createTimeReader, type RowTime } from './rowTime';
 import { createValueReader, type RowDetails, type RowStool } from './rowValues';
-import { MAX_ROW_COUNT, type CsvRow } from './splitRows';
+import { MAX_ROW_COUNT } from './splitRows';
 import type { ValueMapping } from './valueMapping';
 
 // Step 4 of an import: the rows become entries, check-ins and day records.
 
-export interface LeftOutRow {
+interface LeftOutRow {
   rowNumber: number;
   reason: string;
 }
@@ -54,8 +53,6 @@ interface RowEntry extends Imported<Entry> {
   rowNumber: number;
 }
 
-/** Matches the start of a timestamp. A whole date is more likely retyped than cut. */
-const CUT_TIMESTAMP_PATTERN = /^(\d{0,4}|\d{4}-[\d-]{0,4}|\d{4}-\d\d-\d\dT[\d:+-]{0,13})$/;
 const ENTRY_FIELDS_BY_FIELD: Partial<Record<Field, (keyof Entry)[]>> = {
   ...Object.fromEntries([...GRADED_SYMPTOM_IDS, ...FLAG_SYMPTOM_IDS].map((id) => [id, [id]])),
   color: ['color'],
@@ -64,74 +61,6 @@ const ENTRY_FIELDS_BY_FIELD: Partial<Record<Field, (keyof Entry)[]>> = {
   durationSec: ['durationSec'],
   notes: ['notes'],
 };
-
-/** An export ends with a line ending and a filled last cell, unless a spreadsheet saved it again. */
-function checkExportEnd({ table, columnIndexes }: ColumnMapping): void {
-  const row = table.rows.at(-1);
-  if (!row || row.hasLineEnding || row.cells[columnIndexes.id ?? -1] === undefined) {
-    return;
-  }
-  const lastIndex = table.columns.at(-1)?.index ?? -1;
-  const lastCell = row.cells[lastIndex] ?? '';
-  const isLastCellCut =
-    lastIndex === columnIndexes.updatedAt
-      ? CUT_TIMESTAMP_PATTERN.test(lastCell)
-      : lastIndex === columnIndexes.timeUnknown && parseBoolean(lastCell) === undefined;
-  if (row.cellCount < (table.header?.cellCount ?? 0) || isLastCellCut) {
-    throw new InvalidFileError(
-      `Row ${row.number}: the file is cut off in the middle of this row. Try another copy of it.`,
-    );
-  }
-}
-
-/** Returns the ids that occur in rows with different cells. */
-function findSharedIds(rows: readonly CsvRow[], idIndex: number): Set<string> {
-  const firstRowsById = new Map<string, CsvRow>();
-  const sharedIds = new Set<string>();
-  for (const row of rows) {
-    const id = row.cells[idIndex]?.trim() ?? '';
-    const firstRow = firstRowsById.get(id);
-    if (!firstRow) {
-      firstRowsById.set(id, row);
-    } else if (!sharedIds.has(id) && firstRow.cells.join() !== row.cells.join()) {
-      sharedIds.add(id);
-    }
-  }
-  return sharedIds;
-}
-
-/**
- * A row without a usable id gets `csv-<wallClockKey>-<bristol>-<index>`; `index` separates equal
- * rows. Released versions derive the same ids, which is how a second import finds its entries.
- */
-function createIdSource({ table, columnIndexes }: ColumnMapping) {
-  const statedIds = new Set(table.rows.map(({ cells }) => cells[columnIndexes.id ?? -1]?.trim()));
-  const sharedIds = findSharedIds(table.rows, columnIndexes.id ?? -1);
-  const nextIndexes = new Map<string, number>();
-
-  function readStatedId({ cells: { id, updatedAt } }: MappedRow): string | undefined {
-    if (id === undefined || !ID_PATTERN.test(id)) {
-      return undefined;
-    }
-    if (updatedAt !== undefined) {
-      return id;
-    }
-    // Row numbers recur in other files, and a patient's id recurs in this one.
-    return sharedIds.has(id) || /^\d+$/.test(id) ? undefined : id;
-  }
-
-  function deriveId({ wallClockKey }: RowTime, bristol: BristolType | null): string {
-    const prefix = `csv-${wallClockKey.replace(/[-:]/g, '')}-${bristol ?? NO_POOP}`;
-    let index = nextIndexes.get(prefix) ?? 0;
-    while (statedIds.has(`${prefix}-${index}`)) {
-      index += 1;
-    }
-    nextIndexes.set(prefix, index + 1);
-    return `${prefix}-${index}`;
-  }
-
-  return { readStatedId, deriveId };
-}
 
 /** Keeps the newest row of each id. A row that merely repeats it is not worth listing. */
 function removeOlderVersions(rowEntries: RowEntry[], leftOutRows: LeftOutRow[]): RowEntry[] {

@@ -5,7 +5,7 @@ import type { Timestamp } from '@/domain/timestamps';
 import type { ReportProgress } from '@/domain/transfer/progress';
 
 import { GRADED_FIELDS, splitFoods } from './cellValues';
-import { isFennelExport, type ColumnMapping } from './columnMapping';
+import type { ColumnMapping } from './columnMapping';
 import {
   createImportedRange,
   DATE_ORDERS,
@@ -15,6 +15,7 @@ import {
   type DateReadings,
 } from './dateText';
 import { forEachMappedRow } from './mappedRows';
+import { isFennelExport } from './ownExport';
 import { isEmptyOrMidnight } from './timeText';
 
 /** The fields whose values the user can give a meaning. */

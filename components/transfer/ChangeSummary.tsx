@@ -1,4 +1,6 @@
+import { TRIAL_ICON } from '@/components/trial/TrialLinks';
 import { ListCard } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
 import { RowContent } from '@/components/ui/RowContent';
 import { RECORD_NAMES, RECORD_TYPES } from '@/domain/recordTypes';
 import { formatCount } from '@/domain/text';
@@ -96,6 +98,14 @@ export function ChangeSummary({ summary, kind, phase }: ChangeSummaryProps) {
           formatValue={(count) => formatCount(count, ...RECORD_TYPES[name].countNouns)}
         />
       ))}
+      {summary.stoppedTrialCount > 0 && (
+        <Notice
+          icon={TRIAL_ICON}
+          tone="noPoop"
+          title={`${formatCount(summary.stoppedTrialCount, 'food test arrives', 'food tests arrive')} stopped`}
+          message="Only one test can run at a time. The rounds finished so far are kept."
+        />
+      )}
     </>
   );
 }

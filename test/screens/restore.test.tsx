@@ -3,7 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { encryptBackup } from '@/usecases/backupPassword';
 
 import { buildBackupText } from '../support/diaryFiles';
-import { buildCheckin, buildMovement, buildNoPoopEntry } from '../support/factories';
+import {
+  buildCheckin,
+  buildFoodTrial,
+  buildMovement,
+  buildNoPoopEntry,
+} from '../support/factories';
 import { NOW, renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { blockDatabase, pickFile } from '../support/transferActions';
 import { flushUpdates, pressButton, pressControl } from '../support/userActions';
@@ -172,4 +177,12 @@ describe('the preview', () => {
     expect(screen.getByText('1 note won’t be kept')).toBeVisible();
     expect(screen.getByText('Stored note')).toBeVisible();
   });
+});
+
+test('the preview says that a second running food test arrives stopped', async () => {
+  const services = await renderApp('/settings/backup', { foodTrials: [buildFoodTrial(TODAY)] });
+
+  await pickFile(services, buildBackupText({ foodTrials: [buildFoodTrial(YESTERDAY)] }));
+
+  expect(screen.getByText('1 food test arrives stopped')).toBeVisible();
 });

@@ -70,5 +70,6 @@ export function planImport(
       fileDiary[name].length,
     ),
   );
-  return { change, summary: { ...counts, discardedNotes: listDiscardedNotes(comparison, change) } };
+  const discardedNotes = listDiscardedNotes(comparison, change);
+  return { change, summary: { ...counts, discardedNotes, stoppedTrialCount: 0 } };
 }

@@ -4,6 +4,7 @@ import { mapRecordNames, RECORD_NAMES, RECORD_TYPES, type RecordType } from '@/d
 import { compareTimestamps, type Timestamp } from '@/domain/timestamps';
 import { hasEqualFields } from '@/domain/transfer/recordVersions';
 import type { Imported, ImportedDiary, ImportedRecords } from '@/domain/transfer/types';
+import type { FoodTrial } from '@/domain/trial/foodTrial';
 
 import { mergeNewestRecords } from './mergeRecords';
 
@@ -27,6 +28,8 @@ export interface DiscardedNote {
 
 export interface MergeSummary extends Record<RecordName, ChangeCounts> {
   discardedNotes: DiscardedNote[];
+  /** The trials that are running in the file and are written as stopped. */
+  stoppedTrialCount: number;
 }
 
 export interface MergePlan {
@@ -133,6 +136,15 @@ function planRecords<Item extends { updatedAt: Timestamp }>(
   };
 }
 
+function countStoppedTrials(file: ImportedDiary, writtenTrials: readonly FoodTrial[]): number {
+  const fileTrials = file.foodTrials.map(({ record }) => record);
+  const unstoppedIds = new Set(
+    fileTrials.filter(({ stoppedOn }) => stoppedOn === null).map(({ id }) => id),
+  );
+  return writtenTrials.filter(({ id, stoppedOn }) => stoppedOn !== null && unstoppedIds.has(id))
+    .length;
+}
+
 export function planMerge(stored: Diary, file: ImportedDiary, now: Timestamp): MergePlan {
   const fileRecords: ImportedRecords = RECORD_NAMES.reduce(
     (result, name) => RECORD_TYPES[name].reconcileFile?.(result, stored, now) ?? result,
@@ -150,6 +162,7 @@ export function planMerge(stored: Diary, file: ImportedDiary, now: Timestamp): M
     summary: {
       ...mapRecordNames<Record<RecordName, ChangeCounts>>((name) => plans[name].counts),
       discardedNotes: RECORD_NAMES.flatMap((name) => plans[name].discardedNotes),
+      stoppedTrialCount: countStoppedTrials(file, plans.foodTrials.after),
     },
   };
 }

@@ -30,6 +30,13 @@ test('a second running trial arrives stopped today', () => {
   ]);
 });
 
+test.each([
+  ['a running trial', FILE_TRIAL, 1],
+  ['a trial that was already stopped', { ...FILE_TRIAL, stoppedOn: '2027-01-07' }, 0],
+])('stoppedTrialCount of a file with %s', (_name, fileTrial, expected) => {
+  expect(planTrialMerge([STORED_TRIAL], [fileTrial]).summary.stoppedTrialCount).toBe(expected);
+});
+
 test('a second restore on a later day changes nothing and reports no conflict', () => {
   const storedTrials = [STORED_TRIAL, ...listWrittenTrials([STORED_TRIAL], [FILE_TRIAL])];
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { Notice } from '@/components/ui/Notice';
-import { RatioBar } from '@/components/ui/RatioBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormContent, TextField } from '@/components/ui/TextField';
 import {
@@ -15,6 +14,8 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { decryptBackup } from '@/usecases/backupPassword';
 
+import { ProgressBar, useProgressPercent } from './ProgressBar';
+
 /** No keyboard learns the password, and the system does not offer to replace it. */
 const PASSWORD_INPUT_PROPS = {
   secureTextEntry: true,
@@ -22,27 +23,6 @@ const PASSWORD_INPUT_PROPS = {
   autoComplete: 'off',
   autoCorrect: false,
 } as const;
-
-/** Returns the percentage of a key derivation and its `onProgress`, which is called thousands of times. */
-export function useProgressPercent(): [number, (fraction: number) => void] {
-  const [percent, setPercent] = useState(0);
-  return [percent, (fraction) => setPercent(Math.round(100 * fraction))];
-}
-
-export function KeyProgress({ label, percent }: { label: string; percent: number }) {
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-    >
-      <RatioBar count={percent} totalCount={100} color="accent" />
-    </View>
-  );
-}
 
 interface NewPasswordSheetProps {
   onSubmit: (password: string) => void;
@@ -157,7 +137,7 @@ export function BackupPasswordStep({ backup, onDecrypted }: BackupPasswordStepPr
         aria-busy={isOpening}
         onPress={openBackup}
       />
-      {isOpening && <KeyProgress label="Opening the backup" percent={percent} />}
+      {isOpening && <ProgressBar label="Opening the backup" percent={percent} />}
     </MessageCard>
   );
 }

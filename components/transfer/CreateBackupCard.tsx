@@ -19,7 +19,8 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { selectSettings, useResetBackupPromptMutation } from '@/store/settingsApi';
 import { shareBackup } from '@/store/transfer/exportThunks';
 
-import { KeyProgress, NewPasswordSheet, useProgressPercent } from './BackupPassword';
+import { NewPasswordSheet } from './BackupPassword';
+import { ProgressBar, useProgressPercent } from './ProgressBar';
 import { useFileExport, type ExportOutcome } from './useFileExport';
 
 const ERROR_MESSAGES: Partial<Record<ExportOutcome, string>> = {
@@ -80,7 +81,7 @@ export function CreateBackupCard() {
         onPress={() => setStep('choosing')}
       />
       {errorMessage !== undefined && !isExporting && <ErrorNotice message={errorMessage} />}
-      {step === 'encrypting' && <KeyProgress label="Protecting the backup" percent={percent} />}
+      {step === 'encrypting' && <ProgressBar label="Protecting the backup" percent={percent} />}
       {step === 'choosing' && (
         <Sheet title="Protect this backup?" dismissLabel="Cancel" onDismiss={closeDialog}>
           <ListCard>

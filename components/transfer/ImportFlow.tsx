@@ -24,12 +24,13 @@ import {
 import { readDecryptedBackup, writeImport } from '@/store/transfer/importThunks';
 import type { ImportResult } from '@/usecases/diaryTransfer';
 
-import { BackupPasswordStep, KeyProgress } from './BackupPassword';
+import { BackupPasswordStep } from './BackupPassword';
 import { BackupPreviewPage, PREFERENCES_ROW } from './BackupPreviewPage';
 import { ChangeSummary } from './ChangeSummary';
 import { CsvMapping } from './csv/CsvMapping';
 import { CsvPreviewPages } from './csv/CsvPreviewPages';
 import { ImportScreen, ImportStatusCard } from './ImportScreen';
+import { ProgressBar } from './ProgressBar';
 import { IMPORT_WORDING, usePickImportFile, useUndoImport } from './useImportActions';
 
 /** Returns the step that Back leads to, or null if Back closes the screen. */
@@ -79,7 +80,7 @@ function ProgressStep(cardProps: MessageCardProps & { title: string }) {
   return (
     <ImportScreen>
       <ImportStatusCard {...cardProps}>
-        <KeyProgress label={cardProps.title} percent={percent} />
+        <ProgressBar label={cardProps.title} percent={percent} />
         <AppText aria-hidden variant="control" align="center" hasTabularNumerals>
           {percent}%
         </AppText>

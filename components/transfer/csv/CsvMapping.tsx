@@ -76,7 +76,7 @@ export function CsvMapping({ step: { draft, isSurveying } }: { step: MappingStep
   const hasColumns = hasRequiredColumns(draft.mapping);
   const questions = hasColumns && !isSurveying ? listDraftQuestions(draft) : [];
   const openCount = questions.filter(isOpenQuestion).length;
-  const answer = (answers: Answers) => dispatch(answerQuestions(draft, answers));
+  const saveAnswers = (answers: Answers) => dispatch(answerQuestions(draft, answers));
 
   useAnnouncement(`Check how Fennel reads ${fileName}.`);
 
@@ -109,9 +109,13 @@ export function CsvMapping({ step: { draft, isSurveying } }: { step: MappingStep
       <QuestionsCard
         label="What do these mean?"
         questions={questions.filter((question) => !isFoodQuestion(question))}
-        onAnswer={answer}
+        onAnswer={saveAnswers}
       />
-      <QuestionsCard label="Foods" questions={questions.filter(isFoodQuestion)} onAnswer={answer} />
+      <QuestionsCard
+        label="Foods"
+        questions={questions.filter(isFoodQuestion)}
+        onAnswer={saveAnswers}
+      />
     </ImportScreen>
   );
 }

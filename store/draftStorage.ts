@@ -28,10 +28,11 @@ export function startDraftStorage(startListening: StartAppListening): void {
       (closeForm.match(action) ||
         closeSheet.match(action) ||
         (previousState.device.isForeground && !state.device.isForeground)),
-    async effect(_action, { getState, extra: { database } }) {
+    async effect(_action, listenerApi) {
+      const { database } = listenerApi.extra;
       // The state is read inside the task, so a write that waited behind an erase stores nothing.
       function serializeDrafts() {
-        const state = getState();
+        const state = listenerApi.getState();
         const hasDraft = selectOpenFormHref(state) !== null || selectHasOpenSheet(state);
         return hasDraft ? JSON.stringify(state.drafts) : null;
       }

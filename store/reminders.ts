@@ -100,18 +100,19 @@ export function startReminderSync(startListening: StartAppListening): void {
           (hasEnteredForeground || !shallowEqual(inputs, selectReminderInputs(previousState))))
       );
     },
-    async effect(action, { dispatch, getState, getOriginalState, extra: services }) {
-      const previous = selectReminderInputs(getOriginalState());
+    async effect(action, listenerApi) {
+      const { dispatch, extra: services } = listenerApi;
+      const previous = selectReminderInputs(listenerApi.getOriginalState());
       const shouldPrompt =
         requestNotificationPermission.match(action) ||
-        isReminderEnabled(selectReminderInputs(getState()), previous);
+        isReminderEnabled(selectReminderInputs(listenerApi.getState()), previous);
       const { readPermission, requestPermission } = services.notifications;
       try {
         dispatch(
           setNotificationPermission(await (shouldPrompt ? requestPermission() : readPermission())),
         );
         await enqueueTask(() =>
-          rescheduleReminders(services, getState(), previous.timerNotificationId),
+          rescheduleReminders(services, listenerApi.getState(), previous.timerNotificationId),
         );
       } catch {
         dispatch(openToast({ kind: 'error', message: 'Could not update your reminders' }));

@@ -32,5 +32,5 @@ export function formatAbnormalDays(days: readonly DiaryDay[]): string | null {
     return null;
   }
   const label = `${formatCount(abnormalDayCount, 'abnormal day')} out of ${loggedDays.length} logged`;
-  return countNoPoopDays(days) > 0 ? `${label}, counting no-poop days` : label;
+  return countNoPoopDays(days) > 0 ? `${label}, counting no poop` : label;
 }

@@ -56,6 +56,6 @@ test('says that the abnormal days include no-poop days', () => {
   const entries = [buildNoPoopEntry('2027-01-09'), buildMovement('2027-01-08')];
 
   expect(formatAbnormalDays(groupByDay({ entries }))).toBe(
-    '1 abnormal day out of 2 logged, counting no-poop days',
+    '1 abnormal day out of 2 logged, counting no poop',
   );
 });

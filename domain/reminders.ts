@@ -1,12 +1,21 @@
+import { MS_PER_DAY, shiftDayKey, type DayKey } from './days';
 import type { Settings, TimerThresholdMin } from './settings';
 import { getElapsedSec, type TimerSession } from './timer';
-import { SECONDS_PER_MINUTE } from './timestamps';
+import {
+  convertToUtcDate,
+  getDayKey,
+  getLocalDateTime,
+  SECONDS_PER_MINUTE,
+  type Timestamp,
+} from './timestamps';
 
 export interface Reminder {
   id: string;
   message: string;
   trigger: { type: 'delay'; delaySec: number } | { type: 'daily'; hour: number; minute: number };
 }
+
+const MAX_DELIVERY_DELAY_MS = MS_PER_DAY / 2;
 
 export const DAILY_REMINDER_ID = 'daily-reminder';
 
@@ -47,4 +56,14 @@ export function planDailyReminder({
     message: DAILY_REMINDER_MESSAGE,
     trigger: { type: 'daily', hour: Number(hour), minute: Number(minute) },
   };
+}
+
+/** Returns the day that a daily reminder was sent for. Android can deliver it after midnight. */
+export function getReminderDayKey(deliveredAt: Timestamp, { dailyReminderTime }: Settings): DayKey {
+  const dayKey = getDayKey(deliveredAt);
+  const previousDayKey = shiftDayKey(dayKey, -1);
+  const delayMs =
+    convertToUtcDate(getLocalDateTime(deliveredAt)).getTime() -
+    convertToUtcDate(`${previousDayKey}T${dailyReminderTime}:00`).getTime();
+  return delayMs < MAX_DELIVERY_DELAY_MS ? previousDayKey : dayKey;
 }

@@ -2,26 +2,29 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
 import { BackgroundGuard } from '@/components/lock/LockTriggers';
-import { DAILY_REMINDER_ID } from '@/domain/reminders';
-import { createTimestamp, getDayKey } from '@/domain/timestamps';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { DAILY_REMINDER_ID, getReminderDayKey } from '@/domain/reminders';
+import { createTimestamp } from '@/domain/timestamps';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { openDietSheet } from '@/store/draftSlice';
 import { selectIsLocked } from '@/store/lock/lockSlice';
 import { requestRoute } from '@/store/pendingRouteSlice';
+import { selectSettings } from '@/store/settingsApi';
 
 /** Records a tapped reminder in the store, where it waits for the unlock. */
 function useReminderTaps(): void {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { clock, notifications } = useServices();
 
   useEffect(
     () =>
       notifications.subscribeToTaps(({ reminderId, deliveredAtMs }) => {
-        const dayKey = getDayKey(createTimestamp(deliveredAtMs, clock.getTimeZone()));
+        const deliveredAt = createTimestamp(deliveredAtMs, clock.getTimeZone());
+        const dayKey = getReminderDayKey(deliveredAt, selectSettings(store.getState()));
         dispatch(reminderId === DAILY_REMINDER_ID ? openDietSheet(dayKey) : requestRoute('/timer'));
       }),
-    [clock, dispatch, notifications],
+    [clock, dispatch, notifications, store],
   );
 }
 

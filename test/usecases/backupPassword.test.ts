@@ -1,7 +1,7 @@
 import { createDecipheriv } from 'node:crypto';
 
 import { argon2id } from '@noble/hashes/argon2.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   MAX_PICKED_FILE_SIZE_BYTES,

@@ -146,7 +146,7 @@ export function EntryForm({ href, createDraft }: EntryFormProps) {
           multiline
           value={entry.notes}
           maxCharacterCount={MAX_NOTES_LENGTH}
-          placeholder="Anything worth remembering"
+          placeholder="Anything to add?"
           onChangeText={(notes) => changeEntry({ ...entry, notes })}
         />
       </Card>

@@ -92,7 +92,7 @@ export function parseDateText(text: string): DateReadings {
   if (/^[a-z]/.test(first)) {
     return createFixedReadings(createDayKey(third, first, second));
   }
-  if (/^[a-z]/.test(second)) {
+  if (/^[a-z]/.test(second) && /^\d{4}$/.test(third)) {
     return createFixedReadings(createDayKey(third, second, first));
   }
   return {

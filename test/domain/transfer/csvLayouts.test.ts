@@ -111,3 +111,7 @@ test('an id that several rows share identifies none of them', async () => {
 
   expect(entries.map(({ id }) => id)).toEqual(['csv-20260301-4-0', 'csv-20260302-5-0']);
 });
+
+test('a month name between two-digit numbers leaves the order open', async () => {
+  expect(await listOpenQuestionIds('Date,Type\n26-Mar-05,4')).toEqual(['dateOrder']);
+});

@@ -116,7 +116,7 @@ export async function readCsvRecords(
   reportProgress: ReportProgress,
 ): Promise<CsvRecords> {
   const isExport = isFennelExport(mapping);
-  const { readRowTime, readAuditTime } = createTimeReader(values, context);
+  const { readRowTime, readAuditTime } = createTimeReader(mapping, values, context);
   const reader = createValueReader(mapping, values);
   const { readStatedId, deriveId } = createIdSource(mapping);
   const checkDuplicateId = createDuplicateIdCheck();

@@ -13,6 +13,7 @@ import { TIMESTAMP_PATTERN } from '@/domain/transfer/fieldSchemas';
 import { quoteValue } from '@/domain/transfer/invalidFile';
 import type { ReadContext } from '@/domain/transfer/types';
 
+import type { ColumnMapping } from './columnMapping';
 import {
   createImportedRange,
   FIRST_IMPORTED_YEAR,
@@ -30,6 +31,9 @@ import {
 } from './timeText';
 import type { ValueMapping } from './valueMapping';
 
+/** A time that needs its AM or PM. */
+const TWELVE_HOUR_PATTERN = /^(0?[1-9]|1[0-2])[:.]\d\d(:\d\d)?$/;
+
 export interface RowTime {
   timestamp: Timestamp;
   timeUnknown: boolean;
@@ -38,7 +42,11 @@ export interface RowTime {
 }
 
 /** Returns the readers of a row's dates and times, which throw a `RowError` for unusable ones. */
-export function createTimeReader(values: ValueMapping, { now, timeZone }: ReadContext) {
+export function createTimeReader(
+  { columnIndexes }: ColumnMapping,
+  values: ValueMapping,
+  { now, timeZone }: ReadContext,
+) {
   const parseDate = memoizeFunction(parseDateText);
   const range = createImportedRange(now);
 
@@ -77,6 +85,13 @@ export function createTimeReader(values: ValueMapping, { now, timeZone }: ReadCo
       throw new RowError(
         `The time is ${quoteValue(time)}. That could mean ${ambiguousTimes.join(' or ')}.`,
       );
+    }
+    if (
+      columnIndexes.period !== undefined &&
+      period === undefined &&
+      TWELVE_HOUR_PATTERN.test(time ?? '')
+    ) {
+      throw new RowError(`The time is ${quoteValue(time)}, and its AM or PM is missing.`);
     }
     return readClockTime(time && convertDayFraction(time), period);
   }

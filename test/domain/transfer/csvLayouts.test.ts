@@ -66,6 +66,14 @@ test('PM does not turn the midnight of a date cell into noon', async () => {
   expect(entries).toMatchObject([{ occurredAt: '2026-03-05T19:30:00-08:00' }]);
 });
 
+test('a 12-hour time with an empty AM/PM cell is left out', async () => {
+  const { leftOutRows } = await readCsv(
+    'date,time,AM/PM,type\n2026-03-05,7:30,PM,4\n2026-03-06,7:30,,4\n2026-03-07,19:30,,4',
+  );
+
+  expect(leftOutRows).toMatchObject([{ rowNumber: 3 }]);
+});
+
 test('a time cell loses the 1899 date that a spreadsheet put before it', async () => {
   const entries = await readCsvEntries('Date,Time,Type\n2026-03-05,1899-12-30 19:30:00,4');
 

@@ -99,7 +99,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
     >
       <TextField
         label="What changed?"
-        placeholder="Started psyllium"
+        placeholder="More fibre"
         returnKeyType="done"
         value={label}
         errorMessage={hasPressedSave ? labelError : null}

@@ -1,5 +1,10 @@
 import { useRef } from 'react';
 
+import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
+import { openToast } from '@/store/toastSlice';
+
+import { useAppDispatch } from './useAppStore';
+
 /**
  * Returns an event handler that runs `action` and ignores calls until it settles, so that a double
  * tap writes once. An `action` that can reject needs `onError`.
@@ -21,4 +26,14 @@ export function useExclusiveAction<Args extends unknown[]>(
         isRunningRef.current = false;
       });
   };
+}
+
+/** Like `useExclusiveAction`, with a rejection shown as the save-error toast. */
+export function useWriteAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<void>,
+): (...args: Args) => void {
+  const dispatch = useAppDispatch();
+  return useExclusiveAction(action, () =>
+    dispatch(openToast({ kind: 'error', message: SAVE_ERROR_MESSAGE })),
+  );
 }

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 
 import type { DayKey } from '@/domain/days';
 import type { NewEntryParams } from '@/domain/entry';
@@ -21,4 +21,13 @@ export function createNewEntryParams({ clock, crypto }: Services, dayKey?: DayKe
   const occurredAt =
     dayKey === undefined ? now : getTimestampForDay(dayKey, now, clock.getTimeZone());
   return { id: crypto.createUuid(), occurredAt, now };
+}
+
+/** Announces `message` to screen readers on mount and whenever it changes. */
+export function useAnnouncement(message: string): void {
+  const { accessibility } = useServices();
+
+  useEffect(() => {
+    accessibility.announceMessage(message);
+  }, [accessibility, message]);
 }

@@ -2,7 +2,7 @@ import type { Settings } from '@/domain/settings';
 import { selectSettings, useUpdateSettingsMutation } from '@/store/settingsApi';
 
 import { useAppSelector } from './useAppStore';
-import { useWriteAction } from './useWriteAction';
+import { useWriteAction } from './useExclusiveAction';
 
 /** Returns the settings and their setter.  */
 export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {

@@ -10,7 +10,7 @@ import { SectionLabel } from '@/components/ui/Section';
 import { PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { createDayRange, type DayKey } from '@/domain/days';
 import { formatDaySummary, getDay } from '@/domain/diaryDay';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useGetDaysQuery } from '@/store/diaryApi';
 
 /** A screen with every entry of a long day. Only the visible rows are mounted. */

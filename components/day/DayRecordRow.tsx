@@ -13,7 +13,7 @@ import { sortMedicines } from '@/domain/medicine';
 import { DAY_SYMPTOM_IDS, SYMPTOM_LABELS } from '@/domain/symptoms';
 import { collapseWhitespace } from '@/domain/text';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectDataOnly } from '@/store/api';
 import { useGetMedicinesQuery } from '@/store/diaryApi';

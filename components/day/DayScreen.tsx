@@ -15,9 +15,8 @@ import { Stepper } from '@/components/ui/Stepper';
 import { createDayRange, shiftDayKey, type DayKey } from '@/domain/days';
 import { formatDaySummary, getDay, isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
 import { createNoPoopEntry } from '@/domain/entry';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTodayKey } from '@/hooks/useTodayKey';
 import { selectDataAndError } from '@/store/api';
 import { useGetDaysQuery } from '@/store/diaryApi';
 

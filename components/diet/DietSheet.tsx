@@ -10,9 +10,8 @@ import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import { FOOD_TAG_IDS, FOOD_TAG_LABELS, toggleTag } from '@/domain/diet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetCheckinQuery } from '@/store/diaryApi';
 import { closeSheet } from '@/store/draftSlice';
 

@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/layout';
 import type { DiaryDay } from '@/domain/diaryDay';
 import { FOOD_TAG_LABELS, formatTagList } from '@/domain/diet';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { openDietSheet } from '@/store/draftSlice';
 

@@ -5,7 +5,7 @@ import { shiftDayKey, type DayKey } from '@/domain/days';
 import type { DiaryChange } from '@/domain/diary';
 import { formatTagList, subtractTags, type DietCheckin, type FoodTagId } from '@/domain/diet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { useMergeCheckinMutation } from '@/store/dayApi';

@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/layout';
 import type { DayKey } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
 import { formatCount } from '@/domain/text';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useTodayKey } from '@/hooks/useDevice';
 
 import { EntryRow } from './EntryRow';
 

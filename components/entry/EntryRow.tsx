@@ -11,7 +11,7 @@ import { hasKnownTime, isMovement, type Entry } from '@/domain/entry';
 import { formatEntryTitle, listEntryDetails } from '@/domain/entryLabels';
 import { collapseWhitespace } from '@/domain/text';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { BristolTile } from './BristolTile';

@@ -1,6 +1,6 @@
 import { Notice } from '@/components/ui/Notice';
 import { findDraftWarning, type DraftRecord, type Warning } from '@/domain/warningSigns';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useTodayKey } from '@/hooks/useDevice';
 import { selectDataOnly } from '@/store/api';
 import { useGetWeekOverviewQuery } from '@/store/diaryApi';
 

@@ -7,7 +7,7 @@ import type { DayKey } from '@/domain/days';
 import type { DiaryChange } from '@/domain/diary';
 import { isMovement, type Entry, type NewEntryParams } from '@/domain/entry';
 import { useAppDispatch, useAppStore } from '@/hooks/useAppStore';
-import { selectDateFormatter, useDateFormatter } from '@/hooks/useDateFormatter';
+import { selectDateFormatter, useDateFormatter } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { createNewEntryParams, useServices } from '@/hooks/useServices';
 import { readDeviceState, setDeviceState } from '@/store/deviceSlice';

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALES } from '@/constants/textStyles';
 import type { DayKey } from '@/domain/days';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 
 export function openDay(dayKey: DayKey) {
   router.navigate({ pathname: '/day/[dayKey]', params: { dayKey } });

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { isAbnormalDay } from '@/domain/abnormality';
 import { formatDaySummary, type DiaryDay } from '@/domain/diaryDay';
-import { useIsActiveTab } from '@/hooks/useIsActiveTab';
+import { useIsActiveTab } from '@/hooks/useScreen';
 import { selectDataAndError } from '@/store/api';
 import { useGetHistoryInfiniteQuery } from '@/store/historyApi';
 

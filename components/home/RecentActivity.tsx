@@ -17,8 +17,8 @@ import {
 import { formatCount } from '@/domain/text';
 import { findWeekWarning } from '@/domain/warningSigns';
 import { useClockValue } from '@/hooks/useClockValue';
-import { useIsActiveTab } from '@/hooks/useIsActiveTab';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useTodayKey } from '@/hooks/useDevice';
+import { useIsActiveTab } from '@/hooks/useScreen';
 import { selectDataAndError } from '@/store/api';
 import { useGetWeekOverviewQuery } from '@/store/diaryApi';
 

@@ -16,9 +16,8 @@ import {
 } from '@/domain/days';
 import { countMovements, getDay, type DiaryDay } from '@/domain/diaryDay';
 import { formatAbnormalDays, formatWeekSummary } from '@/domain/weekSummary';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTodayKey } from '@/hooks/useTodayKey';
 
 /** Below this window width, seven 44 pt targets do not fit the card's usual padding. */
 const MIN_REGULAR_WINDOW_WIDTH = 375;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTabBarInsets } from '@/components/navigation/FloatingTabBar';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/layout';
-import { DISCLAIMER } from '@/domain/insights/disclaimer';
+import { DISCLAIMER } from '@/domain/insights/foodLabels';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 /** Keeps the footer, which does not scroll, to two lines. */

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
-import { useOnForeground } from '@/hooks/useOnForeground';
+import { useOnForeground } from '@/hooks/useDevice';
 import { useServices } from '@/hooks/useServices';
 import type { BiometricMethod } from '@/services/types';
 

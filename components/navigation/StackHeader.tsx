@@ -4,8 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { HEADER_HEIGHT, PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useCloseScreen } from '@/hooks/useScreen';
 
 /** `onBack` replaces closing the screen, for a form with steps or unsaved text. */
 export function StackHeader({ title, onBack }: { title: string; onBack?: () => void }) {

@@ -9,7 +9,7 @@ import { MessageCard } from '@/components/ui/MessageCard';
 import { FormContent } from '@/components/ui/TextField';
 import { CARD_GAP, PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseScreen } from '@/hooks/useScreen';
 
 /** The distance between the caret and the keyboard, which keeps a field's counter visible. */
 const KEYBOARD_CLEARANCE = 56;

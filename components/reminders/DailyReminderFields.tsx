@@ -2,11 +2,19 @@ import { DateTimeRow } from '@/components/ui/DateTimeRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { parseUtc } from '@/domain/dayjs';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { LocalDateTime } from '@/domain/timestamps';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useSettings } from '@/hooks/useSettings';
+import { selectSettings } from '@/store/settingsApi';
 
 import { PermissionNotice } from './PermissionNotice';
-import { useDailyReminderTime } from './useDailyReminderTime';
+
+/** Returns today's occurrence of the daily reminder, in the form that pickers and formatters take. */
+export function useDailyReminderTime(): LocalDateTime {
+  const { dailyReminderTime } = useAppSelector(selectSettings);
+  return `${useTodayKey()}T${dailyReminderTime}:00`;
+}
 
 export function DailyReminderFields() {
   const [settings, updateSettings] = useSettings();

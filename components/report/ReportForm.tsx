@@ -8,7 +8,7 @@ import { MessageCard } from '@/components/ui/MessageCard';
 import { RowContent } from '@/components/ui/RowContent';
 import { formatRange, type ReportSwitches } from '@/domain/report/report';
 import { formatCount } from '@/domain/text';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import type { ReportContents } from '@/usecases/reportReads';
 
 interface ReportFormProps {

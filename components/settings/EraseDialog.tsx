@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useOnForeground } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useOnForeground } from '@/hooks/useOnForeground';
 import { eraseAllData } from '@/store/eraseAllData';
 
 interface EraseDialogProps {

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
+import { useDailyReminderTime } from '@/components/reminders/DailyReminderFields';
 import { TimerReminderFields } from '@/components/reminders/TimerReminderFields';
-import { useDailyReminderTime } from '@/components/reminders/useDailyReminderTime';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useServices } from '@/hooks/useServices';
 import { selectSettings } from '@/store/settingsApi';
 

@@ -8,8 +8,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { FONT_FAMILIES } from '@/constants/textStyles';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useDeviceSync } from '@/hooks/useDeviceSync';
-import { useOnForeground } from '@/hooks/useOnForeground';
+import { useDeviceSync, useOnForeground } from '@/hooks/useDevice';
 import { deleteCachedFiles, startApp } from '@/store/startApp';
 
 import { DatabaseErrorScreen, NewerVersionScreen } from './ErrorScreens';

@@ -4,8 +4,8 @@ import { useRef } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { TimerSession } from '@/domain/timer';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useWriteAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
-import { useWriteAction } from '@/hooks/useWriteAction';
 import { clearTimer, selectTimerSession, startTimer, stopTimer } from '@/store/timerApi';
 
 import { useTimerPhase } from './useTimer';

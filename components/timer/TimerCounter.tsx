@@ -8,9 +8,8 @@ import { formatDuration } from '@/domain/duration';
 import { formatElapsedTime } from '@/domain/timer';
 import { getDayKey, SECONDS_PER_MINUTE, type Timestamp } from '@/domain/timestamps';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTodayKey } from '@/hooks/useTodayKey';
 import { selectSettings } from '@/store/settingsApi';
 import { selectTimerSession } from '@/store/timerApi';
 

@@ -46,6 +46,7 @@ export function NewPasswordSheet({ onSubmit, onCancel }: NewPasswordSheetProps) 
   return (
     <Sheet
       title="Choose a password"
+      subtitle="8 characters or more"
       dismissLabel="Cancel"
       onDismiss={onCancel}
       hasUnsavedChanges={password !== ''}
@@ -54,7 +55,7 @@ export function NewPasswordSheet({ onSubmit, onCancel }: NewPasswordSheetProps) 
       <TextField
         {...PASSWORD_INPUT_PROPS}
         label="Password"
-        placeholder="8 characters or more"
+
         value={password}
         onChangeText={setPassword}
         errorMessage={wasSubmitted ? passwordError : null}

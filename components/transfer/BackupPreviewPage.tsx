@@ -3,7 +3,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { hasChanges } from '@/domain/transfer/merge/planMerge';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseScreen } from '@/hooks/useScreen';
 import { setImportStep, type BackupPreviewStep } from '@/store/transfer/importSlice';
 import { writeImport } from '@/store/transfer/importThunks';
 

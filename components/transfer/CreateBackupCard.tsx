@@ -14,7 +14,7 @@ import {
 } from '@/constants/messages';
 import { getDayKey } from '@/domain/timestamps';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { selectSettings, useResetBackupPromptMutation } from '@/store/settingsApi';
 import { shareBackup } from '@/store/transfer/exportThunks';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { formatCount } from '@/domain/text';
 import type { DiscardedNote } from '@/domain/transfer/merge/planMerge';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 
 import { usePagedItems } from './ImportScreen';
 

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowContent } from '@/components/ui/RowContent';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useAppStore';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseScreen } from '@/hooks/useScreen';
 import { selectIsLocked } from '@/store/lock/lockSlice';
 import { openToast } from '@/store/toastSlice';
 import {

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { MessageCard, type MessageCardProps } from '@/components/ui/MessageCard';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useAnnouncement } from '@/hooks/useServices';
 import { selectImportFileName, selectImportKind } from '@/store/transfer/importSlice';
 
 import { IMPORT_WORDING } from './useImportActions';

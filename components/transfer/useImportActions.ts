@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import type { FileKind } from '@/domain/transfer/types';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useWriteAction } from '@/hooks/useWriteAction';
+import { useExclusiveAction, useWriteAction } from '@/hooks/useExclusiveAction';
 import { openToast } from '@/store/toastSlice';
 import { selectUndoableImport } from '@/store/transfer/importSlice';
 import { pickImportFile, undoImport } from '@/store/transfer/importThunks';

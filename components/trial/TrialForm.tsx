@@ -17,12 +17,11 @@ import {
   type TrialDraft,
 } from '@/domain/trial/trialDraft';
 import { formatTrialTitle } from '@/domain/trial/trialLabels';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useTodayKey } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useFormDraft } from '@/hooks/useFormDraft';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useCloseScreen, useHardwareBack } from '@/hooks/useScreen';
 import { useServices } from '@/hooks/useServices';
-import { useTodayKey } from '@/hooks/useTodayKey';
 import { useGetCurrentTrialQuery, useStartTrialMutation } from '@/store/trialApi';
 
 import { SafetyStep, SetupStep } from './TrialFormSteps';

@@ -25,8 +25,8 @@ import {
   type BlockDayCount,
 } from '@/domain/trial/foodTrial';
 import { findStartDayError, type TrialDraft } from '@/domain/trial/trialDraft';
+import { useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTodayKey } from '@/hooks/useTodayKey';
 
 import { useDayFormatter } from './TrialLinks';
 

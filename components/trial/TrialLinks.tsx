@@ -15,9 +15,8 @@ import {
   formatVerdict,
 } from '@/domain/trial/trialLabels';
 import type { TrialOverview } from '@/domain/trial/trialOverview';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useIsActiveTab } from '@/hooks/useIsActiveTab';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
+import { useIsActiveTab } from '@/hooks/useScreen';
 import { selectDataOnly } from '@/store/api';
 import { useGetCurrentTrialQuery } from '@/store/trialApi';
 

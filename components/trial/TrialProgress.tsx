@@ -24,7 +24,7 @@ import {
 } from '@/domain/trial/trialLabels';
 import { getDayNumber, type OpenTrialOverview } from '@/domain/trial/trialOverview';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 
 import { useDayFormatter } from './TrialLinks';
 

@@ -5,9 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RADII, SPACING } from '@/constants/layout';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
-import { DISCLAIMER } from '@/domain/insights/disclaimer';
 import type { FoodMeans } from '@/domain/insights/foodComparison';
-import { formatMean, POINTS_CAPTIONS } from '@/domain/insights/foodLabels';
+import { DISCLAIMER, formatMean, POINTS_CAPTIONS } from '@/domain/insights/foodLabels';
 import { TRIAL_ROUND_COUNT } from '@/domain/trial/foodTrial';
 import {
   formatAdherence,

@@ -1,5 +1,5 @@
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useServices';
 
 import { AppText } from './AppText';
 import { Notice } from './Notice';

@@ -5,7 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { TRANSITION_DURATION_MS } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useHardwareBack } from '@/hooks/useScreen';
 
 import {
   Layer,

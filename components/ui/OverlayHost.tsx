@@ -2,7 +2,7 @@ import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { createContext, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IsCoveredContext } from '@/hooks/useHardwareBack';
+import { IsCoveredContext } from '@/hooks/useScreen';
 
 export const OVERLAY_HOST_NAME = 'overlays';
 

@@ -4,6 +4,8 @@ import { MIN_DAYS_PER_GROUP, type FoodComparison } from './foodComparison';
 import type { FoodLag } from './observations';
 import { formatAbnormalRate, formatAbnormalShare, type DayGroup } from './rates';
 
+export const DISCLAIMER = 'Trends only. Not causation, not medical advice.';
+
 export const FOOD_LAG_LABELS: Record<FoodLag, string> = {
   sameDay: 'Same day',
   nextDay: 'Next day',

@@ -1,8 +1,8 @@
 import { FOOD_TAG_LABELS } from '@/domain/diet';
 import { computeCompleteness, formatCompleteness } from '@/domain/insights/completeness';
-import { DISCLAIMER } from '@/domain/insights/disclaimer';
 import { compareFood, type FoodComparison } from '@/domain/insights/foodComparison';
 import {
+  DISCLAIMER,
   FOOD_LAG_LABELS,
   formatDifference,
   formatMean,

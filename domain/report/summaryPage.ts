@@ -2,7 +2,7 @@ import { countRangeDays, createTrailingRange, DAYS_PER_WEEK } from '@/domain/day
 import { listMovements } from '@/domain/diaryDay';
 import { BLOOD_AMOUNTS, isNoPoopEntry } from '@/domain/entry';
 import { BLOOD_AMOUNT_LABELS } from '@/domain/entryLabels';
-import { DISCLAIMER } from '@/domain/insights/disclaimer';
+import { DISCLAIMER } from '@/domain/insights/foodLabels';
 import {
   computeFrequency,
   formatRate,

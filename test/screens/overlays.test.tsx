@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useHardwareBack } from '@/hooks/useScreen';
 import { ServicesContext } from '@/hooks/useServices';
 
 import { createFakeServices } from '../fakes/services';

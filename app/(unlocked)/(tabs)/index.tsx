@@ -6,8 +6,7 @@ import { LockNowButton } from '@/components/lock/LockTriggers';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
 import { TrialHomeRow } from '@/components/trial/TrialLinks';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 
 export default function HomeRoute() {
   const todayKey = useTodayKey();

@@ -8,10 +8,8 @@ import { getExportErrorMessage, useFileExport } from '@/components/transfer/useF
 import { Button } from '@/components/ui/Button';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { REPORT_DAY_COUNTS, type ReportSwitches } from '@/domain/report/report';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { shareReport, useGetReportContentsQuery } from '@/store/reportApi';
-
 
 const DEFAULT_SWITCHES: ReportSwitches = {
   includesNotes: true,

@@ -7,9 +7,9 @@ import { SPACING } from '@/constants/layout';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { Entry } from '@/domain/entry';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useCloseScreen } from '@/hooks/useScreen';
 import { useWriteRecordsMutation } from '@/store/diaryApi';
 import { openToast } from '@/store/toastSlice';
 

@@ -19,9 +19,9 @@ import {
 } from '@/domain/entryDraft';
 import { copyObservations, formatCopiedObservations } from '@/domain/history/previousMovement';
 import type { Timestamp } from '@/domain/timestamps';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useFormDraft } from '@/hooks/useFormDraft';
+import { useCloseScreen } from '@/hooks/useScreen';
 import { useServices } from '@/hooks/useServices';
 import { useGetPreviousMovementQuery } from '@/store/diaryApi';
 

@@ -6,9 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { HEADER_HEIGHT, PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useCloseScreen, useHardwareBack } from '@/hooks/useScreen';
 
 interface EntryFormHeaderProps {
   title: string;

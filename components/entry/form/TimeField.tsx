@@ -3,7 +3,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { hasKnownTime, isMovement, type Entry } from '@/domain/entry';
 import { applyPickedDate, applyPickedTime, type EntryDraft } from '@/domain/entryDraft';
 import { getDayKey, getLocalDateTime, type LocalDateTime } from '@/domain/timestamps';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useServices } from '@/hooks/useServices';
 
 interface TimeFieldProps {

@@ -10,9 +10,8 @@ import { Stepper } from '@/components/ui/Stepper';
 import { CARD_GAP } from '@/constants/layout';
 import { isInRange, type DayRange } from '@/domain/days';
 import { getMonthRange, getYear, shiftMonth } from '@/domain/history/calendar';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useIsActiveTab } from '@/hooks/useIsActiveTab';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
+import { useIsActiveTab } from '@/hooks/useScreen';
 import { selectDataAndError } from '@/store/api';
 import { useGetCalendarMonthQuery } from '@/store/historyApi';
 

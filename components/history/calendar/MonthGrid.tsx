@@ -16,8 +16,7 @@ import {
 } from '@/domain/history/calendar';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 
 import { openDay } from '../DayHeading';
 

@@ -9,7 +9,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { ROW_HEIGHT } from '@/constants/layout';
 import type { DayKey, DayRange } from '@/domain/days';
 import { getYear, listMonths } from '@/domain/history/calendar';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface MonthSheetProps {

@@ -18,9 +18,8 @@ import {
   type CalendarDays,
 } from '@/domain/history/calendar';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useIsActiveTab } from '@/hooks/useIsActiveTab';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
+import { useIsActiveTab } from '@/hooks/useScreen';
 import { useGetCalendarYearQuery } from '@/store/historyApi';
 
 const MAX_DAYS_PER_MONTH = 31;

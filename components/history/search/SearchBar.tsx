@@ -6,8 +6,8 @@ import { MIN_TARGET_SIZE, PAGE_GUTTER, RADII, SPACING } from '@/constants/layout
 import { TEXT_STYLES } from '@/constants/textStyles';
 import { MAX_SEARCH_LENGTH } from '@/domain/history/search';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useCloseScreen } from '@/hooks/useScreen';
 
 const DEBOUNCE_DELAY_MS = 150;
 

@@ -16,7 +16,7 @@ import {
   type SearchFilters,
 } from '@/domain/history/search';
 import { formatCount } from '@/domain/text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useServices';
 import { useSearchHistoryInfiniteQuery } from '@/store/historyApi';
 
 import { MatchGroupCard } from './MatchGroupCard';

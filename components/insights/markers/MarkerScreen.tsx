@@ -10,7 +10,7 @@ import { MessageCard } from '@/components/ui/MessageCard';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import type { ChangeMarker } from '@/domain/changeMarker';
 import type { DayKey } from '@/domain/days';
-import { DISCLAIMER } from '@/domain/insights/disclaimer';
+import { DISCLAIMER } from '@/domain/insights/foodLabels';
 import {
   COMPARISON_CAVEAT,
   formatMissingDays,
@@ -23,10 +23,9 @@ import {
 } from '@/domain/insights/markerComparison';
 import { formatCount } from '@/domain/text';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useTodayKey } from '@/hooks/useTodayKey';
-import { useWriteAction } from '@/hooks/useWriteAction';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
+import { useWriteAction } from '@/hooks/useExclusiveAction';
+import { useCloseScreen } from '@/hooks/useScreen';
 import { useWriteRecordsMutation } from '@/store/diaryApi';
 import { setSheetDraft } from '@/store/draftSlice';
 import { openToast } from '@/store/toastSlice';

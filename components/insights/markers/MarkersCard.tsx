@@ -13,7 +13,7 @@ import {
   hasEnoughDays,
   type MarkerComparison,
 } from '@/domain/insights/markerComparison';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 
 import { SideRates } from './SideBars';
 

@@ -9,12 +9,11 @@ import type { DayKey } from '@/domain/days';
 import { computeAxisMax, type DailyCount, type Strip } from '@/domain/insights/dailySeries';
 import { formatChartSummary, formatDayCount } from '@/domain/insights/trendLabels';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTodayKey } from '@/hooks/useTodayKey';
 
 import { getDayIndexAt, getDayX, type DayAxis } from './chartGeometry';
-import { MarkerHeader, MarkerLegend, MarkerLines, computeMarkerLayouts } from './ChartMarkers';
+import { computeMarkerLayouts, MarkerHeader, MarkerLegend, MarkerLines } from './ChartMarkers';
 import { Bars, MAX_CHART_FONT_SCALE, SeriesLegend, StripRow } from './ChartSeries';
 
 const DIGIT_WIDTH = 10;

@@ -24,9 +24,8 @@ import {
   listStoolGroupLabels,
   listStripLabels,
 } from '@/domain/insights/trendLabels';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTodayKey } from '@/hooks/useTodayKey';
 import type { Trends } from '@/usecases/trendReads';
 
 import { CardSummary } from './CardSummary';

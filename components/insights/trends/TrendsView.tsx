@@ -3,8 +3,8 @@ import { AddMarkerButton } from '@/components/insights/markers/MarkerSheet';
 import { NoEntriesCard } from '@/components/insights/NoEntriesCard';
 import { RangeSelector, type RangeProps } from '@/components/insights/RangeSelector';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
-import { useIsActiveTab } from '@/hooks/useIsActiveTab';
-import { useTodayKey } from '@/hooks/useTodayKey';
+import { useTodayKey } from '@/hooks/useDevice';
+import { useIsActiveTab } from '@/hooks/useScreen';
 import { useGetTrendsQuery } from '@/store/trendsApi';
 import type { Trends } from '@/usecases/trendReads';
 

@@ -12,8 +12,8 @@ import {
   type Answers,
   type Question,
 } from '@/domain/transfer/csv/valueMapping';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAnnouncement } from '@/hooks/useServices';
 import { selectImportFileName, type MappingStep } from '@/store/transfer/importSlice';
 import {
   answerQuestions,

@@ -24,10 +24,10 @@ import { listUnusedColumns } from '@/domain/transfer/csv/columnMapping';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
 import { abbreviateText } from '@/domain/transfer/invalidFile';
 import { hasChanges } from '@/domain/transfer/merge/planMerge';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
+import { useCloseScreen } from '@/hooks/useScreen';
+import { useAnnouncement } from '@/hooks/useServices';
 import { setImportStep, type CsvPreviewStep } from '@/store/transfer/importSlice';
 import { writeImport } from '@/store/transfer/importThunks';
 

@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/Section';
 import { formatCount } from '@/domain/text';
 import type { DifferingDay, Resolution } from '@/domain/transfer/csv/comparison';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 import { setImportStep, type CsvPreviewStep } from '@/store/transfer/importSlice';
 
 import { ChoiceList, type Choice } from './ChoiceRow';

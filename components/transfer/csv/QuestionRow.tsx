@@ -14,7 +14,7 @@ import { FIELD_LABELS } from '@/domain/transfer/csv/fields';
 import type { ValueField } from '@/domain/transfer/csv/survey';
 import { isGradedField, LEFT_OUT, type Question } from '@/domain/transfer/csv/valueMapping';
 import { quoteValue } from '@/domain/transfer/invalidFile';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/useDevice';
 
 import { ChoiceRow, type Choice } from './ChoiceRow';
 

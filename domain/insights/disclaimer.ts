@@ -1,1 +1,0 @@
-export const DISCLAIMER = 'Trends only. Not causation, not medical advice.';

@@ -45,7 +45,7 @@ export const DEFAULT_SETTINGS: Settings = {
   backupDayCount: 0,
 };
 
-export const BACKUP_PROMPT_DAY_COUNT = 30;
+const BACKUP_PROMPT_DAY_COUNT = 30;
 
 export function isBackupPromptDue(diaryDayCount: number, { backupDayCount }: Settings): boolean {
   return diaryDayCount >= backupDayCount + BACKUP_PROMPT_DAY_COUNT;

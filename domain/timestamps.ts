@@ -17,7 +17,7 @@ export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_DAY = MS_PER_DAY / MS_PER_SECOND;
-export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
+const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
 
 const formatUtcOffset = memoizeFunction((offsetMinutes: number) => {
   const sign = offsetMinutes < 0 ? '-' : '+';

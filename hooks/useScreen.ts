@@ -1,6 +1,5 @@
-import { useRoute } from 'expo-router';
+import { useRoute, useNavigation } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { useNavigation } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 

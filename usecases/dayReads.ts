@@ -38,7 +38,7 @@ export async function readDays(repos: Repos, range: DayRange): Promise<DiaryDay[
 }
 
 /** Returns the keys of the days that `readDays` returns, newest first. */
-export async function readDayKeys(repos: Repos, query: DayKeyQuery): Promise<DayKey[]> {
+async function readDayKeys(repos: Repos, query: DayKeyQuery): Promise<DayKey[]> {
   const dayKeyLists = await Promise.all(
     [repos.entries, repos.checkins, repos.dayRecords].map((repo) => repo.listDayKeys(query)),
   );

@@ -11,7 +11,7 @@ import { MessageCard } from './MessageCard';
 const SPINNER_DELAY_MS = 300;
 
 /** The native ActivityIndicator ignores `aria-label`, so a wrapping view carries it. */
-export function Spinner({ label, size }: { label: string; size?: 'large' }) {
+function Spinner({ label, size }: { label: string; size?: 'large' }) {
   const { colors } = useAppTheme();
   return (
     <View accessible role="progressbar" aria-label={label}>

@@ -13,6 +13,7 @@ import type { FoodTrial } from '@/domain/trial/foodTrial';
 import { formatTrialTitle } from '@/domain/trial/trialLabels';
 import type { TrialOverview } from '@/domain/trial/trialOverview';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useTodayKey } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useCloseScreen } from '@/hooks/useScreen';
@@ -26,38 +27,24 @@ import { TrialResultCards } from './TrialResultCards';
 
 function StopButton({ trial }: { trial: FoodTrial }) {
   const { clock } = useServices();
-  const [writeRecords, { isError, reset }] = useWriteRecordsMutation();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   // The dialog leaves with this button, once the screen reads the stopped trial.
-  const stopTrial = useExclusiveAction(async () => {
+  const { openDialog, dialogProps } = useConfirmedWrite(() => {
     const now = clock.getTimestamp();
-    const stoppedTrial = { ...trial, stoppedOn: getDayKey(now), updatedAt: now };
-    await writeRecords({ saved: { foodTrials: [stoppedTrial] } });
+    return { saved: { foodTrials: [{ ...trial, stoppedOn: getDayKey(now), updatedAt: now }] } };
   });
-
-  function closeDialog() {
-    reset();
-    setIsDialogOpen(false);
-  }
 
   return (
     <>
-      <Button
-        variant="destructiveText"
-        label="Stop the test"
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
+      <Button variant="destructiveText" label="Stop the test" onPress={openDialog} />
+      {dialogProps && (
         <ConfirmDialog
+          {...dialogProps}
           title="Stop this test?"
           message="You’ll see the finished rounds, but no result. A stopped test can’t be picked up again."
           confirmLabel="Stop"
           cancelLabel="Keep going"
           isDestructive
-          errorMessage={isError ? SAVE_ERROR_MESSAGE : null}
-          onConfirm={stopTrial}
-          onCancel={closeDialog}
         />
       )}
     </>

@@ -1,43 +1,29 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { SPACING } from '@/constants/layout';
-import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { Entry } from '@/domain/entry';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useDateFormatter } from '@/hooks/useDevice';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useCloseScreen } from '@/hooks/useScreen';
-import { useWriteRecordsMutation } from '@/store/diaryApi';
 import { openToast } from '@/store/toastSlice';
 
 export function DeleteEntryButton({ entry, isDisabled }: { entry: Entry; isDisabled: boolean }) {
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
-  const [writeRecords, { isError, reset }] = useWriteRecordsMutation();
+
   const { formatDayMessage } = useDateFormatter();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  const confirmDelete = useExclusiveAction(async () => {
-    const { data: undoableChange } = await writeRecords({ deleted: { entries: [entry] } });
-    if (undoableChange) {
+  const { openDialog, dialogProps } = useConfirmedWrite(
+    () => ({ deleted: { entries: [entry] } }),
+    (undoableChange) => {
       closeScreen();
-      dispatch(
-        openToast({
-          kind: 'success',
-          message: formatDayMessage('Entry deleted', entry.dayKey),
-          undoableChange,
-        }),
-      );
-    }
-  });
-
-  function closeDialog() {
-    reset();
-    setIsDialogOpen(false);
-  }
+      const message = formatDayMessage('Entry deleted', entry.dayKey);
+      dispatch(openToast({ kind: 'success', message, undoableChange }));
+    },
+  );
 
   return (
     <>
@@ -47,17 +33,15 @@ export function DeleteEntryButton({ entry, isDisabled }: { entry: Entry; isDisab
         aria-label="Delete entry"
         disabled={isDisabled}
         style={styles.button}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={openDialog}
       />
-      {isDialogOpen && (
+      {dialogProps && (
         <ConfirmDialog
+          {...dialogProps}
           title="Delete this entry?"
           message="It is removed from your history and your counts. The day’s foods stay."
           confirmLabel="Delete"
           isDestructive
-          errorMessage={isError ? SAVE_ERROR_MESSAGE : null}
-          onConfirm={confirmDelete}
-          onCancel={closeDialog}
         />
       )}
     </>

@@ -73,6 +73,7 @@ test('search finds a note that is older than a year of entries', async ({ page }
   await page.getByLabel('Notes').fill('Oma’s scharfe Soße');
   await clickButton(page, 'Save');
   await clickButton(page, 'Skip');
+  await clickButton(page, /^Logged at/);
   await openTab(page, 'History');
   await clickButton(page, 'Search');
   await expect(getControl(page, 'searchbox', 'Search your diary')).toBeFocused();

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -80,10 +81,8 @@ function DietSheet(props: DietSheetProps) {
 /** Shows the diet sheet while it has a draft, once that day's check-in is loaded. */
 export function DietSheetContainer() {
   const dispatch = useAppDispatch();
-  const todayKey = useTodayKey();
   const dayKey = useAppSelector((state) => state.drafts.sheets.dietSheet?.dayKey);
-  // Today's check-in stays subscribed, so the sheet that follows a log waits for no read.
-  const query = useGetCheckinQuery(dayKey ?? todayKey);
+  const query = useGetCheckinQuery(dayKey ?? skipToken);
   const closeDietSheet = () => dispatch(closeSheet('dietSheet'));
 
   if (dayKey === undefined) {

@@ -1,4 +1,3 @@
-
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
 import type { DiaryDatabase, Repos } from '@/database/types';
 import { createClock } from '@/services/clock';

@@ -54,4 +54,3 @@ export function computeTrialOverview(
 export function getDayNumber({ trial, todayKey }: OpenTrialOverview): number {
   return countDaysBetween(trial.startDayKey, todayKey) + 1;
 }
-

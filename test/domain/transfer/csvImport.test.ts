@@ -44,7 +44,9 @@ describe('layout', () => {
   });
 
   test('a space after each delimiter of an export is not a note', async () => {
-    const entries = await readCsvEntries('id, date, notes, type, updatedAt\nabc, 2026-03-25, , 4, 2026-03-25');
+    const entries = await readCsvEntries(
+      'id, date, notes, type, updatedAt\nabc, 2026-03-25, , 4, 2026-03-25',
+    );
 
     expect(entries).toMatchObject([{ notes: '' }]);
   });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { ConfirmDialogProps } from '@/components/ui/ConfirmDialog';
 import { DAY_CONFLICT_MESSAGES, SAVE_ERROR_MESSAGE } from '@/constants/messages';
@@ -8,7 +8,7 @@ import type { DiaryChange } from '@/domain/diary';
 import { isMovement, type Entry, type NewEntryParams } from '@/domain/entry';
 import { useAppDispatch, useAppStore } from '@/hooks/useAppStore';
 import { selectDateFormatter, useDateFormatter } from '@/hooks/useDevice';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useDoubleTapGuard, useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { createNewEntryParams, useServices } from '@/hooks/useServices';
 import { readDeviceState, setDeviceState } from '@/store/deviceSlice';
 import { diaryApi } from '@/store/diaryApi';
@@ -16,8 +16,6 @@ import { openDietSheet, selectHasOpenSheet } from '@/store/draftSlice';
 import { selectSettings } from '@/store/settingsApi';
 import { openToast, type ToastContent } from '@/store/toastSlice';
 import type { SavedEntry, SaveEntryRequest } from '@/usecases/entryWrites';
-
-const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 interface EntrySaverOptions {
   /** Whether a saved entry opens the diet sheet of its day, as far as the setting allows. */
@@ -111,7 +109,7 @@ export function useQuickLog() {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const services = useServices();
-  const lastTapMsRef = useRef(0);
+  const doubleTapGuard = useDoubleTapGuard();
   const { saveEntry, replacementDialog } = useEntrySaver({
     asksAboutFoods: (entry) => entry.dayKey === store.getState().device.todayKey,
     onFailure: (failure) => dispatch(openToast(failure)),
@@ -120,18 +118,16 @@ export function useQuickLog() {
   /** `dayKey` defaults to the current day. */
   const logEntry = useExclusiveAction(
     async (createEntry: (params: NewEntryParams) => Entry, dayKey?: DayKey) => {
-      // The write can finish between the taps of a double tap. The open sheet then blocks the
-      // second tap, or a timeout does if no sheet opened.
-      const tapMs = services.clock.getEpochMs();
-      if (
-        Math.abs(tapMs - lastTapMsRef.current) < DOUBLE_TAP_TIMEOUT_MS ||
-        selectHasOpenSheet(store.getState())
-      ) {
+      if (doubleTapGuard.isSecondTap() || selectHasOpenSheet(store.getState())) {
         return;
       }
 
+      doubleTapGuard.recordFirstTap();
       await saveEntry({ entry: createEntry(createNewEntryParams(services, dayKey)) });
-      lastTapMsRef.current = selectHasOpenSheet(store.getState()) ? 0 : tapMs;
+      // An open sheet blocks the second tap, and a tap after it closes is a new entry.
+      if (selectHasOpenSheet(store.getState())) {
+        doubleTapGuard.clearFirstTap();
+      }
     },
   );
 

@@ -1,32 +1,26 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import type { TimerSession } from '@/domain/timer';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useWriteAction } from '@/hooks/useExclusiveAction';
-import { useServices } from '@/hooks/useServices';
+import { useDoubleTapGuard, useWriteAction } from '@/hooks/useExclusiveAction';
 import { clearTimer, selectTimerSession, startTimer, stopTimer } from '@/store/timerApi';
 
 import { useTimerPhase } from './useTimer';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
-
 export function TimerControls() {
   const dispatch = useAppDispatch();
-
   const session = useAppSelector(selectTimerSession);
   const phase = useTimerPhase();
-  const { clock } = useServices();
-  const startTapTimeRef = useRef(0);
+  const doubleTapGuard = useDoubleTapGuard();
 
   const handleStart = useWriteAction(async () => {
-    startTapTimeRef.current = clock.getEpochMs();
+    doubleTapGuard.recordFirstTap();
     await dispatch(startTimer());
   });
   const handleStop = useWriteAction(async (runningSession: TimerSession) => {
     // Stop takes the position of Start, so it receives the second tap of a double tap.
-    if (Math.abs(clock.getEpochMs() - startTapTimeRef.current) > DOUBLE_TAP_TIMEOUT_MS) {
+    if (!doubleTapGuard.isSecondTap()) {
       await dispatch(stopTimer(runningSession));
     }
   });

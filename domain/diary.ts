@@ -3,6 +3,7 @@ import type { DayRecord } from './dayRecord';
 import type { DietCheckin } from './diet';
 import type { Entry } from './entry';
 import type { Medicine } from './medicine';
+import type { TimerSession } from './timer';
 import type { FoodTrial } from './trial/foodTrial';
 
 /** The record types of a diary, by their key in a backup. */
@@ -23,4 +24,6 @@ export type Diary = { [Name in RecordName]: DiaryRecords[Name][] };
 export interface DiaryChange {
   before: Partial<Diary>;
   after: Partial<Diary>;
+  /** The timer session that the write deleted. A revert restores it. */
+  clearedTimerSession?: TimerSession | null;
 }

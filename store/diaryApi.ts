@@ -48,9 +48,11 @@ export const diaryApi = api.injectEndpoints({
         shouldClearTimer ? ['Diary', 'Timer'] : ['Diary'],
     }),
     writeRecords: build.mutation<DiaryChange, DiaryWrite>(defineDiaryMutation(writeRecords)),
-    revertChange: build.mutation<'reverted' | 'outdated', DiaryChange>(
-      defineDiaryMutation(revertChange),
-    ),
+    revertChange: build.mutation<'reverted' | 'outdated', DiaryChange>({
+      ...defineDiaryMutation(revertChange),
+      invalidatesTags: (_result, _error, { clearedTimerSession }) =>
+        clearedTimerSession ? ['Diary', 'Timer'] : ['Diary'],
+    }),
   }),
 });
 

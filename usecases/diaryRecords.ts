@@ -107,12 +107,15 @@ export async function revertChange(
   repos: Repos,
   change: DiaryChange,
 ): Promise<'reverted' | 'outdated'> {
-  const { before, after } = change;
+  const { before, after, clearedTimerSession } = change;
   const stored = await readRecords(repos, (name) => listKeys(name, before, after));
   const isCurrent = RECORD_NAMES.every((name) => hasSameRecords(name, stored, after));
   if (!isCurrent || (await hasDayConflict(repos, change))) {
     return 'outdated';
   }
   await applyChange(repos, { before: after, after: before });
+  if (clearedTimerSession && !(await repos.settingsRepo.readTimerSession())) {
+    await repos.settingsRepo.saveTimerSession(clearedTimerSession);
+  }
   return 'reverted';
 }

@@ -52,6 +52,7 @@ export async function saveEntry(
     : { saved: { entries: [entry] } };
   const change = await writeRecords(repos, write);
   if (shouldClearTimer) {
+    change.clearedTimerSession = await repos.settingsRepo.readTimerSession();
     await repos.settingsRepo.saveTimerSession(null);
   }
   return { status: 'saved', change, isFirstOfDay: dayEntries.length === 0 };

@@ -79,6 +79,16 @@ test('saving the log clears the timer', async () => {
   expect(database.tables.timerSession).toBeNull();
 });
 
+test('Undo of the saved log brings the stopped timer back', async () => {
+  await stopTimerAfter(272);
+  await pressButton('Save as log');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: 'Toilet timer, Stopped · 04:32' })).toBeVisible();
+});
+
 describe('when clearing the timer fails after the entry is written', () => {
   async function failToSaveLog() {
     const { database } = await stopTimerAfter(272);

@@ -65,6 +65,17 @@ test('Undo does not restore a movement to a day that has since become a no-poop 
   expect(await undoChange(database, change)).toBe('outdated');
 });
 
+test('Undo of a timed entry does not overwrite a timer that was started since', async () => {
+  const database = createFakeDatabase();
+  database.tables.timerSession = { startedAt: `${DAY}T08:00:00-08:00`, running: false };
+  const { change } = await writeEntry(database, buildMovement(DAY), { shouldClearTimer: true });
+  database.tables.timerSession = { startedAt: `${DAY}T08:05:00-08:00`, running: true };
+
+  await undoChange(database, change);
+
+  expect(database.tables).toMatchObject({ entries: [], timerSession: { running: true } });
+});
+
 test('a timed sit is not saved if its timer cannot be cleared', async () => {
   const database = createFakeDatabase();
   database.failNextWrite({ skipCount: 1 });

@@ -1,4 +1,4 @@
-import type { Diary, DiaryChange, RecordName } from '@/domain/diary';
+import type { Diary, RecordName } from '@/domain/diary';
 import { createEmptyDiary, mapRecordNames, RECORD_TYPES } from '@/domain/recordTypes';
 import type { Timestamp } from '@/domain/timestamps';
 import {
@@ -19,7 +19,7 @@ import { planEntries } from './planEntries';
 
 // Step 5 of an import: the comparison with the diary becomes one change.
 
-type ImportChange = Record<keyof DiaryChange, Diary>;
+type ImportChange = Record<'before' | 'after', Diary>;
 
 /** Lists the notes of replaced and removed entries, and the file's day notes that do not fit. */
 function listDiscardedNotes({ stored, file }: ImportComparison, { before, after }: ImportChange) {
@@ -54,7 +54,7 @@ export function planImport(
   const entries = planEntries(comparison, getResolution);
   const checkins = planCheckins(comparison, getResolution, now);
   const dayRecords = planDayRecords(comparison, getResolution, now);
-  const collectSide = (side: keyof DiaryChange): Diary => ({
+  const collectSide = (side: 'before' | 'after'): Diary => ({
     ...createEmptyDiary(),
     entries: entries[side],
     checkins: checkins[side],

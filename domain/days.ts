@@ -1,5 +1,3 @@
-import { parseUtc } from './dayjs';
-
 /** A calendar day as `YYYY-MM-DD`. Text order equals chronological order. */
 export type DayKey = string;
 
@@ -13,8 +11,21 @@ export const DAY_KEY_FORMAT = 'YYYY-MM-DD';
 export const DAYS_PER_WEEK = 7;
 export const MS_PER_DAY = 86_400_000;
 
+/** Excludes the years below 100, which dayjs reads as 19xx. */
+const DAY_KEY_PATTERN = /^(?!00)\d{4}-\d\d-\d\d$/;
+
 export function isValidDayKey(text: string): boolean {
-  return parseUtc(text, DAY_KEY_FORMAT, true).isValid();
+  // `Date.parse` rolls 31 February over into March, which the round trip reveals.
+  return (
+    DAY_KEY_PATTERN.test(text) && !Number.isNaN(getEpochDay(text)) && shiftDayKey(text, 0) === text
+  );
+}
+
+/** Of several records on one day, the last one is indexed. */
+export function indexByDay<Item extends { dayKey: DayKey }>(
+  records: readonly Item[],
+): Map<DayKey, Item> {
+  return new Map(records.map((record) => [record.dayKey, record]));
 }
 
 export function shiftDayKey(dayKey: DayKey, dayCount: number): DayKey {

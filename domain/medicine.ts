@@ -26,6 +26,14 @@ export function sortMedicines(medicines: readonly Medicine[]): Medicine[] {
   return [...medicines].sort((left, right) => left.name.localeCompare(right.name));
 }
 
+/** Returns the names of the `medicines` whose id is in `ids`, in display order. */
+export function listMedicineNames(
+  medicines: readonly Medicine[],
+  ids: readonly string[],
+): string[] {
+  return sortMedicines(medicines.filter(({ id }) => ids.includes(id))).map(({ name }) => name);
+}
+
 export function normalizeMedicineName(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }

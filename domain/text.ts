@@ -10,6 +10,11 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** A character is 1 or 2 code units, so neither a short text nor a huge one has to be counted. */
+export function exceedsCharacterCount(text: string, maxCount: number): boolean {
+  return text.length > maxCount && (text.length > 2 * maxCount || countCharacters(text) > maxCount);
+}
+
 /** Trims `text` and replaces each run of whitespace, line breaks included, with one space. */
 export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');

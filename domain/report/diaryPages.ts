@@ -2,13 +2,19 @@
 // here, by estimated height, and each one has its own heading.
 import { hasWarningSign } from '@/domain/abnormality';
 import type { DayRecord } from '@/domain/dayRecord';
-import { createDayRange, listCalendarDayKeys, shiftDayKey, type DayRange } from '@/domain/days';
+import {
+  createDayRange,
+  indexByDay,
+  listCalendarDayKeys,
+  shiftDayKey,
+  type DayRange,
+} from '@/domain/days';
 import { isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
 import { FOOD_TAG_LABELS, type DietCheckin } from '@/domain/diet';
 import { hasKnownTime, type Entry } from '@/domain/entry';
 import { formatEntryTitle, listDayRecordLabels, listEntryDetails } from '@/domain/entryLabels';
 import { sumValues } from '@/domain/insights/rates';
-import { sortMedicines } from '@/domain/medicine';
+import { listMedicineNames } from '@/domain/medicine';
 import { findDraftWarning } from '@/domain/warningSigns';
 
 import { html, type Html } from './html';
@@ -59,9 +65,6 @@ function listEntryRows(entry: Entry, { dateFormatter }: Report): Row[] {
 }
 
 function listDayRecordRows(record: DayRecord, { medicines }: Report): Row[] {
-  const medicineNames = sortMedicines(medicines)
-    .filter(({ id }) => record.medicineIds.includes(id))
-    .map(({ name }) => name);
   const rows: Row[] = [
     {
       label: 'Day',
@@ -70,7 +73,7 @@ function listDayRecordRows(record: DayRecord, { medicines }: Report): Row[] {
         ? 'emphasis'
         : undefined,
     },
-    { label: 'Taken', text: medicineNames.join(', ') },
+    { label: 'Taken', text: listMedicineNames(medicines, record.medicineIds).join(', ') },
   ];
   return [...rows.filter((row) => row.text !== ''), ...listNoteRows(record.note, 'Note')];
 }
@@ -101,7 +104,7 @@ function formatHeading(range: DayRange, { dateFormatter }: Report): string {
 
 /** Returns the days oldest first. Consecutive days that hold nothing share one block. */
 function listDayBlocks(report: Report): DayBlock[] {
-  const daysByKey = new Map(report.days.map((day) => [day.dayKey, day]));
+  const daysByKey = indexByDay(report.days);
   let firstEmptyDayKey = report.range.firstDayKey;
   return listCalendarDayKeys(report.range).flatMap((dayKey) => {
     const day = daysByKey.get(dayKey);

@@ -1,10 +1,16 @@
 import { getDayStatus } from '@/domain/abnormality';
-import { listCalendarDayKeys, type DayKey } from '@/domain/days';
+import { indexByDay, listCalendarDayKeys, type DayKey } from '@/domain/days';
 import type { Diary } from '@/domain/diary';
-import { countMovements, getDay, groupByDay, isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
+import {
+  countMovements,
+  createEmptyDay,
+  groupByDay,
+  isLoggedDay,
+  type DiaryDay,
+} from '@/domain/diaryDay';
 import { countStoolGroups, STOOL_GROUPS } from '@/domain/insights/stoolTypes';
 import { computeDayPoints } from '@/domain/insights/symptomPoints';
-import { sortMedicines, type Medicine } from '@/domain/medicine';
+import { listMedicineNames, type Medicine } from '@/domain/medicine';
 import { DAY_SYMPTOM_IDS, SYMPTOMS } from '@/domain/symptoms';
 
 import { formatCsvText } from './csv/createCsvFile';
@@ -43,10 +49,7 @@ function listColumns(medicines: readonly Medicine[]): DayColumn[] {
     {
       name: 'medicines',
       getValue: ({ dayRecord }) =>
-        medicines
-          .filter(({ id }) => dayRecord?.medicineIds.includes(id))
-          .map(({ name }) => name)
-          .join(';'),
+        listMedicineNames(medicines, dayRecord?.medicineIds ?? []).join(';'),
     },
     { name: 'note', getValue: (day) => day.dayRecord?.note },
   ];
@@ -59,11 +62,11 @@ function listCalendarDays(diary: Partial<Diary>, todayKey: DayKey): DiaryDay[] {
   if (!oldestDay || !newestDay) {
     return [];
   }
-  const daysByKey = new Map(days.map((day) => [day.dayKey, day]));
+  const daysByKey = indexByDay(days);
   return listCalendarDayKeys({
     firstDayKey: oldestDay.dayKey,
     lastDayKey: newestDay.dayKey > todayKey ? newestDay.dayKey : todayKey,
-  }).map((dayKey) => daysByKey.get(dayKey) ?? getDay([], dayKey));
+  }).map((dayKey) => daysByKey.get(dayKey) ?? createEmptyDay(dayKey));
 }
 
 export function isDaysFileHeader(columnNames: readonly string[]): boolean {
@@ -72,7 +75,7 @@ export function isDaysFileHeader(columnNames: readonly string[]): boolean {
 
 /** Returns a CSV with one row per day, which an import refuses. */
 export function createDaysFile(diary: Partial<Diary>, todayKey: DayKey): TextFile {
-  const columns = listColumns(sortMedicines(diary.medicines ?? []));
+  const columns = listColumns(diary.medicines ?? []);
   const rows = listCalendarDays(diary, todayKey).map((day) =>
     columns.map(({ getValue }) => getValue(day)),
   );

@@ -12,7 +12,7 @@ import {
   type NoPoopEntry,
 } from '@/domain/entry';
 import { listEntryDetails } from '@/domain/entryLabels';
-import { countCharacters } from '@/domain/text';
+import { countCharacters, exceedsCharacterCount } from '@/domain/text';
 import { getDayKey, type Timestamp, type TimeZone } from '@/domain/timestamps';
 
 import {
@@ -121,7 +121,7 @@ export function createEntryValidator(timeZone: TimeZone): RecordValidator<Entry>
         'An amount needs blood to be true.',
       );
     }
-    if (entry.notes.length > MAX_NOTES_LENGTH && countCharacters(entry.notes) > MAX_NOTES_LENGTH) {
+    if (exceedsCharacterCount(entry.notes, MAX_NOTES_LENGTH)) {
       const cause = `It has ${countCharacters(entry.notes)} characters, and the limit is ${MAX_NOTES_LENGTH}.`;
       throw new InvalidValueError(location, 'the note', entry.notes, cause);
     }

@@ -4,7 +4,7 @@ import { MAX_STORED_DAY_NOTE_LENGTH } from '@/domain/dayRecord';
 import { isValidDayKey } from '@/domain/days';
 import { SEVERITIES } from '@/domain/entry';
 import { memoizeFunction } from '@/domain/memoize';
-import { countCharacters, formatCount } from '@/domain/text';
+import { exceedsCharacterCount, formatCount } from '@/domain/text';
 import { createTimestamp, getDayKey, getEpochMs, type TimeZone } from '@/domain/timestamps';
 
 export const MAX_DATE_LENGTH = 100;
@@ -72,7 +72,7 @@ export function createLimitedTextSchema(maxLength: number) {
   return v.pipe(
     textSchema,
     v.check(
-      (text) => countCharacters(text) <= maxLength,
+      (text) => !exceedsCharacterCount(text, maxLength),
       `The limit is ${formatCount(maxLength, 'character')}.`,
     ),
   );

@@ -1,7 +1,7 @@
 import type { DayRecord } from '@/domain/dayRecord';
-import type { DayKey } from '@/domain/days';
+import { indexByDay, type DayKey } from '@/domain/days';
 import type { Diary } from '@/domain/diary';
-import { getDay, groupByDay, type DiaryDay } from '@/domain/diaryDay';
+import { createEmptyDay, groupByDay, type DiaryDay } from '@/domain/diaryDay';
 import { isNoPoopEntry, sortEntries, type Entry } from '@/domain/entry';
 import { DAY_SYMPTOM_IDS } from '@/domain/symptoms';
 import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '@/domain/timestamps';
@@ -30,12 +30,6 @@ export interface ImportComparison {
 const MINUTE_FORMAT = 'YYYY-MM-DDTHH:mm';
 /** The id of a row without a time. Version 1 stored such a row at noon, without `timeUnknown`. */
 const TIMELESS_ID_PATTERN = /^csv-\d{8}-/;
-
-export function indexByDay<Item extends { dayKey: DayKey }>(
-  records: readonly Item[],
-): Map<DayKey, Item> {
-  return new Map(records.map((record) => [record.dayKey, record]));
-}
 
 function isTimeless(entry: Entry): boolean {
   return entry.timeUnknown || isNoPoopEntry(entry) || TIMELESS_ID_PATTERN.test(entry.id);
@@ -202,7 +196,7 @@ export function listDifferingDays({
   const storedDays = indexDays(stored);
   const fileDays = indexDays(file);
   return [...differingDayKeys].sort().map((dayKey) => ({
-    diary: storedDays.get(dayKey) ?? getDay([], dayKey),
-    file: fileDays.get(dayKey) ?? getDay([], dayKey),
+    diary: storedDays.get(dayKey) ?? createEmptyDay(dayKey),
+    file: fileDays.get(dayKey) ?? createEmptyDay(dayKey),
   }));
 }

@@ -1,6 +1,7 @@
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
 
 import { isAbnormalDay } from '@/domain/abnormality';
+import { indexByDay } from '@/domain/days';
 import type { Diary } from '@/domain/diary';
 import type { DietCheckin } from '@/domain/diet';
 import { sortEntries, type Entry } from '@/domain/entry';
@@ -71,7 +72,7 @@ export function createCsvFile(
   { entries, checkins }: Pick<Diary, 'entries' | 'checkins'>,
   now: Timestamp,
 ): TextFile {
-  const checkinsByDay = new Map(checkins.map((checkin) => [checkin.dayKey, checkin]));
+  const checkinsByDay = indexByDay(checkins);
   const rows = sortEntries(entries).map((entry) =>
     listCells(entry, checkinsByDay.get(entry.dayKey)),
   );

@@ -1,4 +1,4 @@
-import { DAY_KEY_FORMAT, MS_PER_DAY, shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
+import { isValidDayKey, MS_PER_DAY, shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
 import { getDayKey, MS_PER_SECOND, SECONDS_PER_DAY, type Timestamp } from '@/domain/timestamps';
 import { MAX_DATE_LENGTH } from '@/domain/transfer/fieldSchemas';
 
@@ -61,13 +61,7 @@ function expandYear(yearText: string): string {
 function createDayKey(yearText: string, monthText: string, dayText: string): DayKey | null {
   const month = String(MONTH_NAMES.indexOf(monthText.slice(0, 3)) + 1 || monthText);
   const dayKey = `${expandYear(yearText)}-${month.padStart(2, '0')}-${dayText.padStart(2, '0')}`;
-  // `Date.parse` rolls 31 February over into March, which the round trip reveals.
-  const isValid =
-    dayKey.length === DAY_KEY_FORMAT.length &&
-    /^[\d-]+$/.test(dayKey) &&
-    !Number.isNaN(Date.parse(dayKey)) &&
-    shiftDayKey(dayKey, 0) === dayKey;
-  return isValid ? dayKey : null;
+  return isValidDayKey(dayKey) ? dayKey : null;
 }
 
 function createFixedReadings(dayKey: DayKey | null): DateReadings {

@@ -1,16 +1,11 @@
 import { MAX_STORED_DAY_NOTE_LENGTH, type DayRecord } from '@/domain/dayRecord';
-import type { DayKey } from '@/domain/days';
+import { indexByDay, type DayKey } from '@/domain/days';
 import { normalizeTags, type DietCheckin } from '@/domain/diet';
 import { RECORD_TYPES } from '@/domain/recordTypes';
 import type { Timestamp } from '@/domain/timestamps';
 import { hasEqualFields } from '@/domain/transfer/recordVersions';
 
-import {
-  indexByDay,
-  type GetResolution,
-  type ImportComparison,
-  type Resolution,
-} from './comparison';
+import type { GetResolution, ImportComparison, Resolution } from './comparison';
 
 /** Plans a type that has one record a day. `combineRecords` is called where both sides have one. */
 function planByDay<Item extends { dayKey: DayKey }>(

@@ -1,11 +1,7 @@
+import { indexByDay } from '@/domain/days';
 import { isMovement, isNoPoopEntry, type Entry } from '@/domain/entry';
 
-import {
-  indexByDay,
-  type GetResolution,
-  type ImportComparison,
-  type Resolution,
-} from './comparison';
+import type { GetResolution, ImportComparison, Resolution } from './comparison';
 
 export function planEntries(
   { stored, file, matches }: ImportComparison,

@@ -1,3 +1,4 @@
+import { indexByDay } from '@/domain/days';
 import type { Diary, RecordName } from '@/domain/diary';
 import { createEmptyDiary, mapRecordNames, RECORD_TYPES } from '@/domain/recordTypes';
 import type { Timestamp } from '@/domain/timestamps';
@@ -8,12 +9,7 @@ import {
   type MergePlan,
 } from '@/domain/transfer/merge/planMerge';
 
-import {
-  indexByDay,
-  type GetResolution,
-  type ImportComparison,
-  type Resolution,
-} from './comparison';
+import type { GetResolution, ImportComparison, Resolution } from './comparison';
 import { combineNotes, planCheckins, planDayRecords } from './planDays';
 import { planEntries } from './planEntries';
 

@@ -8,7 +8,7 @@ import {
   type Entry,
 } from '@/domain/entry';
 import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
-import { countCharacters, formatCount } from '@/domain/text';
+import { exceedsCharacterCount, formatCount } from '@/domain/text';
 import { getDayKey } from '@/domain/timestamps';
 import { InvalidFileError, InvalidValueError, quoteValue } from '@/domain/transfer/invalidFile';
 import type { ReportProgress } from '@/domain/transfer/progress';
@@ -168,8 +168,7 @@ export async function readCsvRecords(
     const foods = reader.readFoods(cells);
     const bloating = reader.readSeverity('bloating', cells);
     const notes = reader.readNotes(cells, time);
-    const isNoteTooLong =
-      notes.length > MAX_NOTES_LENGTH && countCharacters(notes) > MAX_NOTES_LENGTH;
+    const isNoteTooLong = exceedsCharacterCount(notes, MAX_NOTES_LENGTH);
 
     days.addRow(time.timestamp, {
       foods,

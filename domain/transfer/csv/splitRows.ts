@@ -1,6 +1,6 @@
 // papaparse builds a whole row before a limit can be checked, and reads neither mixed line endings
 // nor a space before a quoted cell. This scanner does, in one pass.
-import { countCharacters, formatCount } from '@/domain/text';
+import { exceedsCharacterCount, formatCount } from '@/domain/text';
 
 import { InvalidFileError } from '../invalidFile';
 import type { ReportProgress } from '../progress';
@@ -48,11 +48,7 @@ function findClosingQuote(text: string, openOffset: number): number {
 }
 
 function checkCellLength(value: string, rowNumber: number): string {
-  // A character is at most 2 code units, so a huge cell is refused without being counted.
-  if (
-    value.length > MAX_CELL_LENGTH &&
-    (value.length > 2 * MAX_CELL_LENGTH || countCharacters(value) > MAX_CELL_LENGTH)
-  ) {
+  if (exceedsCharacterCount(value, MAX_CELL_LENGTH)) {
     throw new InvalidFileError(
       `Row ${rowNumber} has a cell of over ${formatCount(MAX_CELL_LENGTH, 'character')}, which is more than Fennel can read.`,
     );

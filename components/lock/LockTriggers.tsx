@@ -42,8 +42,8 @@ function BackgroundCover() {
         handleForeground();
         return;
       }
-      if (appState === 'background') {
-        backgroundedAtMs ??= clock.getEpochMs();
+      if (appState === 'background' && backgroundedAtMs === null) {
+        backgroundedAtMs = clock.getEpochMs();
       }
       setCoverState('inactive');
     });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import packageJson from '@/package.json';
 import { createFakeServices } from '../fakes/services';
 import { renderApp, restartApp } from '../support/renderApp';
 import { pressButton, pressControl } from '../support/userActions';
@@ -81,4 +82,10 @@ test('About explains all seven Bristol types', async () => {
   await renderApp('/settings/about');
 
   expect(screen.getAllByText(/^Type \d · /)).toHaveLength(7);
+});
+
+test('About shows the version of the package', async () => {
+  await renderApp('/settings/about');
+
+  expect(screen.getByText(`Fennel ${packageJson.version}`)).toBeVisible();
 });

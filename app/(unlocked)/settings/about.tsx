@@ -1,5 +1,4 @@
-import Constants from 'expo-constants';
-
+import appConfig from '@/app.json';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import {
@@ -16,10 +15,9 @@ export default function AboutRoute() {
     <StackScreen header={<StackHeader title="About" />}>
       <MessageCard
         icon="leaf-outline"
-        title={`Fennel ${Constants.expoConfig?.version ?? ''}`}
+        title={`Fennel ${appConfig.expo.version}`}
         message="A private bowel and diet log. No account, no ads, no cloud."
       />
-      {/* A keyboard can scroll this screen only if something on it takes focus. */}
       <Card label="Not medical advice">
         <AppText>
           Fennel shows trends only. They don’t prove that a food is the cause, and they are not

@@ -11,7 +11,7 @@ export interface ToastContent {
   undoableChange?: DiaryChange;
 }
 
-/** A toast replaces only the one in its own slot, so no message removes an Undo. */
+/** Each slot holds one toast, so no message replaces an Undo. */
 export const TOAST_SLOTS = ['failedUndo', 'undo', 'message'] as const;
 
 export type ToastSlot = (typeof TOAST_SLOTS)[number];
@@ -30,6 +30,8 @@ export const toastSlice = createSlice({
   initialState,
   reducers: {
     openToast(state, { payload }: PayloadAction<ToastContent>) {
+      // An earlier message is outdated, and above an overlay it would hide the new toast.
+      delete state.message;
       state[getToastSlot(payload)] = payload;
     },
     closeToast(state, { payload: slot }: PayloadAction<ToastSlot>) {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { Toast, ToastStack } from '@/components/ui/Toast';
+import { Toast, ToastStack, useHasOverlay } from '@/components/ui/Toast';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { DiaryChange } from '@/domain/diary';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useAppStore';
@@ -47,7 +47,14 @@ function useUndo(slot: ToastSlot): (change: DiaryChange) => void {
   });
 }
 
-function TimedToast({ slot, content }: { slot: ToastSlot; content: ToastContent }) {
+interface TimedToastProps {
+  slot: ToastSlot;
+  content: ToastContent;
+  /** A hidden toast is still announced, and still times out. */
+  isHidden: boolean;
+}
+
+function TimedToast({ slot, content, isHidden }: TimedToastProps) {
   const dispatch = useAppDispatch();
   const { accessibility } = useServices();
   const isScreenReaderEnabled = useAppSelector((state) => state.device.isScreenReaderEnabled);
@@ -68,6 +75,9 @@ function TimedToast({ slot, content }: { slot: ToastSlot; content: ToastContent 
     return () => clearTimeout(timeoutId);
   }, [content, dispatch, slot, timeoutMs]);
 
+  if (isHidden) {
+    return null;
+  }
   return (
     <Toast
       kind={kind}
@@ -81,10 +91,21 @@ function TimedToast({ slot, content }: { slot: ToastSlot; content: ToastContent 
 /** Shows, announces and times out the toasts in the store. */
 export function ToastContainer() {
   const toasts = useAppSelector((state) => state.toast);
+  const hasOverlay = useHasOverlay();
+  // An overlay leaves room for one toast. The last slot times out first and then reveals the next.
+  const lastSlot = TOAST_SLOTS.filter((slot) => toasts[slot]).at(-1);
   return (
     <ToastStack>
       {TOAST_SLOTS.map(
-        (slot) => toasts[slot] && <TimedToast key={slot} slot={slot} content={toasts[slot]} />,
+        (slot) =>
+          toasts[slot] && (
+            <TimedToast
+              key={slot}
+              slot={slot}
+              content={toasts[slot]}
+              isHidden={hasOverlay && slot !== lastSlot}
+            />
+          ),
       )}
     </ToastStack>
   );

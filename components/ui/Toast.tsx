@@ -1,21 +1,23 @@
 import { useSegments } from 'expo-router';
 import { use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 
 import {
   HEADER_HEIGHT,
+  MIN_TARGET_SIZE,
   PAGE_GUTTER,
+  RADII,
+  ROW_HEIGHT,
   SPACING,
   TOAST_SHADOW,
   TRANSITION_DURATION_MS,
 } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
-import { Card } from './Card';
 import { Icon } from './Icon';
 import { OverlayLayoutContext } from './OverlayHost';
 import { Touchable } from './Touchable';
@@ -26,33 +28,59 @@ const ICONS_BY_KIND = {
   error: { name: 'alert-circle', color: 'destructive' },
 } as const;
 
-/** The widths that a stack screen's Back and the entry form's Cancel need, from the screen's edge. */
-const HEADER_ACTION_WIDTHS = { back: 48, cancel: 92 };
+/** The widths that the controls of a header need, from the screen's edge. */
+const HEADER_CONTROL_WIDTHS = {
+  back: 48,
+  cancel: 92,
+  tabButton: PAGE_GUTTER + MIN_TARGET_SIZE + SPACING.sm,
+};
 /** Keeps a message that names a day to three lines beside Undo. */
-const MAX_MESSAGE_FONT_SCALE = 1.6;
+const MAX_TOAST_FONT_SCALE = 1.5;
 
-/**
- * Positions its `Toast` children at the top, clear of a stack screen's Back or Cancel.
- * At large text sizes they would cover the Day screen's stepper there, so they go to its bottom.
- */
+/** Returns offsets that keep the toasts off the header controls of the route in `segments`. */
+function getStackOffsets(segments: string[], insets: EdgeInsets, isLargeText: boolean): ViewStyle {
+  const top = insets.top + SPACING.xs;
+  if (segments.includes('(tabs)')) {
+    return { top, end: HEADER_CONTROL_WIDTHS.tabButton };
+  }
+  // The Day screen's stepper is directly below its header.
+  if (isLargeText && segments.includes('day')) {
+    return { bottom: insets.bottom + SPACING.md };
+  }
+  if (isLargeText || segments.includes('search')) {
+    return { top: top + HEADER_HEIGHT };
+  }
+  return { top, start: HEADER_CONTROL_WIDTHS[segments.includes('entry') ? 'cancel' : 'back'] };
+}
+
+export function useHasOverlay(): boolean {
+  return use(OverlayLayoutContext).overlayIds.length > 0;
+}
+
+/** Positions its `Toast` children over the screen's title, or above an open sheet or dialog. */
 export function ToastStack({ children }: { children: ReactNode }) {
-  const { overlayIds, setToastHeight } = use(OverlayLayoutContext);
+  const { setToastHeight } = use(OverlayLayoutContext);
+  const hasOverlay = useHasOverlay();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const segments: string[] = useSegments();
-  const hasHeaderAction = overlayIds.length === 0 && !segments.includes('(tabs)');
-  const headerActionWidth = HEADER_ACTION_WIDTHS[segments.includes('entry') ? 'cancel' : 'back'];
-  const isAtBottom = hasHeaderAction && isLargeText && segments.includes('day');
+
+  function reportHeight({ nativeEvent }: LayoutChangeEvent) {
+    setToastHeight?.(nativeEvent.layout.height);
+  }
+
   return (
     <View
-      onLayout={({ nativeEvent }) => setToastHeight?.(nativeEvent.layout.height)}
+      // At other text sizes, a toast fits the room that every overlay leaves.
+      onLayout={isLargeText ? reportHeight : undefined}
       style={[
         styles.stack,
-        isAtBottom ? { bottom: insets.bottom + SPACING.md } : { top: insets.top + SPACING.xs },
-        hasHeaderAction && (isLargeText ? styles.belowHeader : { start: headerActionWidth }),
+        hasOverlay
+          ? { top: insets.top + SPACING.xs }
+          : getStackOffsets(segments, insets, isLargeText),
       ]}
     >
-      {children}
+      <View style={styles.column}>{children}</View>
     </View>
   );
 }
@@ -65,29 +93,32 @@ interface ToastProps {
 }
 
 export function Toast({ kind, message, onUndo, onDismiss }: ToastProps) {
+  const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
   return (
     <Animated.View
       entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
       exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+      style={[styles.toast, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
-      <Card style={styles.card}>
-        <Touchable
-          aria-label={message}
-          accessibilityHint="Dismisses this message"
-          onPress={onDismiss}
-          style={styles.message}
-        >
-          {!isLargeText && <Icon {...ICONS_BY_KIND[kind]} size={22} />}
-          <AppText
-            variant={isLargeText ? 'captionStrong' : 'control'}
-            maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
-          >
-            {message}
+      <Touchable
+        aria-label={message}
+        accessibilityHint="Dismisses this message"
+        onPress={onDismiss}
+        style={styles.message}
+      >
+        {!isLargeText && <Icon {...ICONS_BY_KIND[kind]} size={22} />}
+        <AppText variant="control" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
+          {message}
+        </AppText>
+      </Touchable>
+      {onUndo && (
+        <Touchable aria-label="Undo" onPress={onUndo} style={styles.undoButton}>
+          <AppText variant="control" color="accent" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
+            Undo
           </AppText>
         </Touchable>
-        {onUndo && <Button variant="text" label="Undo" onPress={onUndo} />}
-      </Card>
+      )}
     </Animated.View>
   );
 }
@@ -97,10 +128,26 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: PAGE_GUTTER,
     end: PAGE_GUTTER,
-    gap: SPACING.xs,
+    flexDirection: 'row',
     pointerEvents: 'box-none',
   },
-  belowHeader: { marginTop: HEADER_HEIGHT },
-  card: { flexDirection: 'row', paddingVertical: SPACING.xs, boxShadow: TOAST_SHADOW },
-  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // As wide as its widest toast.
+  column: { flexShrink: 1, gap: SPACING.xs },
+  toast: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    boxShadow: TOAST_SHADOW,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: ROW_HEIGHT,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
+  undoButton: { justifyContent: 'center', paddingStart: SPACING.xs, paddingEnd: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { clickButton, getControl } from './pageActions';
+import { clickButton, getControl, openTab } from './pageActions';
 import { waitForTransitions } from '../screenStates/stateActions';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -38,6 +38,17 @@ for (const fontScale of [1, 2]) {
     await clickButton(page, 'Detailed log');
 
     await getControl(page, 'button', 'Cancel').click({ trial: true });
+    await expect(getControl(page, 'button', 'Undo')).toBeVisible();
+  });
+
+  test(`the toast leaves Search uncovered at font scale ${fontScale}`, async ({ page }) => {
+    await page.goto(`/?fontScale=${fontScale}`);
+    await clickButton(page, 'Normal');
+    await clickButton(page, 'Skip');
+
+    await openTab(page, 'History');
+
+    await getControl(page, 'button', 'Search').click({ trial: true });
     await expect(getControl(page, 'button', 'Undo')).toBeVisible();
   });
 }

@@ -8,6 +8,7 @@ import { LOGGING_STATES } from './loggingStates';
 import { PRIVACY_STATES } from './privacyStates';
 import { REPORT_STATES } from './reportStates';
 import { NOW, waitForTransitions, type ScreenState } from './stateActions';
+import { TOAST_STATES } from './toastStates';
 import { TRANSFER_STATES } from './transferStates';
 import { TREND_STATES } from './trendStates';
 import { getControl } from '../e2e/pageActions';
@@ -23,7 +24,7 @@ export const SCREEN_STATES = {
   ...TRANSFER_STATES,
   ...IMPORT_STATES,
   ...TREND_STATES,
-  ...REPORT_STATES,
+  ...TOAST_STATES,
 };
 
 export async function openScreenState(

@@ -123,6 +123,39 @@ test('Undo stays beside another message', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
+test('a sheet shows one toast at a time', async () => {
+  await renderApp();
+  await pressButton('Normal');
+  await pressButton('Done');
+
+  await pressButton(/^Edit foods/);
+
+  expect(screen.getByText('Foods saved')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('Undo returns above a sheet when the later message expires', async () => {
+  await renderApp();
+  await pressButton('Normal');
+  await pressButton('Done');
+  await pressButton(/^Edit foods/);
+
+  await advanceTime(4000);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('a new Undo replaces an earlier message', async () => {
+  await renderApp();
+  await pressButton('Normal');
+  await pressButton('Done');
+
+  await pressButton('Normal');
+
+  expect(screen.queryByText('Foods saved')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 test('Undo of a delete stays when the second tap of a double tap opens another entry', async () => {
   const entry = buildMovement(TODAY);
   const otherEntry = buildMovement(TODAY, { bristol: 3 });

@@ -36,3 +36,13 @@ export function findMarkerLabelError(label: string): string | null {
     ? `Keep it to ${MAX_MARKER_LABEL_LENGTH} characters. This has ${characterCount}.`
     : null;
 }
+
+/** An unchanged stored day is exempt, so a marker stays editable after a flight west. */
+export function findMarkerDayError(
+  { savedMarker, dayKey }: MarkerDraft,
+  todayKey: DayKey,
+): string | null {
+  return dayKey > todayKey && dayKey !== savedMarker?.dayKey
+    ? 'Pick today or an earlier day'
+    : null;
+}

@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
-import { findMarkerLabelError, type MarkerDraft } from '@/domain/changeMarker';
+import { findMarkerDayError, findMarkerLabelError, type MarkerDraft } from '@/domain/changeMarker';
 import type { DayKey } from '@/domain/days';
 import { collapseWhitespace } from '@/domain/text';
 import { getDayKey } from '@/domain/timestamps';
@@ -46,7 +46,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
   const dispatch = useAppDispatch();
   const { clock, crypto, haptics } = useServices();
   const { formatRelativeDate, formatDayMessage } = useDateFormatter();
-  const dayError = dayKey > useTodayKey() ? 'Pick today or an earlier day' : null;
+  const dayError = findMarkerDayError(draft, useTodayKey());
   const [writeRecords, { isLoading, isError }] = useWriteRecordsMutation();
   const [hasPressedSave, setHasPressedSave] = useState(false);
   const labelError = findMarkerLabelError(label);

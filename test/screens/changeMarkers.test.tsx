@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { setAppState } from '../support/deviceEvents';
 import { buildDiary, repeatDays } from '../support/diaryFactory';
@@ -93,6 +93,18 @@ test('every marker is reachable, also outside the range and without entries', as
   expect(screen).toHavePathname('/change/marker-2025-01-01');
 });
 
+test('a double tap on a marker opens one screen', async () => {
+  await renderTrends({ changeMarkers: [MARKER] });
+  const markerRow = screen.getByRole('button', { name: /^Started psyllium/ });
+
+  fireEvent.press(markerRow);
+  fireEvent.press(markerRow);
+  await flushUpdates();
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/insights');
+});
+
 test('both sides are shown with a caveat', async () => {
   const diary = buildDiary([
     ...repeatDays(7, { types: [7, 7, 7, 4] }),
@@ -144,6 +156,17 @@ test('an edit replaces the marker', async () => {
 
   expect(screen.getByRole('heading', { name: 'Started psyllium husk' })).toBeVisible();
   expect(database.tables.changeMarkers).toHaveLength(1);
+});
+
+test('a marker that is dated tomorrow after a flight west can be renamed', async () => {
+  const marker = buildChangeMarker('2027-01-10', 'Kiwi');
+  const { database } = await renderApp(`/change/${marker.id}`, { changeMarkers: [marker] });
+
+  await pressButton('Edit');
+  await typeText('What changed?', 's');
+  await pressButton('Save');
+
+  expect(database.tables.changeMarkers).toMatchObject([{ dayKey: '2027-01-10', label: 'Kiwis' }]);
 });
 
 test('Undo brings a deleted marker back', async () => {

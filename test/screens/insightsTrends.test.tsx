@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildDiary, repeatDays } from '../support/diaryFactory';
 import { buildDayRecord, buildMovement } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userActions';
+import { flushUpdates, pressButton, pressControl } from '../support/userActions';
 
 async function renderTrends(diary) {
   await renderApp('/insights', diary);
@@ -82,6 +82,17 @@ describe('a day picked with the stepper', () => {
     await pressButton('Open day');
 
     expect(screen).toHavePathname('/day/2027-01-08');
+  });
+
+  test('opens one Day screen on a double tap', async () => {
+    const openButton = screen.getByRole('button', { name: 'Open day' });
+
+    fireEvent.press(openButton);
+    fireEvent.press(openButton);
+    await flushUpdates();
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/insights');
   });
 });
 

@@ -20,7 +20,7 @@ import { SideRates } from './SideBars';
 const FOLDED_MARKER_COUNT = 3;
 
 function openMarker({ id }: ChangeMarker) {
-  router.push({ pathname: '/change/[id]', params: { id } });
+  router.navigate({ pathname: '/change/[id]', params: { id } });
 }
 
 interface MarkersCardProps {

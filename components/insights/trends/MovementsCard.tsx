@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openDay } from '@/components/history/DayHeading';
 import { AddMarkerButton } from '@/components/insights/markers/MarkerSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -53,9 +53,7 @@ function DayDetails({
   const stripLabels = listStripLabels(strips, dayIndex);
   const dayMarkers = markers.filter((marker) => marker.dayKey === dayKey);
   const isLargeText = useIsLargeText();
-  const openButton = (
-    <Button variant="pill" label="Open day" onPress={() => router.push(`/day/${dayKey}`)} />
-  );
+  const openButton = <Button variant="pill" label="Open day" onPress={() => openDay(dayKey)} />;
   return (
     <>
       <Stepper

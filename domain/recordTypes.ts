@@ -115,6 +115,6 @@ export function createEmptyDiary(): Diary {
   return mapRecordNames<Diary>(() => []);
 }
 
-export function isEmptyDiary(diary: Partial<Diary>): boolean {
-  return RECORD_NAMES.every((name) => !diary[name]?.length);
+export function hasRecords(diary: Diary): boolean {
+  return RECORD_NAMES.some((name) => diary[name].length > 0);
 }

@@ -1,5 +1,5 @@
 import type { Repos } from '@/database/types';
-import { isEmptyDiary } from '@/domain/recordTypes';
+import { hasRecords } from '@/domain/recordTypes';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
 import {
   createBackupFile,
@@ -24,13 +24,17 @@ export async function exportDays(repos: Repos, now: Timestamp): Promise<TextFile
   return createDaysFile(await readDiary(repos), getDayKey(now));
 }
 
-export async function exportBackup(repos: Repos, now: Timestamp): Promise<TextFile> {
-  return createBackupFile(await readDiary(repos), await repos.settingsRepo.readSettings(), now);
+/** Returns null if the diary has no record of any type. */
+export async function exportBackup(repos: Repos, now: Timestamp): Promise<TextFile | null> {
+  const diary = await readDiary(repos);
+  return hasRecords(diary)
+    ? createBackupFile(diary, await repos.settingsRepo.readSettings(), now)
+    : null;
 }
 
-export interface BackupPreview {
+interface BackupPreview {
   summary: MergeSummary;
-  isDiaryEmpty: boolean;
+  hasStoredRecords: boolean;
 }
 
 export async function previewBackup(
@@ -39,7 +43,7 @@ export async function previewBackup(
   now: Timestamp,
 ): Promise<BackupPreview> {
   const stored = await readDiary(repos);
-  return { summary: planMerge(stored, file, now).summary, isDiaryEmpty: isEmptyDiary(stored) };
+  return { summary: planMerge(stored, file, now).summary, hasStoredRecords: hasRecords(stored) };
 }
 
 export type ImportRequest =

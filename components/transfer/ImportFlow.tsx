@@ -113,13 +113,17 @@ function FailedStep({ title, message, retryLabel, onRetry }: FailedStepProps) {
 function CompleteStep({ result }: { result: ImportResult }) {
   const closeScreen = useCloseScreen();
   const undoAction = useUndoImport(closeScreen);
+  const { entries, checkins, dayRecords } = result.change.after;
+  const hasWrittenDays = [entries, checkins, dayRecords].some((records) => records?.length);
   return (
     <ImportScreen footer={<Button label="Done" onPress={closeScreen} />}>
       <ImportStatusCard
         icon="checkmark"
         tone="normal"
         title={IMPORT_WORDING[result.kind].complete}
-        message="You’ll find these days in History."
+        message={
+          hasWrittenDays ? 'You’ll find these days in History.' : 'The changes are listed below.'
+        }
       >
         {undoAction && <Button variant="secondary" icon="arrow-undo-outline" {...undoAction} />}
       </ImportStatusCard>

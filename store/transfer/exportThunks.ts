@@ -47,11 +47,10 @@ export function shareCsv(kind: CsvKind, { allowsEmptyFile = false } = {}): Expor
 /** Null shares the backup without a password. */
 export function shareBackup(passwordRequest: PasswordRequest | null): ExportThunk {
   return async (dispatch, _getState, { clock, crypto, database }) => {
-    if (await database.runQuery(isDiaryEmpty)) {
+    const file = await database.runQuery((repos) => exportBackup(repos, clock.getTimestamp()));
+    if (file === null) {
       return 'emptyDiary';
     }
-    const now = clock.getTimestamp();
-    const file = await database.runQuery((repos) => exportBackup(repos, now));
     if (exceedsFileSizeLimit(file.content)) {
       return 'tooLarge';
     }

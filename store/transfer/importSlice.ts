@@ -5,8 +5,9 @@ import type { Resolution } from '@/domain/transfer/csv/comparison';
 import type { CsvDraft } from '@/domain/transfer/csv/csvDraft';
 import type { CsvPreview } from '@/domain/transfer/csv/preview';
 import type { CsvRecords } from '@/domain/transfer/csv/records';
+import type { MergeSummary } from '@/domain/transfer/merge/planMerge';
 import type { FileKind, ImportedDiary } from '@/domain/transfer/types';
-import type { BackupPreview, ImportRequest, ImportResult } from '@/usecases/diaryTransfer';
+import type { ImportRequest, ImportResult } from '@/usecases/diaryTransfer';
 
 export interface MappingStep {
   status: 'mapping';
@@ -26,9 +27,10 @@ export interface CsvPreviewStep {
   resolution: Resolution | null;
 }
 
-export interface BackupPreviewStep extends BackupPreview {
+export interface BackupPreviewStep {
   status: 'backupPreview';
   diary: ImportedDiary;
+  summary: MergeSummary;
   includesPreferences: boolean;
 }
 

@@ -16,7 +16,7 @@ import {
   parseDiaryFile,
 } from '@/domain/transfer/parseDiaryFile';
 import { scaleProgress, type ReportProgress } from '@/domain/transfer/progress';
-import type { FileKind } from '@/domain/transfer/types';
+import type { FileKind, ImportedDiary } from '@/domain/transfer/types';
 import type { Services } from '@/services/types';
 import { readDiary } from '@/usecases/diaryRecords';
 import {
@@ -98,6 +98,17 @@ function runRead(busyStep: ImportStep, readNextStep: ReadNextStep): AppThunk<Pro
   };
 }
 
+async function readBackupPreview(
+  diary: ImportedDiary,
+  { clock, database }: Services,
+): Promise<ImportStep> {
+  const { summary, hasStoredRecords } = await database.runQuery((repos) =>
+    previewBackup(repos, diary, clock.getTimestamp()),
+  );
+  const includesPreferences = !hasStoredRecords && diary.preferences !== null;
+  return { status: 'backupPreview', diary, summary, includesPreferences };
+}
+
 async function readCsvPreview(
   draft: CsvDraft,
   followsMapping: boolean,
@@ -122,7 +133,7 @@ async function readCsvPreview(
 
 function readImportFile(bytes: Uint8Array): AppThunk<Promise<void>> {
   return runRead({ status: 'reading' }, async (services, reportProgress) => {
-    const { clock, database } = services;
+    const { clock } = services;
     const now = clock.getTimestamp();
     await reportProgress(0);
     const parsedFraction = detectFileKind(bytes) === 'csv' ? 0.25 : 1;
@@ -135,11 +146,8 @@ function readImportFile(bytes: Uint8Array): AppThunk<Promise<void>> {
     switch (file.kind) {
       case 'protectedBackup':
         return { status: 'password', backup: file.backup };
-      case 'backup': {
-        const preview = await database.runQuery((repos) => previewBackup(repos, file.diary, now));
-        const includesPreferences = preview.isDiaryEmpty && file.diary.preferences !== null;
-        return { status: 'backupPreview', diary: file.diary, ...preview, includesPreferences };
-      }
+      case 'backup':
+        return readBackupPreview(file.diary, services);
       case 'csv': {
         const draft = await createCsvDraft(
           file.tables,

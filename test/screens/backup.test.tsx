@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMovement } from '../support/factories';
+import {
+  buildChangeMarker,
+  buildFoodTrial,
+  buildMedicine,
+  buildMovement,
+} from '../support/factories';
 import { renderApp, TODAY } from '../support/renderApp';
 import { pressButton, typeText } from '../support/userActions';
 
@@ -85,6 +90,18 @@ test('an empty diary is not backed up', async () => {
 
   expect(screen.getByText(/nothing to back up yet/)).toBeVisible();
   expect(files.shareText).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['medicines', buildMedicine('Senna')],
+  ['changeMarkers', buildChangeMarker(TODAY)],
+  ['foodTrials', buildFoodTrial(TODAY)],
+])('a diary that has only %s is backed up', async (recordName, record) => {
+  const { files } = await renderApp('/settings/backup', { [recordName]: [record] });
+
+  await createPlainBackup();
+
+  expect(JSON.parse(files.shareText.mock.lastCall[0].text)[recordName]).toEqual([record]);
 });
 
 test('a backup of over 50 MB in UTF-8 is refused', async () => {

@@ -6,6 +6,7 @@ import { buildBackupText } from '../support/diaryFiles';
 import {
   buildCheckin,
   buildFoodTrial,
+  buildMedicine,
   buildMovement,
   buildNoPoopEntry,
 } from '../support/factories';
@@ -35,6 +36,15 @@ test('a restored daily reminder is scheduled', async () => {
 
   expect(screen.getByText('Settings from the backup')).toBeVisible();
   expect(services.notifications.listPendingReminders()).toHaveLength(1);
+});
+
+test('a restore that adds no day does not point to History', async () => {
+  const services = await renderApp();
+  await pickFile(services, buildBackupText({ medicines: [buildMedicine('Senna')] }));
+
+  await pressButton('Restore');
+
+  expect(screen.getByText('The changes are listed below.')).toBeVisible();
 });
 
 test('a cancelled picker opens nothing', async () => {

@@ -1,8 +1,6 @@
 import type { DayConflict } from '@/domain/entry';
 
 export const SAVE_ERROR_MESSAGE = 'Could not save, try again';
-export const FILE_ERROR_MESSAGE = 'Could not create the file, try again';
-export const SHARING_UNAVAILABLE_MESSAGE = 'Sharing isn’t available on this phone';
 
 /** Each message follows the name of the day, such as "Today". */
 export const DAY_CONFLICT_MESSAGES: Record<DayConflict['reason'], string> = {

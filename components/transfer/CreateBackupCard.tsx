@@ -7,11 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { Sheet } from '@/components/ui/Sheet';
-import {
-  FILE_ERROR_MESSAGE,
-  SAVE_ERROR_MESSAGE,
-  SHARING_UNAVAILABLE_MESSAGE,
-} from '@/constants/messages';
+import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import { getDayKey } from '@/domain/timestamps';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDevice';
@@ -21,14 +17,13 @@ import { shareBackup } from '@/store/transfer/exportThunks';
 
 import { NewPasswordSheet } from './BackupPassword';
 import { ProgressBar, useProgressPercent } from './ProgressBar';
-import { useFileExport, type ExportOutcome } from './useFileExport';
+import { EXPORT_ERROR_MESSAGES, useFileExport, type ExportOutcome } from './useFileExport';
 
 const ERROR_MESSAGES: Partial<Record<ExportOutcome, string>> = {
+  ...EXPORT_ERROR_MESSAGES,
   emptyDiary: 'Your diary is empty, so there is nothing to back up yet',
   tooLarge:
     'No backup was created: it would be over 50 MB, which is more than Fennel can restore. Export CSV in Settings still gives you every entry.',
-  unavailable: SHARING_UNAVAILABLE_MESSAGE,
-  failed: FILE_ERROR_MESSAGE,
 };
 
 type Step = 'idle' | 'choosing' | 'typingPassword' | 'encrypting' | 'confirming';

@@ -6,7 +6,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { openToast } from '@/store/toastSlice';
 import { shareCsv, type CsvKind } from '@/store/transfer/exportThunks';
 
-import { getExportErrorMessage, useFileExport } from './useFileExport';
+import { EXPORT_ERROR_MESSAGES, useFileExport } from './useFileExport';
 
 const ROW_CONTENTS = {
   entries: { icon: 'share-outline', title: 'Export CSV', description: 'One row for each entry' },
@@ -19,8 +19,8 @@ export function ExportCsvRow({ kind }: { kind: CsvKind }) {
 
   const { isExporting, startExport } = useFileExport((outcome) => {
     setIsWarningOpen(outcome === 'emptyDiary');
-    const message = getExportErrorMessage(outcome);
-    if (message !== null) {
+    const message = EXPORT_ERROR_MESSAGES[outcome];
+    if (message !== undefined) {
       dispatch(openToast({ kind: 'error', message }));
     }
   });

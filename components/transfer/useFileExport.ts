@@ -1,19 +1,15 @@
 import { useState } from 'react';
 
-import { FILE_ERROR_MESSAGE, SHARING_UNAVAILABLE_MESSAGE } from '@/constants/messages';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import type { ExportResult, ExportThunk } from '@/store/transfer/exportThunks';
 
 export type ExportOutcome = ExportResult | 'failed';
 
-/** Returns null unless `outcome` is a failure to create or to share the file. */
-export function getExportErrorMessage(outcome: ExportOutcome): string | null {
-  if (outcome === 'unavailable') {
-    return SHARING_UNAVAILABLE_MESSAGE;
-  }
-  return outcome === 'failed' ? FILE_ERROR_MESSAGE : null;
-}
+export const EXPORT_ERROR_MESSAGES: Partial<Record<ExportOutcome, string>> = {
+  unavailable: 'Sharing isn’t available on this phone',
+  failed: 'Could not create the file, try again',
+};
 
 /** Runs one export at a time. `onSettled` receives its result, or `failed` if it rejects. */
 export function useFileExport(onSettled: (outcome: ExportOutcome) => void) {

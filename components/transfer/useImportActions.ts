@@ -12,7 +12,6 @@ import type { ImportResult } from '@/usecases/diaryTransfer';
 export const IMPORT_WORDING = {
   csv: {
     title: 'Import a CSV',
-    action: 'Import',
     busy: 'Importing',
     complete: 'Import complete',
     failed: 'Nothing was imported.',
@@ -21,7 +20,6 @@ export const IMPORT_WORDING = {
   },
   backup: {
     title: 'Restore a backup',
-    action: 'Restore',
     busy: 'Restoring',
     complete: 'Restore complete',
     failed: 'Nothing was restored.',

@@ -132,6 +132,12 @@ test.each([{ memoryKiB: 19_457 }, { passCount: 3 }, { laneCount: 2 }, { name: 'a
   },
 );
 
+test('an envelope of a higher version asks for an update', () => {
+  expect(() => parseProtectedBackup({ ...readEnvelope(), version: 2 })).toThrow(
+    'made by a newer Fennel',
+  );
+});
+
 test('the envelope of the largest backup is within the limit of a picked file', async () => {
   const text = await encryptBackup(
     crypto,

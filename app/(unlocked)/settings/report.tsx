@@ -4,7 +4,7 @@ import { DEFAULT_RANGE_DAY_COUNT, RangeSelector } from '@/components/insights/Ra
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { ReportForm } from '@/components/report/ReportForm';
-import { getExportErrorMessage, useFileExport } from '@/components/transfer/useFileExport';
+import { EXPORT_ERROR_MESSAGES, useFileExport } from '@/components/transfer/useFileExport';
 import { Button } from '@/components/ui/Button';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { REPORT_DAY_COUNTS, type ReportSwitches } from '@/domain/report/report';
@@ -26,7 +26,7 @@ export default function ReportRoute() {
   const query = useGetReportContentsQuery({ todayKey, dayCount });
   const contents = query.isError ? undefined : query.data;
   const { isExporting, startExport } = useFileExport((outcome) =>
-    setErrorMessage(getExportErrorMessage(outcome)),
+    setErrorMessage(EXPORT_ERROR_MESSAGES[outcome] ?? null),
   );
 
   function startSharing() {

@@ -10,6 +10,7 @@ import {
   type Settings,
 } from '@/domain/settings';
 import { getDayKey, type Timestamp } from '@/domain/timestamps';
+import { InvalidFileError } from '@/domain/transfer/invalidFile';
 import type { TextFile } from '@/domain/transfer/types';
 
 export const BACKUP_FORMAT = 'fennel-backup';
@@ -31,6 +32,15 @@ export const preferencesSchema = v.message(
 );
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
+
+/** Throws an `InvalidFileError` if `json.version` exceeds `supportedVersion`. */
+export function checkFormatVersion(json: unknown, supportedVersion: number): void {
+  if (v.is(v.object({ version: v.pipe(v.number(), v.gtValue(supportedVersion)) }), json)) {
+    throw new InvalidFileError(
+      'This backup was made by a newer Fennel. Update the app to restore it.',
+    );
+  }
+}
 
 export function pickPreferences(settings: Settings): Preferences {
   return v.parse(preferencesSchema, settings);

@@ -6,12 +6,17 @@ import { mapRecordNames, RECORD_NAMES, RECORD_TYPES } from '@/domain/recordTypes
 import type { TimeZone } from '@/domain/timestamps';
 import { forEachInBatches, type ReportProgress } from '@/domain/transfer/progress';
 
-import { BACKUP_FORMAT, BACKUP_VERSION, preferencesSchema } from './backupFormat';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  checkFormatVersion,
+  preferencesSchema,
+} from './backupFormat';
 import { InvalidFileError, validateRecord } from '../invalidFile';
 import type { ImportedDiary, ImportedRecords } from '../types';
 
 const formatSchema = v.object({ format: v.literal(BACKUP_FORMAT) });
-const newerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)) });
+
 const NOT_A_BACKUP_MESSAGE = 'This file isn’t a Fennel backup.';
 const DAMAGED_MESSAGE = 'The file is damaged. Try another copy of it.';
 
@@ -62,11 +67,7 @@ export async function parseBackup(
   if (!v.is(formatSchema, json)) {
     throw new InvalidFileError(NOT_A_BACKUP_MESSAGE);
   }
-  if (v.is(newerVersionSchema, json)) {
-    throw new InvalidFileError(
-      'This backup was made by a newer Fennel. Update the app to restore it.',
-    );
-  }
+  checkFormatVersion(json, BACKUP_VERSION);
 
   const backup = validateRecord(backupSchema, json, 'Backup');
   const lists = mapRecordNames<Record<RecordName, unknown[]>>((name) =>

@@ -4,6 +4,8 @@ import * as v from 'valibot';
 import { countCharacters } from '@/domain/text';
 import { InvalidFileError } from '@/domain/transfer/invalidFile';
 
+import { checkFormatVersion } from './backupFormat';
+
 const PROTECTED_BACKUP_FORMAT = 'fennel-protected-backup';
 const PROTECTED_BACKUP_VERSION = 1;
 const MIN_PASSWORD_LENGTH = 8;
@@ -34,9 +36,6 @@ export interface ProtectedBackup {
 }
 
 const formatSchema = v.object({ format: v.literal(PROTECTED_BACKUP_FORMAT) });
-const newerVersionSchema = v.object({
-  version: v.pipe(v.number(), v.gtValue(PROTECTED_BACKUP_VERSION)),
-});
 
 const bytesSchema = v.pipe(
   v.string(),
@@ -82,11 +81,7 @@ export function parseProtectedBackup(json: unknown): ProtectedBackup | null {
   if (!v.is(formatSchema, json)) {
     return null;
   }
-  if (v.is(newerVersionSchema, json)) {
-    throw new InvalidFileError(
-      'This backup was made by a newer Fennel. Update the app to restore it.',
-    );
-  }
+  checkFormatVersion(json, PROTECTED_BACKUP_VERSION);
   const result = v.safeParse(envelopeSchema, json, { abortEarly: true });
   if (!result.success) {
     throw new InvalidFileError(

@@ -1,11 +1,11 @@
-import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
 
 import { shiftDayKey } from '@/domain/days';
 
 import { clickControl, importCsv, suspendDatabase, type ScreenState } from './stateActions';
 import { pickFile } from '../e2e/pageActions';
+import { buildBackupText, readFixture } from '../support/diaryFiles';
+import { buildFoodTrial } from '../support/factories';
 
 const BACKUP_URL = '/settings/backup';
 const FLARE_URL = `${BACKUP_URL}?sampleDayCount=30&sampleProfile=flare`;
@@ -31,9 +31,8 @@ const importTypedWords = importCsv(`When,Category,Stool type,Notes,Foods,Mood,Pl
 05/04/2026,stool,5-6,Cramps all morning,spicy,low,work
 05/04/2026,meal,,,soup,,work`);
 
-function restoreFixture(name: string) {
-  return (page: Page) =>
-    pickFile(page, 'Restore a backup', readFileSync(`test/fixtures/${name}`, 'utf8'));
+function restoreBackup(content: string) {
+  return (page: Page) => pickFile(page, 'Restore a backup', content);
 }
 
 export const IMPORT_STATES: Record<string, ScreenState> = {
@@ -94,6 +93,11 @@ export const IMPORT_STATES: Record<string, ScreenState> = {
     steps: [importSpreadsheet, 'Import', 'Done', importSpreadsheet],
     expectedText: 'Nothing new',
   },
+  'import-inconsistent-foods': {
+    url: BACKUP_URL,
+    steps: [importCsv(readFixture('export-v2.csv').replace('spicy;', ''))],
+    expectedText: 'list different foods',
+  },
   'import-progress': {
     url: BACKUP_URL,
     steps: [
@@ -121,12 +125,17 @@ export const IMPORT_STATES: Record<string, ScreenState> = {
   },
   'restore-preview': {
     url: FLARE_URL,
-    steps: [restoreFixture('backup-v2.json')],
+    steps: [restoreBackup(readFixture('backup-v2.json'))],
     expectedText: 'Settings from the backup',
+  },
+  'restore-second-trial': {
+    url: `${FLARE_URL}&sampleTrial=running`,
+    steps: [restoreBackup(buildBackupText({ foodTrials: [buildFoodTrial('2027-01-04')] }))],
+    expectedText: '1 food test arrives stopped',
   },
   'restore-password': {
     url: BACKUP_URL,
-    steps: [restoreFixture('protected-backup-v1.json')],
+    steps: [restoreBackup(readFixture('protected-backup-v1.json'))],
     expectedText: 'This backup has a password',
   },
 };

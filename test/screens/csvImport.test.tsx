@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildMovement } from '../support/factories';
+import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
+
+import { NOW } from '../support/diaryFiles';
+import { buildCheckin, buildMovement } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { pickFile } from '../support/transferActions';
 import { flushUpdates, pressButton, pressControl } from '../support/userActions';
@@ -100,6 +103,17 @@ test('Done closes a file with nothing new, also after its columns were checked',
   await pressButton('Done');
 
   expect(screen).toHavePathname('/settings/backup');
+});
+
+test('a food that was removed from only one exported row of its day is explained', async () => {
+  const diary = {
+    entries: [buildMovement(YESTERDAY), buildMovement(YESTERDAY)],
+    checkins: [buildCheckin(YESTERDAY, ['spicy', 'dairy'])],
+  };
+
+  await pickCsv(createCsvFile(diary, NOW).content.replace('spicy;dairy', 'spicy'), diary);
+
+  expect(screen.getByText('The rows of Jan 8, 2027 list different foods')).toBeVisible();
 });
 
 describe('a day that differs', () => {

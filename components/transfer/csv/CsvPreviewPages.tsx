@@ -14,8 +14,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { RowContent } from '@/components/ui/RowContent';
-import type { DayRange } from '@/domain/days';
+import type { DayKey, DayRange } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
 import { isMovement, isNoPoopEntry } from '@/domain/entry';
 import { RECORD_NAMES } from '@/domain/recordTypes';
@@ -111,6 +112,27 @@ function FirstDayCard({ day, isFirst }: { day: DiaryDay; isFirst: boolean }) {
   );
 }
 
+function InconsistentFoodsNotice({
+  dayKeys: [firstDayKey, ...otherDayKeys],
+}: {
+  dayKeys: DayKey[];
+}) {
+  const { formatDate } = useDateFormatter();
+  if (firstDayKey === undefined) {
+    return null;
+  }
+  const otherDays =
+    otherDayKeys.length > 0 ? ` and ${formatCount(otherDayKeys.length, 'other day')}` : '';
+  return (
+    <Notice
+      icon="restaurant-outline"
+      tone="noPoop"
+      title={`The rows of ${formatDate(firstDayKey, 'shortWithYear')}${otherDays} list different foods`}
+      message="A day gets the foods of all its rows. To take a food out, remove it from every row of that day and import the file again."
+    />
+  );
+}
+
 function DecisionsCard({ step }: PageProps) {
   const dispatch = useAppDispatch();
   const { draft, records, preview, resolution } = step;
@@ -182,6 +204,7 @@ function SummaryPage({ step }: PageProps) {
       ) : (
         <ImportStatusCard {...(preview.range ? NO_CHANGES_STATUS : NO_ROWS_STATUS)} />
       )}
+      <InconsistentFoodsNotice dayKeys={records.inconsistentFoodDayKeys} />
       {firstDay && <FirstDayCard day={firstDay} isFirst />}
       <DecisionsCard step={step} />
       {!needsChoice && !onlyAdds && <ChangeSummary summary={summary} kind="csv" phase="planned" />}

@@ -18,6 +18,8 @@ import type { RowDetails, RowFoods } from './rowValues';
 /** What one row says about its day rather than about an entry. */
 interface RowDayContent {
   foods: RowFoods;
+  /** True for a row that Fennel exported, which repeats all the foods of its day. */
+  isExported: boolean;
   bloating: Severity | undefined;
   /** A no-poop entry has no symptoms, so those of its row go to the day record. */
   noPoopDetails: RowDetails | null;
@@ -28,6 +30,8 @@ interface CollectedDay {
   record: DayRecord;
   /** Null if the day has no check-in. */
   tags: Set<FoodTagId> | null;
+  /** The lowest number of tags on an exported row of the day. */
+  minExportedTagCount: number;
   noteLines: Set<string>;
   foodNames: Set<string>;
   /** An upper bound of the length of the day's note. */
@@ -74,6 +78,7 @@ export function createDayCollector(now: Timestamp) {
     const day = days.get(dayKey) ?? {
       record: createEmptyDayRecord(dayKey, limitTimestamp(occurredAt, now)),
       tags: null,
+      minExportedTagCount: Infinity,
       noteLines: new Set(),
       foodNames: new Set(),
       noteLength: FOODS_PREFIX.length,
@@ -84,7 +89,7 @@ export function createDayCollector(now: Timestamp) {
 
   function addRow(
     occurredAt: Timestamp,
-    { foods, bloating, noPoopDetails, note }: RowDayContent,
+    { foods, isExported, bloating, noPoopDetails, note }: RowDayContent,
   ): void {
     const day = getOrCreateDay(occurredAt);
     const { record } = day;
@@ -100,6 +105,9 @@ export function createDayCollector(now: Timestamp) {
     if (foods.isCheckin) {
       day.tags = new Set([...(day.tags ?? []), ...foods.tags]);
     }
+    if (isExported) {
+      day.minExportedTagCount = Math.min(day.minExportedTagCount, new Set(foods.tags).size);
+    }
   }
 
   function listCheckins(): DietCheckin[] {
@@ -112,5 +120,12 @@ export function createDayCollector(now: Timestamp) {
     return [...days.values()].map(createDayRecord).filter((record) => !isEmptyDayRecord(record));
   }
 
-  return { addRow, listCheckins, listDayRecords };
+  function listInconsistentFoodDayKeys(): DayKey[] {
+    return [...days.values()]
+      .filter(({ tags, minExportedTagCount }) => tags !== null && tags.size > minExportedTagCount)
+      .map(({ record }) => record.dayKey)
+      .sort();
+  }
+
+  return { addRow, listCheckins, listDayRecords, listInconsistentFoodDayKeys };
 }

@@ -1,4 +1,5 @@
 import type { DayRecord } from '@/domain/dayRecord';
+import type { DayKey } from '@/domain/days';
 import type { DietCheckin } from '@/domain/diet';
 import {
   createNoPoopEntry,
@@ -43,6 +44,11 @@ export interface CsvRecords {
   entries: Entry[];
   checkins: DietCheckin[];
   dayRecords: DayRecord[];
+  /**
+   * The days of an edited export on which a row lacks a food that another has, oldest first. The
+   * food was either added to one row or removed from the other, and the check-in keeps it.
+   */
+  inconsistentFoodDayKeys: DayKey[];
   /** The details that the file has a column for. An import leaves an entry's other details alone. */
   statedFields: (keyof Entry)[];
   /** The rows that the filter drops come last, so that they do not bury the others. */
@@ -116,6 +122,8 @@ export async function readCsvRecords(
   reportProgress: ReportProgress,
 ): Promise<CsvRecords> {
   const isExport = isFennelExport(mapping);
+  // A row without an id was added to the export by hand.
+  const isExportedRow = ({ cells }: MappedRow) => isExport && cells.id !== undefined;
   const { readRowTime, readAuditTime } = createTimeReader(mapping, values, context);
   const reader = createValueReader(mapping, values);
   const { readStatedId, deriveId } = createIdSource(mapping);
@@ -172,6 +180,7 @@ export async function readCsvRecords(
 
     days.addRow(time.timestamp, {
       foods,
+      isExported: isExportedRow(row),
       bloating,
       noPoopDetails: stool?.bristol === null ? details : null,
       note: stool && isNoteTooLong ? notes : '',
@@ -185,15 +194,12 @@ export async function readCsvRecords(
     }
   }
 
-  function rejectRow(
-    { source, cells }: MappedRow,
-    { reason, isDamage, isFiltered }: RowRejection,
-  ): void {
-    // A row without an id was added to the export by hand.
-    if (isExport && isDamage && cells.id !== undefined) {
-      throw new InvalidFileError(`Row ${source.number}: ${reason}`);
+  function rejectRow(row: MappedRow, { reason, isDamage, isFiltered }: RowRejection): void {
+    const rowNumber = row.source.number;
+    if (isDamage && isExportedRow(row)) {
+      throw new InvalidFileError(`Row ${rowNumber}: ${reason}`);
     }
-    (isFiltered ? filteredRows : leftOutRows).push({ rowNumber: source.number, reason });
+    (isFiltered ? filteredRows : leftOutRows).push({ rowNumber, reason });
   }
 
   if (isExport) {
@@ -216,6 +222,7 @@ export async function readCsvRecords(
     entries,
     checkins: days.listCheckins(),
     dayRecords: days.listDayRecords(),
+    inconsistentFoodDayKeys: days.listInconsistentFoodDayKeys(),
     statedFields: FIELDS.filter((field) => mapping.columnIndexes[field] !== undefined).flatMap(
       (field) => ENTRY_FIELDS_BY_FIELD[field] ?? [],
     ),

@@ -1,8 +1,10 @@
 import { parse, unparse } from 'papaparse';
 
+import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
 import { LEFT_OUT } from '@/domain/transfer/csv/valueMapping';
 
-import { readCsv, readCsvEntries, readFixture } from '../../support/diaryFiles';
+import { NOW, readCsv, readCsvEntries, readFixture } from '../../support/diaryFiles';
+import { buildCheckin, buildMovement } from '../../support/factories';
 
 async function readCheckins(content: string) {
   return (await readCsv(content)).checkins.map(({ dayKey, tags }) => [dayKey, tags]);
@@ -207,4 +209,43 @@ describe('foods', () => {
       checkins: [{ tags: ['dairy'] }],
     });
   });
+});
+
+describe('the foods of an export with two rows on a day', () => {
+  const dayKey = '2027-01-05';
+  const { content } = createCsvFile(
+    {
+      entries: [buildMovement(dayKey), buildMovement(dayKey)],
+      checkins: [buildCheckin(dayKey, ['spicy', 'dairy'])],
+    },
+    NOW,
+  );
+
+  test.each([
+    ['lacks a food', 'spicy'],
+    ['lacks every food', ''],
+    ['has one more food', 'spicy;dairy;fried'],
+    ['has another food', 'spicy;fried'],
+  ])('are inconsistent if one row %s', async (_name, tags) => {
+    const { inconsistentFoodDayKeys } = await readCsv(content.replace('spicy;dairy', tags));
+
+    expect(inconsistentFoodDayKeys).toEqual([dayKey]);
+  });
+
+  test.each([
+    ['both rows lack a food', content.replaceAll('spicy;dairy', 'spicy')],
+    ['one row has another order', content.replace('spicy;dairy', 'Dairy;Spicy')],
+    ['a row without foods is added by hand', `${content},,${dayKey} 19:00,,6\r\n`],
+  ])('are consistent if %s', async (_name, editedContent) => {
+    expect(await readCsv(editedContent)).toMatchObject({
+      inconsistentFoodDayKeys: [],
+      leftOutRows: [],
+    });
+  });
+});
+
+test('the rows of a day in a spreadsheet can each have their own foods', async () => {
+  const records = await readCsv('date,type,foods\n2026-03-25,4,dairy\n2026-03-25,5,spicy');
+
+  expect(records.inconsistentFoodDayKeys).toEqual([]);
 });

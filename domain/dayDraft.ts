@@ -84,10 +84,9 @@ export function addTypedMedicine(
     return { ...draft, medicineName: null };
   }
   const existing = findMedicineByName(listDraftMedicines(draft, storedMedicines), name);
-  const medicine = {
-    id: newFields.id,
-    name,
-    ...existing,
+  const medicine: Medicine = {
+    id: existing?.id ?? newFields.id,
+    name: existing?.name ?? name,
     archived: false,
     updatedAt: newFields.updatedAt,
   };

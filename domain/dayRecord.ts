@@ -59,5 +59,5 @@ export function appendDayNote(record: DayRecord, text: string, now: Timestamp): 
 
 /** Returns `factors` with `factor` added or removed, in display order. */
 export function toggleFactor(factors: readonly DayFactor[], factor: DayFactor): DayFactor[] {
-  return DAY_FACTORS.filter((id) => factors.includes(id) !== (id === factor));
+  return DAY_FACTORS.filter((id) => (id === factor ? !factors.includes(id) : factors.includes(id)));
 }

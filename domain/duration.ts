@@ -1,8 +1,5 @@
 import { SECONDS_PER_MINUTE } from './timestamps';
 
-/** The limit of the toilet timer. */
-export const MAX_DURATION_SEC = 3600;
-
 /** The typed text of the form's two duration fields. */
 export interface DurationInput {
   minutes: string;
@@ -14,14 +11,19 @@ export const MAX_DURATION_PARTS = { minutes: 180, seconds: 59 };
 /** A number pad types these in Arabic and Persian. The low four bits of each are its value. */
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
+export function splitDuration(durationSec: number): { minutes: number; seconds: number } {
+  return {
+    minutes: Math.floor(durationSec / SECONDS_PER_MINUTE),
+    seconds: durationSec % SECONDS_PER_MINUTE,
+  };
+}
+
 export function createDurationInput(durationSec: number | null): DurationInput {
   if (durationSec === null) {
     return { minutes: '', seconds: '' };
   }
-  return {
-    minutes: String(Math.floor(durationSec / SECONDS_PER_MINUTE)),
-    seconds: String(durationSec % SECONDS_PER_MINUTE),
-  };
+  const { minutes, seconds } = splitDuration(durationSec);
+  return { minutes: String(minutes), seconds: String(seconds) };
 }
 
 /** Returns 0 for a blank part, and null unless it is an integer within `MAX_DURATION_PARTS`. */
@@ -44,8 +46,7 @@ export function parseDuration(input: DurationInput): number | null | 'invalid' {
 
 /** Returns "45 s", "6 min" or "4 min 32 s". */
 export function formatDuration(durationSec: number): string {
-  const minutes = Math.floor(durationSec / SECONDS_PER_MINUTE);
-  const seconds = durationSec % SECONDS_PER_MINUTE;
+  const { minutes, seconds } = splitDuration(durationSec);
   if (minutes === 0) {
     return `${seconds} s`;
   }

@@ -75,7 +75,7 @@ function hasFutureTime(draft: EntryDraft, now: Timestamp): boolean {
 }
 
 /** Returns the message that explains why `draft` cannot be saved, or null if it can. */
-export function validateEntryDraft(draft: EntryDraft, now: Timestamp): string | null {
+export function findEntryDraftError(draft: EntryDraft, now: Timestamp): string | null {
   if (hasFutureTime(draft, now)) {
     return `That ${hasKnownTime(draft.entry) ? 'time' : 'day'} is in the future. Choose an earlier one.`;
   }

@@ -1,6 +1,7 @@
 import { DAY_FACTOR_LABELS, type DayRecord } from './dayRecord';
 import { formatDuration } from './duration';
 import {
+  isMovement,
   STOOL_COLOR_LABELS,
   type BloodAmount,
   type BristolType,
@@ -43,19 +44,20 @@ export function formatBristolType(bristol: BristolType): string {
 }
 
 export function formatEntryTitle(entry: Entry): string {
-  return entry.kind === 'no_poop' ? 'No poop' : formatBristolType(entry.bristol);
+  return isMovement(entry) ? formatBristolType(entry.bristol) : 'No poop';
 }
 
-/** Returns a phrase such as "Mild pain", or false if the symptom is absent. */
+/** Returns a phrase such as "Mild pain". */
+export function formatSeverityPhrase(severity: Severity, symptomLabel: string): string {
+  return `${SEVERITY_LABELS[severity]} ${symptomLabel.toLowerCase()}`;
+}
+
+/** Returns false if the symptom is absent. */
 function formatGradedSymptom(
   id: keyof typeof SYMPTOM_LABELS,
   severity: Severity | null,
 ): string | false {
-  return (
-    severity !== null &&
-    severity > 0 &&
-    `${SEVERITY_LABELS[severity]} ${SYMPTOM_LABELS[id].toLowerCase()}`
-  );
+  return severity !== null && severity > 0 && formatSeverityPhrase(severity, SYMPTOM_LABELS[id]);
 }
 
 function formatFlagSymptom(id: (typeof FLAG_SYMPTOM_IDS)[number], entry: Entry): string | false {

@@ -1,4 +1,4 @@
-import { countCharacters, foldText } from './text';
+import { exceedsCharacterCount, foldText } from './text';
 import type { Timestamp } from './timestamps';
 
 export const MAX_MEDICINE_NAME_LENGTH = 40;
@@ -39,7 +39,7 @@ export function normalizeMedicineName(text: string): string {
 }
 
 export function isOverlongMedicineName(text: string): boolean {
-  return countCharacters(normalizeMedicineName(text)) > MAX_MEDICINE_NAME_LENGTH;
+  return exceedsCharacterCount(normalizeMedicineName(text), MAX_MEDICINE_NAME_LENGTH);
 }
 
 /** Returns the message that refuses `text` as a name beside `otherMedicines`, or null if it is valid. */

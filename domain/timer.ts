@@ -1,6 +1,8 @@
-import { MAX_DURATION_SEC } from './duration';
+import { splitDuration } from './duration';
 import type { TimerThresholdMin } from './settings';
 import { getEpochMs, MS_PER_SECOND, SECONDS_PER_MINUTE, type Timestamp } from './timestamps';
+
+const MAX_ELAPSED_SEC = 3600;
 
 export interface TimerSession {
   startedAt: Timestamp;
@@ -20,7 +22,7 @@ export function getElapsedSec(session: TimerSession | null, nowMs: number): numb
   }
   const endMs = session.stoppedAt === null ? nowMs : getEpochMs(session.stoppedAt);
   const elapsedSec = Math.floor((endMs - getEpochMs(session.startedAt)) / MS_PER_SECOND);
-  return Math.min(Math.max(elapsedSec, 0), MAX_DURATION_SEC);
+  return Math.min(Math.max(elapsedSec, 0), MAX_ELAPSED_SEC);
 }
 
 /** `overdue` is a running timer that has reached the reminder threshold. */
@@ -33,7 +35,7 @@ export function getTimerPhase(
     return 'idle';
   }
   const elapsedSec = getElapsedSec(session, nowMs);
-  if (elapsedSec === MAX_DURATION_SEC) {
+  if (elapsedSec === MAX_ELAPSED_SEC) {
     return 'autoStopped';
   }
   if (!session.running) {
@@ -44,7 +46,6 @@ export function getTimerPhase(
 
 /** Returns `mm:ss`. */
 export function formatElapsedTime(elapsedSec: number): string {
-  return [Math.floor(elapsedSec / SECONDS_PER_MINUTE), elapsedSec % SECONDS_PER_MINUTE]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
+  const { minutes, seconds } = splitDuration(elapsedSec);
+  return [minutes, seconds].map((value) => String(value).padStart(2, '0')).join(':');
 }

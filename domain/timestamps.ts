@@ -48,9 +48,13 @@ export function resolveLocalDateTime(localDateTime: LocalDateTime, timeZone: Tim
   return localDateTime + formatUtcOffset(timeZone.getUtcOffset(estimatedEpochMs));
 }
 
+export function getLocalNoon(dayKey: DayKey): LocalDateTime {
+  return `${dayKey}T12:00:00`;
+}
+
 /** Returns `now` if `dayKey` is the current day, and local noon of `dayKey` otherwise. */
 export function getTimestampForDay(dayKey: DayKey, now: Timestamp, timeZone: TimeZone): Timestamp {
-  return dayKey === getDayKey(now) ? now : resolveLocalDateTime(`${dayKey}T12:00:00`, timeZone);
+  return dayKey === getDayKey(now) ? now : resolveLocalDateTime(getLocalNoon(dayKey), timeZone);
 }
 
 function hasOffsetOfZone(timestamp: Timestamp, timeZone: TimeZone): boolean {

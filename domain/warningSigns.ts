@@ -1,6 +1,6 @@
 import { hasWarningSign, SEVERE_PAIN } from './abnormality';
 import type { DayRecord } from './dayRecord';
-import { createTrailingRange, DAYS_PER_WEEK, shiftDayKey, type DayKey } from './days';
+import { createTrailingRange, DAYS_PER_WEEK, isInRange, shiftDayKey, type DayKey } from './days';
 import { getDay, groupByDay, type DiaryDay } from './diaryDay';
 import type { Entry } from './entry';
 
@@ -82,11 +82,11 @@ export function findDraftWarning(
   const otherEntries = weekDays
     .flatMap((day) => day.entries)
     .filter(({ id }) => id !== entries[0]?.id);
-  const { firstDayKey } = createTrailingRange(todayKey, DAYS_PER_WEEK);
+  const weekRange = createTrailingRange(todayKey, DAYS_PER_WEEK);
   // groupByDay keeps the last record of a day, so the draft replaces the stored one.
   const daysWithDraft = groupByDay({
     entries: [...otherEntries, ...entries],
     dayRecords: [...weekDays.flatMap((day) => day.dayRecord ?? []), ...dayRecords],
-  }).filter(({ dayKey }) => dayKey >= firstDayKey && dayKey <= todayKey);
+  }).filter(({ dayKey }) => isInRange(dayKey, weekRange));
   return findBleedingWarning(daysWithDraft, todayKey) ?? SINGLE_SIGN_WARNING;
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { MarkerDraft } from '@/domain/changeMarker';
-import type { DayDraft } from '@/domain/dayDraft';
+import { createDayDraft, type DayDraft } from '@/domain/dayDraft';
 import type { DayKey } from '@/domain/days';
 import type { FoodTagId } from '@/domain/diet';
 import type { EntryDraft } from '@/domain/entryDraft';
@@ -55,6 +55,9 @@ export const draftSlice = createSlice({
     closeSheet(state, { payload: name }: PayloadAction<keyof SheetDrafts>) {
       delete state.sheets[name];
     },
+    openDaySheet({ sheets }, { payload: dayKey }: PayloadAction<DayKey>) {
+      sheets.daySheet = createDayDraft(dayKey);
+    },
     /** A diet sheet with unsaved ticks stays as it is. */
     openDietSheet({ sheets }, { payload: dayKey }: PayloadAction<DayKey>) {
       if (!sheets.dietSheet?.tags) {
@@ -75,6 +78,7 @@ export const {
   closeForm,
   setSheetDraft,
   closeSheet,
+  openDaySheet,
   openDietSheet,
 } = draftSlice.actions;
 export const { selectOpenFormHref, selectHasOpenSheet } = draftSlice.selectors;

@@ -1,5 +1,5 @@
 import type { MarkerComparison } from '@/domain/insights/markerComparison';
-import { findMarkerComparison, type MarkerRequest } from '@/usecases/markerReads';
+import { readMarkerComparisonById, type MarkerRequest } from '@/usecases/markerReads';
 import type { PeriodRequest } from '@/usecases/periodReads';
 import { readTrends, type Trends } from '@/usecases/trendReads';
 
@@ -9,7 +9,7 @@ const trendsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getTrends: build.query<Trends, PeriodRequest>(defineDiaryQuery(readTrends)),
     getMarkerComparison: build.query<MarkerComparison | null, MarkerRequest>(
-      defineDiaryQuery(findMarkerComparison),
+      defineDiaryQuery(readMarkerComparisonById),
     ),
   }),
 });

@@ -18,7 +18,7 @@ import { computeTrialResult, type TrialResult } from '@/domain/trial/trialResult
 import { readDays } from './dayReads';
 import { writeRecords } from './diaryRecords';
 
-export interface EndedTrial {
+interface EndedTrial {
   trial: FoodTrial;
   result: TrialResult;
 }

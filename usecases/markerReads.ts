@@ -31,7 +31,7 @@ export async function readMarkerComparison(
 }
 
 /** Returns null if the diary has no marker with `markerId`. */
-export async function findMarkerComparison(
+export async function readMarkerComparisonById(
   repos: Repos,
   { markerId, todayKey }: MarkerRequest,
 ): Promise<MarkerComparison | null> {

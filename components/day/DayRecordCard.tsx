@@ -8,13 +8,12 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChoiceChip';
 import type { IconName } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/layout';
-import { createDayDraft } from '@/domain/dayDraft';
 import { DAY_FACTOR_LABELS, type DayFactor, type DayRecord } from '@/domain/dayRecord';
 import { SEVERITIES } from '@/domain/entry';
 import { SEVERITY_LABELS } from '@/domain/entryLabels';
 import { DAY_SYMPTOM_IDS, SYMPTOM_LABELS } from '@/domain/symptoms';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { setSheetDraft } from '@/store/draftSlice';
+import { openDaySheet } from '@/store/draftSlice';
 
 import { DAY_RECORD_TITLE, useMedicineNames } from './DayRecordRow';
 
@@ -45,7 +44,7 @@ export function DayRecordCard({ dayRecord }: { dayRecord: DayRecord }) {
           variant="text"
           label="Edit"
           aria-label="Edit symptoms and note"
-          onPress={() => dispatch(setSheetDraft({ daySheet: createDayDraft(dayKey) }))}
+          onPress={() => dispatch(openDaySheet(dayKey))}
           style={styles.editButton}
         />
       }

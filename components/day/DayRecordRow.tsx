@@ -5,11 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
-import { createDayDraft } from '@/domain/dayDraft';
 import type { DayRecord } from '@/domain/dayRecord';
 import type { DayKey } from '@/domain/days';
 import { listDayRecordLabels } from '@/domain/entryLabels';
-import { sortMedicines } from '@/domain/medicine';
+import { listMedicineNames } from '@/domain/medicine';
 import { DAY_SYMPTOM_IDS, SYMPTOM_LABELS } from '@/domain/symptoms';
 import { collapseWhitespace } from '@/domain/text';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -17,7 +16,7 @@ import { useDateFormatter } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectDataOnly } from '@/store/api';
 import { useGetMedicinesQuery } from '@/store/diaryApi';
-import { setSheetDraft } from '@/store/draftSlice';
+import { openDaySheet } from '@/store/draftSlice';
 
 import { AddRow } from './AddRow';
 
@@ -30,9 +29,7 @@ export function useMedicineNames({ medicineIds }: DayRecord): string[] {
     skip: medicineIds.length === 0,
     selectFromResult: selectDataOnly,
   });
-  return sortMedicines(medicines.filter(({ id }) => medicineIds.includes(id))).map(
-    ({ name }) => name,
-  );
+  return listMedicineNames(medicines, medicineIds);
 }
 
 interface DayRecordRowProps {
@@ -60,7 +57,7 @@ export function DayRecordRow({ dayRecord, noteContent }: DayRecordRowProps) {
   return (
     <Touchable
       aria-label={`Edit symptoms and note, ${date}: ${spokenContent}`}
-      onPress={() => dispatch(setSheetDraft({ daySheet: createDayDraft(dayRecord.dayKey) }))}
+      onPress={() => dispatch(openDaySheet(dayRecord.dayKey))}
       style={styles.row}
     >
       {!isLargeText && <IconTile icon="reader-outline" size="medium" />}
@@ -86,12 +83,7 @@ export function DayRecordRow({ dayRecord, noteContent }: DayRecordRowProps) {
 
 export function AddDayRecordRow({ dayKey }: { dayKey: DayKey }) {
   const dispatch = useAppDispatch();
-  return (
-    <AddRow
-      label="Add symptoms or a note"
-      onPress={() => dispatch(setSheetDraft({ daySheet: createDayDraft(dayKey) }))}
-    />
-  );
+  return <AddRow label="Add symptoms or a note" onPress={() => dispatch(openDaySheet(dayKey))} />;
 }
 
 const styles = StyleSheet.create({

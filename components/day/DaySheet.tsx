@@ -43,14 +43,14 @@ import type { DaySheetData } from '@/usecases/dayEditing';
 
 const TITLE = 'How was your day?';
 
-interface LevelFieldProps {
+interface OptionalSeverityFieldProps {
   label: string;
   severity: Severity | null;
   onChange: (severity: Severity | null) => void;
 }
 
 /** Pressing the selected level makes the field unanswered again. */
-function LevelField({ label, severity, onChange }: LevelFieldProps) {
+function OptionalSeverityField({ label, severity, onChange }: OptionalSeverityFieldProps) {
   const isLargeText = useIsLargeText();
   return (
     <View>
@@ -143,7 +143,7 @@ function DaySheet({ draft, dayRecord, medicines, onClose }: DaySheetProps) {
       onDismiss={onClose}
     >
       {DAY_SYMPTOM_IDS.map((id) => (
-        <LevelField
+        <OptionalSeverityField
           key={id}
           label={SYMPTOM_LABELS[id]}
           severity={answers[id]}

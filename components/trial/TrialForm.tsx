@@ -54,8 +54,8 @@ export function TrialForm({ requestedTagId }: { requestedTagId?: string }) {
   const [draft, setDraft] = useFormDraft('trialForm', '/trial/new', () =>
     createTrialDraft(requestedTagId),
   );
-  const [startTrial, start] = useStartTrialMutation();
-  const isStarting = start.isLoading || Boolean(start.data);
+  const [startTrial, { isLoading, data: startChange }] = useStartTrialMutation();
+  const isStarting = isLoading || Boolean(startChange);
   const { data: currentTrial } = useGetCurrentTrialQuery(todayKey, { skip: isStarting });
   const [isConfirmed, setIsConfirmed] = useState(false);
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);

@@ -15,7 +15,7 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { DAYS_PER_WEEK, type DayKey } from '@/domain/days';
 import { FOOD_TAG_LABELS, type FoodTagId } from '@/domain/diet';
-import { getDayKey } from '@/domain/timestamps';
+import { getDayKey, getLocalNoon } from '@/domain/timestamps';
 import {
   BLOCK_DAY_COUNTS,
   countTrialDays,
@@ -95,7 +95,7 @@ export function SetupStep({ draft, onChange }: SetupStepProps) {
           <DateTimeRow
             mode="date"
             label="Start"
-            value={`${startDayKey}T12:00:00`}
+            value={getLocalNoon(startDayKey)}
             formattedValue={startDayKey === todayKey ? 'Today' : formatDay(startDayKey)}
             onChange={(value) => changeStartDay(getDayKey(value))}
           />

@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
-import { parseUtc } from '@/domain/dayjs';
 import { DAYS_PER_WEEK, listCalendarDayKeys, type DayKey } from '@/domain/days';
+import { getDayOfMonth } from '@/domain/history/calendar';
 import {
   countTrialDays,
   getPlannedRange,
@@ -123,7 +123,7 @@ function PlanTile({ overview, dayKey }: { overview: OpenTrialOverview; dayKey: D
         color={hasFood ? 'accent' : 'foregroundMuted'}
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       >
-        {parseUtc(dayKey).date()}
+        {getDayOfMonth(dayKey)}
       </AppText>
       {hasFood && <Icon name={FOOD_ICONS[trial.tagId]} size={16} color="accent" />}
     </View>

@@ -26,7 +26,7 @@ const CHART_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 16;
 
-function explainVerdict({ verdict, rounds, adherence }: TrialResult): string {
+function formatVerdictExplanation({ verdict, rounds, adherence }: TrialResult): string {
   switch (verdict) {
     case 'worse':
       return 'A difference this large is unlikely to be chance.';
@@ -100,7 +100,7 @@ export function TrialResultCards({ overview }: { overview: EndedTrialOverview })
         <AppText role="heading" variant="heading">
           {formatVerdict(verdict, trial.tagId)}
         </AppText>
-        <AppText color="foregroundMuted">{explainVerdict(result)}</AppText>
+        <AppText color="foregroundMuted">{formatVerdictExplanation(result)}</AppText>
         {hasFigures && <FoodMeanBars caption={POINTS_CAPTIONS[lag]} means={meanPoints} />}
       </Card>
       {hasFigures && (

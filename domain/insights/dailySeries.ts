@@ -1,9 +1,9 @@
 import { getDayStatus, type DayStatus } from '@/domain/abnormality';
 import { DAY_FACTOR_LABELS, DAY_FACTORS, type DayRecord } from '@/domain/dayRecord';
 import { listCalendarDayKeys, type DayKey, type DayRange } from '@/domain/days';
-import { getDay, isLoggedDay, listMovements, type DiaryDay } from '@/domain/diaryDay';
+import { countMovements, getDay, isLoggedDay, type DiaryDay } from '@/domain/diaryDay';
 import type { Severity } from '@/domain/entry';
-import type { Medicine } from '@/domain/medicine';
+import { sortMedicines, type Medicine } from '@/domain/medicine';
 import { SYMPTOMS } from '@/domain/symptoms';
 
 import { countStoolGroups, type StoolGroupCounts } from './stoolTypes';
@@ -35,7 +35,7 @@ export function listDailyCounts(days: readonly DiaryDay[], range: DayRange): Dai
   return listCalendarDays(days, range).map((day) => ({
     dayKey: day.dayKey,
     status: getDayStatus(day.entries),
-    movementCount: listMovements([day]).length,
+    movementCount: countMovements(day),
     ...countStoolGroups([day]),
   }));
 }
@@ -73,15 +73,13 @@ export function listStrips(
       levels: listFlagLevels((record) => record.factors.includes(factor)),
     }),
   );
-  const medicineStrips = medicines
-    .map(({ id, name }): Strip => ({
-      id: `medicine-${id}`,
-      kind: 'medicine',
-      label: name,
-      isGraded: false,
-      levels: listFlagLevels((record) => record.medicineIds.includes(id)),
-    }))
-    .sort((left, right) => left.label.localeCompare(right.label));
+  const medicineStrips = sortMedicines(medicines).map(({ id, name }): Strip => ({
+    id: `medicine-${id}`,
+    kind: 'medicine',
+    label: name,
+    isGraded: false,
+    levels: listFlagLevels((record) => record.medicineIds.includes(id)),
+  }));
 
   return [...symptomStrips, ...factorStrips, ...medicineStrips].filter(
     (strip) => countStripDays(strip) > 0,

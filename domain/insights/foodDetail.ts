@@ -13,7 +13,7 @@ export const ABNORMAL_CATEGORIES = [
 export type AbnormalCategory = (typeof ABNORMAL_CATEGORIES)[number];
 
 /** Day counts. A day with hard and loose stool is in both; `otherSymptomDayCount` days have neither. */
-export type AbnormalBreakdown = Record<AbnormalCategory, number>;
+type AbnormalBreakdown = Record<AbnormalCategory, number>;
 
 export interface FoodDetail extends FoodComparison {
   meanPoints: FoodMeans;

@@ -14,7 +14,7 @@ const MIN_VARIANCE = 1e-9;
  * its variance is 0. It is large when tagged days score higher than the other days of their stratum.
  */
 export function computeZScore(strata: readonly Stratum[]): number | null {
-  let excess = 0;
+  let observedMinusExpected = 0;
   let variance = 0;
   for (const { taggedScores, untaggedScores } of strata) {
     const scores = taggedScores.concat(untaggedScores);
@@ -24,9 +24,9 @@ export function computeZScore(strata: readonly Stratum[]): number | null {
     }
     const meanScore = sumValues(scores) / dayCount;
     const squareSum = sumValues(scores.map((score) => (score - meanScore) ** 2));
-    excess += sumValues(taggedScores) - taggedScores.length * meanScore;
+    observedMinusExpected += sumValues(taggedScores) - taggedScores.length * meanScore;
     variance +=
       (taggedScores.length * untaggedScores.length * squareSum) / (dayCount * (dayCount - 1));
   }
-  return variance < MIN_VARIANCE ? null : excess / Math.sqrt(variance);
+  return variance < MIN_VARIANCE ? null : observedMinusExpected / Math.sqrt(variance);
 }

@@ -1,5 +1,5 @@
 import type { ChangeMarker } from '@/domain/changeMarker';
-import { SEVERITY_LABELS } from '@/domain/entryLabels';
+import { formatSeverityPhrase, SEVERITY_LABELS } from '@/domain/entryLabels';
 import type { SymptomSummary } from '@/domain/symptoms';
 import { formatCount } from '@/domain/text';
 
@@ -8,7 +8,7 @@ import type { MovementGap } from './frequency';
 import { STOOL_GROUP_LABELS, STOOL_GROUPS, type StoolGroupCounts } from './stoolTypes';
 
 /** Returns "3 movements", "No poop" or "Not logged". */
-export function formatDayCount({ status, movementCount }: DailyCount): string {
+export function formatDailyCount({ status, movementCount }: DailyCount): string {
   if (status === 'unlogged') {
     return 'Not logged';
   }
@@ -34,7 +34,7 @@ export function listStripLabels(
     if (!level) {
       return [];
     }
-    return { id, label: isGraded ? `${SEVERITY_LABELS[level]} ${label.toLowerCase()}` : label };
+    return { id, label: isGraded ? formatSeverityPhrase(level, label) : label };
   });
 }
 

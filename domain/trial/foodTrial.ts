@@ -33,7 +33,7 @@ export interface FoodTrial {
 }
 
 /** `waiting` is the day between the last block and the result. */
-export type TrialStatus = 'scheduled' | 'running' | 'waiting' | 'finished' | 'stopped';
+type TrialStatus = 'scheduled' | 'running' | 'waiting' | 'finished' | 'stopped';
 
 export function countTrialDays({ blockDayCount }: Pick<FoodTrial, 'blockDayCount'>): number {
   return TRIAL_ROUND_COUNT * 2 * blockDayCount;

@@ -3,7 +3,7 @@ import {
   applyPickedDate,
   applyPickedTime,
   createEntryDraft,
-  validateEntryDraft,
+  findEntryDraftError,
 } from '@/domain/entryDraft';
 import { createTimeZone } from '@/services/clock';
 
@@ -86,7 +86,7 @@ describe('a movement with an unknown time', () => {
   test('rejects a future time that equals the stored one', () => {
     const entry = applyPickedTime(draft, '2027-01-09T12:00:00', now, NEW_YORK);
 
-    expect(validateEntryDraft({ ...draft, entry }, now)).toBe(
+    expect(findEntryDraftError({ ...draft, entry }, now)).toBe(
       'That time is in the future. Choose an earlier one.',
     );
   });
@@ -97,12 +97,12 @@ describe('an imported duration of five hours', () => {
   const draft = createEntryDraft('existing', buildMovement('2027-01-09', { durationSec: 18_000 }));
 
   test('is valid while it is not edited', () => {
-    expect(validateEntryDraft(draft, now)).toBeNull();
+    expect(findEntryDraftError(draft, now)).toBeNull();
   });
 
   test('cannot be typed', () => {
     const editedDraft = applyDurationInput(draft, { minutes: '300', seconds: '' });
 
-    expect(validateEntryDraft(editedDraft, now)).toBe('Correct the duration, or leave it empty.');
+    expect(findEntryDraftError(editedDraft, now)).toBe('Correct the duration, or leave it empty.');
   });
 });

@@ -1,6 +1,6 @@
 import { formatRateChange } from '@/domain/insights/frequency';
 import { formatMissingDays, listSymptomPairs } from '@/domain/insights/markerComparison';
-import { findMarkerComparison } from '@/usecases/markerReads';
+import { readMarkerComparisonById } from '@/usecases/markerReads';
 import { readTrends } from '@/usecases/trendReads';
 
 import { createFakeDatabase } from '../fakes/database';
@@ -63,7 +63,7 @@ describe('before and after', () => {
       id: `marker-${index}`,
     }));
     return runRead(
-      findMarkerComparison,
+      readMarkerComparisonById,
       { ...buildDiary(daySpecs), changeMarkers, dayRecords },
       { markerId: 'marker-0' },
     );

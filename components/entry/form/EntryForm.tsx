@@ -14,7 +14,7 @@ import { isMovement, MAX_NOTES_LENGTH, type Entry, type MovementEntry } from '@/
 import {
   finalizeEntryDraft,
   hasUnsavedText,
-  validateEntryDraft,
+  findEntryDraftError,
   type EntryDraft,
 } from '@/domain/entryDraft';
 import { copyObservations, formatCopiedObservations } from '@/domain/history/previousMovement';
@@ -98,9 +98,9 @@ export function EntryForm({ href, createDraft }: EntryFormProps) {
 
   const submitDraft = useExclusiveAction(async () => {
     const now = clock.getTimestamp();
-    const validationMessage = validateEntryDraft(draft, now);
-    setErrorMessage(validationMessage);
-    if (validationMessage === null) {
+    const draftError = findEntryDraftError(draft, now);
+    setErrorMessage(draftError);
+    if (draftError === null) {
       await saveEntry({
         entry: finalizeEntryDraft(draft, now),
         shouldClearTimer: draft.source === 'timer',

@@ -10,7 +10,7 @@ import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import { findMarkerDayError, findMarkerLabelError, type MarkerDraft } from '@/domain/changeMarker';
 import type { DayKey } from '@/domain/days';
 import { collapseWhitespace } from '@/domain/text';
-import { getDayKey } from '@/domain/timestamps';
+import { getDayKey, getLocalNoon } from '@/domain/timestamps';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -108,7 +108,7 @@ function MarkerSheet({ draft }: { draft: MarkerDraft }) {
         <DateTimeRow
           mode="date"
           label="First day"
-          value={`${dayKey}T12:00:00`}
+          value={getLocalNoon(dayKey)}
           formattedValue={formatRelativeDate(dayKey, 'short')}
           onChange={(pickedTime) => updateDraft({ dayKey: getDayKey(pickedTime) })}
         />

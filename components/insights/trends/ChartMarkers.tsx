@@ -19,7 +19,7 @@ const BADGE_SPACING = BADGE_SIZE + 2;
 const LEADER_HEIGHT = SPACING.sm;
 const LINE_DASHES = [3, 3];
 
-export interface MarkerLayout extends ChangeMarker {
+interface MarkerLayout extends ChangeMarker {
   /** The position of the line on the day axis. */
   x: number;
   /** Present if the marker is named by a number, which the legend repeats. */

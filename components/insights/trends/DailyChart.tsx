@@ -7,19 +7,19 @@ import { RADII, SPACING } from '@/constants/layout';
 import type { ChangeMarker } from '@/domain/changeMarker';
 import type { DayKey } from '@/domain/days';
 import { computeAxisMax, type DailyCount, type Strip } from '@/domain/insights/dailySeries';
-import { formatChartSummary, formatDayCount } from '@/domain/insights/trendLabels';
+import { formatChartSummary, formatDailyCount } from '@/domain/insights/trendLabels';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-import { getDayIndexAt, getDayX, type DayAxis } from './chartGeometry';
+import { getColumnWidth, getDayIndexAt, getDayX, type DayAxis } from './chartGeometry';
 import { computeMarkerLayouts, MarkerHeader, MarkerLegend, MarkerLines } from './ChartMarkers';
 import { Bars, MAX_CHART_FONT_SCALE, SeriesLegend, StripRow } from './ChartSeries';
 
 const DIGIT_WIDTH = 10;
 const LABEL_GUTTER_WIDTH = 84;
 /** A drag selects days once it is this far sideways, and scrolls once it is this far up or down. */
-const DRAG_THRESHOLD: [number, number] = [-8, 8];
+const DRAG_THRESHOLD = 8;
 const SELECTION_OPACITY = 0.14;
 
 interface DailyChartProps {
@@ -31,7 +31,7 @@ interface DailyChartProps {
   onSelectDay?: (dayKey: DayKey) => void;
 }
 
-function useFormatAxisDate(): (dayKey: DayKey) => string {
+function useAxisDateFormatter(): (dayKey: DayKey) => string {
   const { formatDate } = useDateFormatter();
   const todayKey = useTodayKey();
   return (dayKey) => (dayKey === todayKey ? 'Today' : formatDate(dayKey, 'short'));
@@ -47,20 +47,20 @@ interface SelectionProps {
 /** Shades the column of `day`, with a tooltip on the side that has more room. */
 function Selection({ day, dayIndex, axis, gutterWidth }: SelectionProps) {
   const { colors } = useAppTheme();
-  const formatAxisDate = useFormatAxisDate();
+  const formatAxisDate = useAxisDateFormatter();
   const x = getDayX(axis, dayIndex);
   const left = gutterWidth + x;
-  const width = getDayX(axis, 1);
-  const position =
-    2 * x + width > axis.width
-      ? { right: axis.width - x + SPACING.xs }
-      : { left: left + width + SPACING.xs };
+  const width = getColumnWidth(axis);
+  const isInRightHalf = x + width / 2 > axis.width / 2;
+  const tooltipPosition = isInRightHalf
+    ? { right: axis.width - x + SPACING.xs }
+    : { left: left + width + SPACING.xs };
   return (
     <>
       <View style={[styles.selection, { left, width, backgroundColor: colors.foreground }]} />
-      <View style={[styles.tooltip, position, { backgroundColor: colors.foreground }]}>
+      <View style={[styles.tooltip, tooltipPosition, { backgroundColor: colors.foreground }]}>
         <AppText variant="iconLabel" color="surface" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
-          {`${formatAxisDate(day.dayKey)}\n${formatDayCount(day)}`}
+          {`${formatAxisDate(day.dayKey)}\n${formatDailyCount(day)}`}
         </AppText>
       </View>
     </>
@@ -75,7 +75,7 @@ export function DailyChart({
   selectedDay,
   onSelectDay,
 }: DailyChartProps) {
-  const formatAxisDate = useFormatAxisDate();
+  const formatAxisDate = useAxisDateFormatter();
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -101,10 +101,10 @@ export function DailyChart({
     Gesture.Pan()
       .enabled(onSelectDay !== undefined)
       .runOnJS(true)
-      .activeOffsetX(DRAG_THRESHOLD)
-      .failOffsetY(DRAG_THRESHOLD)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate(selectDayAt),
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD[1]).onStart(selectDayAt),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectDayAt),
   );
 
   return (

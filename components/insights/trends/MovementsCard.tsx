@@ -20,7 +20,7 @@ import {
   type Frequency,
 } from '@/domain/insights/frequency';
 import {
-  formatDayCount,
+  formatDailyCount,
   listStoolGroupLabels,
   listStripLabels,
 } from '@/domain/insights/trendLabels';
@@ -66,7 +66,7 @@ function DayDetails({
       />
       <View style={styles.dayRow}>
         <RowContent
-          title={formatDayCount(day)}
+          title={formatDailyCount(day)}
           description={listStoolGroupLabels(day).join(' · ') || undefined}
         >
           {!isLargeText && openButton}

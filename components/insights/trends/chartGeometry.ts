@@ -16,6 +16,10 @@ export interface DayAxis {
   dayCount: number;
 }
 
+export function getColumnWidth({ width, dayCount }: DayAxis): number {
+  return width / dayCount;
+}
+
 /** Returns the left edge of the column of `dayIndex`. */
 export function getDayX({ width, dayCount }: DayAxis, dayIndex: number): number {
   return (width * dayIndex) / dayCount;
@@ -28,7 +32,7 @@ export function getDayIndexAt({ width, dayCount }: DayAxis, x: number): number {
 
 /** Returns the subpath of a rounded rectangle, centered in the column of `dayIndex`. */
 function createCellPath(axis: DayAxis, dayIndex: number, top: number, height: number): string {
-  const width = Math.min(BAR_WIDTH_RATIO * getDayX(axis, 1), MAX_BAR_WIDTH);
+  const width = Math.min(BAR_WIDTH_RATIO * getColumnWidth(axis), MAX_BAR_WIDTH);
   const radius = Math.min(CORNER_RADIUS, width / 2, height / 2);
   const left = getDayX(axis, dayIndex + 0.5) - width / 2;
   const innerWidth = width - 2 * radius;

@@ -1,7 +1,6 @@
-import { parseUtc } from './dayjs';
 import { countDaysBetween, type DayKey } from './days';
 import { memoizeFunction } from './memoize';
-import { convertToUtcDate, getLocalDateTime } from './timestamps';
+import { convertToUtcDate, getLocalDateTime, parseUtc } from './timestamps';
 
 export interface DeviceLocale {
   /** Its default calendar is the Gregorian one. */

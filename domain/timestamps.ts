@@ -1,4 +1,6 @@
-import { parseUtc } from './dayjs';
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
 import { DAY_KEY_FORMAT, MS_PER_DAY, type DayKey } from './days';
 import { memoizeFunction } from './memoize';
 
@@ -18,6 +20,14 @@ export const MS_PER_MINUTE = 60_000;
 export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_DAY = MS_PER_DAY / MS_PER_SECOND;
 const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
+
+dayjs.extend(utc);
+
+/**
+ * Parses in UTC. Hermes caches the time zone of `Date` until the process restarts, so no date
+ * arithmetic uses the local zone.
+ */
+export const parseUtc = dayjs.utc;
 
 const formatUtcOffset = memoizeFunction((offsetMinutes: number) => {
   const sign = offsetMinutes < 0 ? '-' : '+';

@@ -2,8 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { parseUtc } from '@/domain/dayjs';
-import { convertToUtcDate, type LocalDateTime } from '@/domain/timestamps';
+import { convertToUtcDate, parseUtc, type LocalDateTime } from '@/domain/timestamps';
 
 import type { DateTimeFieldProps } from './types';
 

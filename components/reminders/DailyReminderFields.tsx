@@ -1,8 +1,7 @@
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/ListRow';
-import { parseUtc } from '@/domain/dayjs';
-import type { LocalDateTime } from '@/domain/timestamps';
+import { parseUtc, type LocalDateTime } from '@/domain/timestamps';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useSettings } from '@/hooks/useSettings';

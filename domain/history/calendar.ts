@@ -1,7 +1,7 @@
 import type { SymptomDay } from '@/domain/insights/symptomPoints';
+import { parseUtc } from '@/domain/timestamps';
 
 import { getDayDegree, type DayDegree } from '../dayDegree';
-import { parseUtc } from '../dayjs';
 import {
   DAY_KEY_FORMAT,
   DAYS_PER_WEEK,

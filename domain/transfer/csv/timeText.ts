@@ -1,5 +1,4 @@
-import { parseUtc } from '@/domain/dayjs';
-import { MS_PER_SECOND, SECONDS_PER_DAY } from '@/domain/timestamps';
+import { MS_PER_SECOND, parseUtc, SECONDS_PER_DAY } from '@/domain/timestamps';
 
 export interface ClockTime {
   /** `HH:mm:ss` */

@@ -1,7 +1,8 @@
 import type { DayKey } from './days';
 import type { Diary, DiaryRecords, RecordName } from './diary';
-import type { Timestamp, TimeZone } from './timestamps';
+import type { Timestamp } from './timestamps';
 import { createEntryValidator } from './transfer/entrySchema';
+import type { DateSchemas } from './transfer/fieldSchemas';
 import { adoptStoredMedicineIds, mergeEntries } from './transfer/merge/mergeRecords';
 import {
   createChangeMarkerSchema,
@@ -27,7 +28,7 @@ export interface RecordType<Item> {
   /** Two records are equal if these fields are. */
   contentFields: readonly (keyof Item)[];
   /** Returns the validator of one file's records. What it accepts, the database accepts. */
-  createValidator: (timeZone: TimeZone) => RecordValidator<Item>;
+  createValidator: (dateSchemas: DateSchemas) => RecordValidator<Item>;
   /** Returns the user's text, so that a merge can report what it would discard. */
   getNote?: (record: Item) => { dayKey: DayKey; notes: string };
   /** Adapts a file to the stored diary before the merge. */

@@ -13,14 +13,14 @@ import {
 } from '@/domain/entry';
 import { listEntryDetails } from '@/domain/entryLabels';
 import { countCharacters, exceedsCharacterCount } from '@/domain/text';
-import { getDayKey, type Timestamp, type TimeZone } from '@/domain/timestamps';
+import { getDayKey, type Timestamp } from '@/domain/timestamps';
 
 import {
   booleanSchema,
-  createDateSchemas,
   idSchema,
   severitySchema,
   textSchema,
+  type DateSchemas,
 } from './fieldSchemas';
 import { InvalidValueError, validateRecord } from './invalidFile';
 import { createDuplicateIdCheck } from './recordVersions';
@@ -31,8 +31,7 @@ const REQUIRED_MESSAGE = 'Every entry needs it.';
 const BRISTOL_MESSAGE = 'A movement needs a stool type from 1 to 7.';
 const DURATION_MESSAGE = 'It must be a whole number of seconds, 0 or more.';
 
-function createEntrySchema(timeZone: TimeZone) {
-  const { dayKeySchema, timestampSchema } = createDateSchemas(timeZone);
+function createEntrySchema({ dayKeySchema, timestampSchema }: DateSchemas) {
   const fields = {
     id: idSchema,
     occurredAt: timestampSchema,
@@ -99,8 +98,8 @@ function isConsistentDayKey(dayKey: DayKey, occurredAt: Timestamp): boolean {
 }
 
 /** Returns the validator of one file. What it accepts satisfies the `entries` table's checks. */
-export function createEntryValidator(timeZone: TimeZone): RecordValidator<Entry> {
-  const entrySchema = createEntrySchema(timeZone);
+export function createEntryValidator(dateSchemas: DateSchemas): RecordValidator<Entry> {
+  const entrySchema = createEntrySchema(dateSchemas);
   const checkDuplicateId = createDuplicateIdCheck();
 
   return (input, location) => {

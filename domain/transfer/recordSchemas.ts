@@ -4,12 +4,10 @@ import { MAX_MARKER_LABEL_LENGTH } from '@/domain/changeMarker';
 import { DAY_FACTORS, MAX_STORED_DAY_NOTE_LENGTH } from '@/domain/dayRecord';
 import { FOOD_TAG_IDS, normalizeTags } from '@/domain/diet';
 import { MAX_MEDICINE_NAME_LENGTH } from '@/domain/medicine';
-import type { TimeZone } from '@/domain/timestamps';
 import { BLOCK_DAY_COUNTS, MAX_PORTION_LENGTH, TRIAL_ROUND_COUNT } from '@/domain/trial/foodTrial';
 
 import {
   booleanSchema,
-  createDateSchemas,
   createLimitedTextSchema,
   idSchema,
   severitySchema,
@@ -29,9 +27,9 @@ function createNameSchema(maxLength: number) {
 /** Adapts the schema of a record that always has its `updatedAt`. */
 export function defineValidator<Item>(
   createSchema: (dateSchemas: DateSchemas) => v.GenericSchema<unknown, Item>,
-): (timeZone: TimeZone) => RecordValidator<Item> {
-  return (timeZone) => {
-    const schema = createSchema(createDateSchemas(timeZone));
+): (dateSchemas: DateSchemas) => RecordValidator<Item> {
+  return (dateSchemas) => {
+    const schema = createSchema(dateSchemas);
     return (input, location) => ({
       record: validateRecord(schema, input, location),
       canOverwrite: true,

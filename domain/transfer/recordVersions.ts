@@ -29,9 +29,13 @@ export function hasEqualFields<Item>(
   right: Item,
   fields: readonly (keyof Item)[],
 ): boolean {
-  return fields.every(
-    (field) =>
-      left[field] === right[field] || JSON.stringify(left[field]) === JSON.stringify(right[field]),
+  return (
+    left === right ||
+    fields.every(
+      (field) =>
+        left[field] === right[field] ||
+        JSON.stringify(left[field]) === JSON.stringify(right[field]),
+    )
   );
 }
 

@@ -4,6 +4,7 @@ import type { RecordName } from '@/domain/diary';
 import { sumValues } from '@/domain/insights/rates';
 import { mapRecordNames, RECORD_NAMES, RECORD_TYPES } from '@/domain/recordTypes';
 import type { TimeZone } from '@/domain/timestamps';
+import { createDateSchemas } from '@/domain/transfer/fieldSchemas';
 import { forEachInBatches, type ReportProgress } from '@/domain/transfer/progress';
 
 import {
@@ -75,10 +76,11 @@ export async function parseBackup(
   );
   const totalCount = sumValues(RECORD_NAMES.map((name) => lists[name].length));
   const versions = mapRecordNames<Record<RecordName, unknown[]>>(() => []);
+  const dateSchemas = createDateSchemas(timeZone);
   let readCount = 0;
   for (const name of RECORD_NAMES) {
     const { itemLabel, createValidator } = RECORD_TYPES[name];
-    const validateItem = createValidator(timeZone);
+    const validateItem = createValidator(dateSchemas);
     await forEachInBatches(
       lists[name],
       () => reportProgress(readCount / totalCount),

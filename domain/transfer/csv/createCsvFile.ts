@@ -59,13 +59,18 @@ export function formatCsvText(columnNames: readonly string[], rows: unknown[][])
 }
 
 function listCells(entry: Entry, checkin: DietCheckin | undefined): unknown[] {
-  const values = {
-    abnormal: isAbnormalDay([entry]),
-    dietLogged: checkin !== undefined,
-    tags: checkin?.tags.join(';'),
-    ...entry,
-  };
-  return EXPORT_COLUMNS.map((column) => values[column]);
+  return EXPORT_COLUMNS.map((column) => {
+    switch (column) {
+      case 'abnormal':
+        return isAbnormalDay([entry]);
+      case 'dietLogged':
+        return checkin !== undefined;
+      case 'tags':
+        return checkin?.tags.join(';');
+      default:
+        return entry[column];
+    }
+  });
 }
 
 export function createCsvFile(

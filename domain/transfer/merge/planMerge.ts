@@ -1,7 +1,7 @@
 import type { DayKey } from '@/domain/days';
 import type { Diary, DiaryChange, DiaryRecords, RecordName } from '@/domain/diary';
 import { mapRecordNames, RECORD_NAMES, RECORD_TYPES, type RecordType } from '@/domain/recordTypes';
-import { compareTimestamps, type Timestamp } from '@/domain/timestamps';
+import { getEpochMs, type Timestamp } from '@/domain/timestamps';
 import { hasEqualFields } from '@/domain/transfer/recordVersions';
 import type { Imported, ImportedDiary, ImportedRecords } from '@/domain/transfer/types';
 import type { FoodTrial } from '@/domain/trial/foodTrial';
@@ -49,10 +49,10 @@ type RecordPlans = { [Name in RecordName]: RecordPlan<DiaryRecords[Name]> };
 /** A note is kept if the merged record with its key, or else the one that took its day, contains it. */
 function listDiscardedNotes<Item>(
   { getKey, getNote }: RecordType<Item>,
-  recordsBySource: Record<DiscardedNote['source'], readonly Item[]>,
+  discardedRecords: Record<DiscardedNote['source'], readonly Item[]>,
   mergedByKey: Map<string, Item>,
 ): DiscardedNote[] {
-  if (!getNote) {
+  if (!getNote || discardedRecords.diary.length + discardedRecords.file.length === 0) {
     return [];
   }
   const notesByDay = new Map(
@@ -60,7 +60,7 @@ function listDiscardedNotes<Item>(
   );
 
   return (['diary', 'file'] as const).flatMap((source) =>
-    recordsBySource[source].flatMap((record) => {
+    discardedRecords[source].flatMap((record) => {
       const note = getNote(record);
       const mergedRecord = mergedByKey.get(getKey(record));
       const mergedNotes = mergedRecord ? getNote(mergedRecord).notes : notesByDay.get(note.dayKey);
@@ -89,24 +89,28 @@ export function countChanges<Item>(
 function planRecords<Item extends { updatedAt: Timestamp }>(
   recordType: RecordType<Item>,
   storedRecords: readonly Item[],
-  datedVersions: readonly Imported<Item>[],
+  importedVersions: readonly Imported<Item>[],
   now: Timestamp,
 ): RecordPlan<Item> {
   const { getKey, contentFields, mergeRecords } = recordType;
   const storedByKey = new Map(storedRecords.map((record) => [getKey(record), record]));
-  const fileVersions = datedVersions.map((version) => {
-    const { record, canOverwrite } = version;
-    if (compareTimestamps(record.updatedAt, now) <= 0) {
+  const nowMs = getEpochMs(now);
+
+  /** A future `updatedAt` counts as now, but does not make a second restore rewrite the record. */
+  function limitUpdatedAt(version: Imported<Item>): Imported<Item> {
+    const { record } = version;
+    if (getEpochMs(record.updatedAt) <= nowMs) {
       return version;
     }
-    // A future `updatedAt` counts as now, but does not make a second restore rewrite the record.
     const storedRecord = storedByKey.get(getKey(record));
     const isStored = storedRecord && hasEqualFields(record, storedRecord, contentFields);
     return {
+      ...version,
       record: { ...record, updatedAt: isStored ? storedRecord.updatedAt : now },
-      canOverwrite,
     };
-  });
+  }
+
+  const fileVersions = importedVersions.map(limitUpdatedAt);
   const mergedByKey =
     mergeRecords?.(storedRecords, fileVersions) ??
     mergeNewestRecords(storedRecords, fileVersions, getKey);
@@ -128,11 +132,7 @@ function planRecords<Item extends { updatedAt: Timestamp }>(
       ...countChanges(getKey, before, after, fileRecords.length),
       conflictCount: conflicts.length,
     },
-    discardedNotes: listDiscardedNotes(
-      recordType,
-      { diary: storedRecords, file: fileRecords },
-      mergedByKey,
-    ),
+    discardedNotes: listDiscardedNotes(recordType, { diary: before, file: conflicts }, mergedByKey),
   };
 }
 

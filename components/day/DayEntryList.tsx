@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryRow } from '@/components/entry/EntryRow';
@@ -23,7 +22,7 @@ export function DayEntryList({ dayKey }: { dayKey: DayKey }) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StackHeader title={formatRelativeDate(dayKey, 'short')} />
-      <FlashList
+      <FlatList
         data={day?.entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <EntryRow entry={item} />}

@@ -1,18 +1,9 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Easing } from 'react-native-reanimated';
-
-import { RADII } from '@/constants/layout';
-import { useAppTheme } from '@/hooks/useAppTheme';
+import { useEffect, useRef, useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { Overlay } from './Overlay';
 import { SheetContent, type SheetContentProps } from './SheetContent';
-
-const SLIDE_ANIMATION = { duration: 280, easing: Easing.out(Easing.cubic) };
-/** Exceeds a scroll view's touch slop, so content that overflows scrolls instead of dragging. */
-const DRAG_THRESHOLD = 16;
+import { SheetPanel, SLIDE_DURATION_MS } from './SheetPanel';
 
 interface SheetProps extends SheetContentProps {
   /** If true, a tap outside, a swipe down and Back ask before they call `onDismiss`. */
@@ -28,11 +19,14 @@ export function Sheet({
   onDismiss,
   ...contentProps
 }: SheetProps) {
-  const { colors } = useAppTheme();
-  const sheetRef = useRef<BottomSheet>(null);
   // The second tap of a double tap lands on the scrim, so the scrim is inert during the slide-in.
   const hasOpenedRef = useRef(false);
   const [isConfirming, setIsConfirming] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => (hasOpenedRef.current = true), SLIDE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function requestDismissal() {
     if (hasUnsavedChanges) {
@@ -48,11 +42,6 @@ export function Sheet({
     }
   }
 
-  function keepEditing() {
-    setIsConfirming(false);
-    sheetRef.current?.expand();
-  }
-
   return (
     <>
       <Overlay
@@ -60,28 +49,12 @@ export function Sheet({
         onDismiss={requestDismissal}
         onScrimPress={handleScrimPress}
       >
-        <BottomSheet
-          ref={sheetRef}
-          // The default container, background and handle announce themselves as sliders.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={null}
-          animationConfigs={SLIDE_ANIMATION}
-          activeOffsetY={DRAG_THRESHOLD}
-          enablePanDownToClose
-          onChange={() => {
-            hasOpenedRef.current = true;
-          }}
-          onClose={requestDismissal}
-          style={[styles.surface, { backgroundColor: colors.surface }]}
-        >
+        <SheetPanel closesOnSwipe={!hasUnsavedChanges} onSwipeDown={requestDismissal}>
           <SheetContent
             {...contentProps}
             onDismiss={confirmsDismissButton ? requestDismissal : onDismiss}
           />
-        </BottomSheet>
+        </SheetPanel>
       </Overlay>
       {isConfirming && (
         <ConfirmDialog
@@ -91,13 +64,9 @@ export function Sheet({
           cancelLabel="Keep editing"
           isDestructive
           onConfirm={onDismiss}
-          onCancel={keepEditing}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  surface: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
-});

@@ -1,4 +1,3 @@
-import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { use, useRef, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
@@ -106,36 +105,34 @@ export function SheetContent({
   );
 
   return (
-    <BottomSheetView>
-      <View style={{ maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) }}>
-        <View style={[styles.handle, { backgroundColor: colors.divider }]} />
-        <View style={[styles.header, !isLargeText && styles.headerWithHeading]}>
-          {!isLargeText && heading}
-          <Button variant="text" label={dismissLabel} onPress={onDismiss} />
-        </View>
-        <StableHeightView isFrozen={Boolean(errorMessage)}>
-          <ScrollView
-            ref={scrollViewRef}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            onLayout={revealFocusedInput}
-          >
-            <FormContent ref={contentRef} isSaving={isSaving} style={styles.content}>
-              {isLargeText && heading}
-              {children}
-            </FormContent>
-          </ScrollView>
-          {errorMessage ? (
-            <View style={styles.error}>
-              <ErrorNotice message={errorMessage} />
-            </View>
-          ) : null}
-        </StableHeightView>
-        {footer ? (
-          <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
-        ) : null}
+    <View style={{ maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) }}>
+      <View style={[styles.handle, { backgroundColor: colors.divider }]} />
+      <View style={[styles.header, !isLargeText && styles.headerWithHeading]}>
+        {!isLargeText && heading}
+        <Button variant="text" label={dismissLabel} onPress={onDismiss} />
       </View>
-    </BottomSheetView>
+      <StableHeightView isFrozen={Boolean(errorMessage)}>
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedInput}
+        >
+          <FormContent ref={contentRef} isSaving={isSaving} style={styles.content}>
+            {isLargeText && heading}
+            {children}
+          </FormContent>
+        </ScrollView>
+        {errorMessage ? (
+          <View style={styles.error}>
+            <ErrorNotice message={errorMessage} />
+          </View>
+        ) : null}
+      </StableHeightView>
+      {footer ? (
+        <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
+      ) : null}
+    </View>
   );
 }
 

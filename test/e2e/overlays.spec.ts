@@ -52,3 +52,47 @@ for (const fontScale of [1, 2]) {
     await expect(getControl(page, 'button', 'Undo')).toBeVisible();
   });
 }
+
+test.describe('dragging the food sheet down', () => {
+  const TITLE = 'What did you eat today?';
+
+  /** Pauses before the release, so that only `distance` decides. Returns the title's first box. */
+  async function dragSheet(page, distance) {
+    await waitForTransitions(page);
+    const box = await getControl(page, 'heading', TITLE).boundingBox();
+    await page.mouse.move(box.x, box.y);
+    await page.mouse.down();
+    await page.mouse.move(box.x, box.y + distance, { steps: 10 });
+    await page.waitForTimeout(200);
+    await page.mouse.move(box.x, box.y + distance + 1);
+    await page.mouse.up();
+    return box;
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/');
+    await clickButton(page, 'Normal');
+    await getControl(page, 'button', 'Skip').hover();
+  });
+
+  test('closes it', async ({ page }) => {
+    await dragSheet(page, 300);
+
+    await expect(page.getByText(TITLE)).toBeHidden();
+  });
+
+  test('a short way leaves it where it was', async ({ page }) => {
+    const initialBox = await dragSheet(page, 60);
+
+    await expect.poll(() => getControl(page, 'heading', TITLE).boundingBox()).toEqual(initialBox);
+  });
+
+  test('with unsaved ticks asks first', async ({ page }) => {
+    await getControl(page, 'checkbox', 'Spicy').click();
+
+    await dragSheet(page, 300);
+    await clickButton(page, 'Keep editing');
+
+    await expect(getControl(page, 'button', 'Done')).toBeInViewport({ ratio: 1 });
+  });
+});

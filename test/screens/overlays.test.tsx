@@ -1,4 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -66,7 +66,9 @@ function BackHandlingScreen({ onBack }) {
 }
 
 function swipeSheetDown() {
-  return act(async () => screen.UNSAFE_getByType(BottomSheet).props.onClose());
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: 300 }]),
+  );
 }
 
 describe('a destructive confirm button', () => {

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorToken } from '@/constants/colors';
@@ -32,5 +33,17 @@ export function Icon({ name, size = 20, color = 'foreground' }: IconProps) {
       </Svg>
     );
   }
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  // StartupGate loads the font. <Ionicons> would check that again for each icon, in two components.
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colors[color] }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });

@@ -1,4 +1,4 @@
-type SqlValue = string | number | null;
+export type SqlValue = string | number | null;
 
 /** The subset of expo-sqlite's `SQLiteDatabase` that the repos use. */
 export interface SqliteConnection {

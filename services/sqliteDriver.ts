@@ -1,7 +1,8 @@
 import { File, Paths } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqliteDriver } from '@/database/connection';
+
+import { openSqliteConnection } from './sqliteConnection';
 
 const DATABASE_NAME = 'fennel.db';
 
@@ -10,7 +11,7 @@ const DATABASE_DIRECTORY = 'SQLite';
 const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
 
 export const deviceSqliteDriver: SqliteDriver = {
-  openConnection: () => openDatabaseAsync(DATABASE_NAME),
+  openConnection: () => openSqliteConnection(DATABASE_NAME),
 
   // deleteDatabaseAsync leaves the journal files, and rejects if the main file is missing.
   deleteFiles() {

@@ -1,11 +1,12 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
 import type { DiaryDatabase, Repos } from '@/database/types';
+import { addSampleTrial } from '@/dev/sampleTrials';
 import { createClock } from '@/services/clock';
+import { openSqliteConnection } from '@/services/sqliteConnection';
 import { isDiaryEmpty } from '@/usecases/dayReads';
 import { applyChange } from '@/usecases/diaryRecords';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
-import { addSampleTrial } from '@/dev/sampleTrials';
 
 import type { PreviewOptions } from '../previewOptions';
 import { createSampleDiary } from '../sampleDiary';
@@ -35,7 +36,7 @@ export function createPreviewDatabase({
   databaseFault,
 }: PreviewOptions): DiaryDatabase {
   const database = createSqliteDatabase({
-    openConnection: () => openDatabaseAsync(DATABASE_NAME),
+    openConnection: () => openSqliteConnection(DATABASE_NAME),
     deleteFiles: () => deleteDatabaseAsync(DATABASE_NAME),
   });
   // Seeding happens once per page load, so that an erase leaves the diary empty.

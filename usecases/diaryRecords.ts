@@ -2,7 +2,7 @@ import { getRecordRepo, type Repos } from '@/database/types';
 import { createDayRange } from '@/domain/days';
 import type { Diary, DiaryChange, RecordName } from '@/domain/diary';
 import { groupByDay } from '@/domain/diaryDay';
-import { findDayConflict } from '@/domain/entry';
+import { findDayConflict, type Entry } from '@/domain/entry';
 import { sumValues } from '@/domain/insights/rates';
 import { RECORD_NAMES, RECORD_TYPES } from '@/domain/recordTypes';
 import { hasEqualFields } from '@/domain/transfer/recordVersions';
@@ -92,7 +92,11 @@ function hasSameRecords<Name extends RecordName>(
 /** Returns whether an entry that the revert restores would conflict with one that it keeps. */
 async function hasDayConflict(repos: Repos, { before, after }: DiaryChange): Promise<boolean> {
   const removedIds = new Set(listKeys('entries', after));
-  for (const { dayKey, entries } of groupByDay({ entries: before.entries })) {
+  // A day holds entries of one kind, so an entry can always replace one of its kind.
+  const getDayAndKind = ({ dayKey, kind }: Entry) => `${dayKey} ${kind}`;
+  const removedKinds = new Set(after.entries?.map(getDayAndKind));
+  const addedEntries = before.entries?.filter((entry) => !removedKinds.has(getDayAndKind(entry)));
+  for (const { dayKey, entries } of groupByDay({ entries: addedEntries })) {
     const dayEntries = await repos.entries.listInRange(createDayRange(dayKey));
     const keptEntries = dayEntries.filter(({ id }) => !removedIds.has(id));
     if (entries.some((entry) => findDayConflict(entry, keptEntries))) {

@@ -50,11 +50,11 @@ export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): Dat
   }
 
   function formatDate(dayKey: DayKey, style: keyof typeof DATE_STYLES): string {
-    return getFormat(DATE_STYLES[style]).format(parseUtc(dayKey).toDate());
+    return getFormat(DATE_STYLES[style]).format(new Date(dayKey));
   }
 
   function formatAbsoluteDate(dayKey: DayKey, style: 'full' | 'short'): string {
-    const isCurrentYear = parseUtc(dayKey).year() === parseUtc(todayKey).year();
+    const isCurrentYear = new Date(dayKey).getUTCFullYear() === new Date(todayKey).getUTCFullYear();
     return formatDate(dayKey, isCurrentYear ? style : `${style}WithYear`);
   }
 

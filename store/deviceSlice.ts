@@ -35,6 +35,9 @@ export const deviceSlice = createSlice({
         state.locale = payload.locale;
       }
     },
+    setTodayKey(state, { payload }: PayloadAction<DayKey>) {
+      state.todayKey = payload;
+    },
     setIsForeground(state, { payload }: PayloadAction<boolean>) {
       state.isForeground = payload;
     },
@@ -44,4 +47,5 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { setDeviceState, setIsForeground, setAccessibilityPreferences } = deviceSlice.actions;
+export const { setDeviceState, setTodayKey, setIsForeground, setAccessibilityPreferences } =
+  deviceSlice.actions;

@@ -5,24 +5,17 @@ import type { DietCheckin } from '@/domain/diet';
 import type { Entry, MovementEntry } from '@/domain/entry';
 import type { Medicine } from '@/domain/medicine';
 import type { Timestamp } from '@/domain/timestamps';
-import {
-  readDays,
-  readPreviousMovement,
-  readWeekOverview,
-  type WeekOverview,
-} from '@/usecases/dayReads';
+import { readDays, readPreviousMovement } from '@/usecases/dayReads';
 import { revertChange, writeRecords, type DiaryWrite } from '@/usecases/diaryRecords';
 import { saveEntry, type SaveEntryRequest, type SaveEntryResult } from '@/usecases/entryWrites';
+import { readHomeOverview, type HomeOverview } from '@/usecases/homeReads';
 
 import { api, createQueryFn, defineDiaryMutation, defineDiaryQuery } from './api';
 
 export const diaryApi = api.injectEndpoints({
   endpoints: (build) => ({
     getDays: build.query<DiaryDay[], DayRange>(defineDiaryQuery(readDays)),
-    getWeekOverview: build.query<WeekOverview, DayKey>(defineDiaryQuery(readWeekOverview)),
-    getDiaryDayCount: build.query<number, void>(
-      defineDiaryQuery(({ indexRepo }) => indexRepo.countDiaryDays()),
-    ),
+    getHomeOverview: build.query<HomeOverview, DayKey>(defineDiaryQuery(readHomeOverview)),
     getCheckin: build.query<DietCheckin | null, DayKey>(
       defineDiaryQuery(
         async ({ checkins }, dayKey) => (await checkins.listByKeys([dayKey]))[0] ?? null,
@@ -58,8 +51,7 @@ export const diaryApi = api.injectEndpoints({
 
 export const {
   useGetDaysQuery,
-  useGetWeekOverviewQuery,
-  useGetDiaryDayCountQuery,
+  useGetHomeOverviewQuery,
   useGetCheckinQuery,
   useGetMedicinesQuery,
   useGetEntryQuery,

@@ -1,12 +1,6 @@
 import type { DayKey } from '@/domain/days';
-import type { Nudge } from '@/domain/insights/completeness';
 import type { FoodSignal } from '@/domain/insights/foodSignal';
-import {
-  readFoodInsights,
-  readFoodSignals,
-  readNudge,
-  type FoodInsights,
-} from '@/usecases/insightReads';
+import { readFoodInsights, readFoodSignals, type FoodInsights } from '@/usecases/insightReads';
 import type { PeriodRequest } from '@/usecases/periodReads';
 
 import { api, defineDiaryQuery } from './api';
@@ -16,8 +10,7 @@ const insightsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getFoodInsights: build.query<FoodInsights, PeriodRequest>(defineDiaryQuery(readFoodInsights)),
     getFoodSignals: build.query<FoodSignal[], DayKey>(defineDiaryQuery(readFoodSignals)),
-    getNudge: build.query<Nudge | null, DayKey>(defineDiaryQuery(readNudge)),
   }),
 });
 
-export const { useGetFoodInsightsQuery, useGetFoodSignalsQuery, useGetNudgeQuery } = insightsApi;
+export const { useGetFoodInsightsQuery, useGetFoodSignalsQuery } = insightsApi;

@@ -1,14 +1,8 @@
 import type { DayKeyQuery, Repos } from '@/database/types';
-import {
-  createTrailingRange,
-  DAYS_PER_WEEK,
-  shiftDayKey,
-  type DayKey,
-  type DayRange,
-} from '@/domain/days';
+import { shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
 import type { Diary } from '@/domain/diary';
-import { createEmptyDay, groupByDay, listMovements, type DiaryDay } from '@/domain/diaryDay';
-import { sortEntries, type MovementEntry } from '@/domain/entry';
+import { createEmptyDay, groupByDay, type DiaryDay } from '@/domain/diaryDay';
+import type { MovementEntry } from '@/domain/entry';
 import { getYearRange, summarizeCalendarDays, type CalendarDays } from '@/domain/history/calendar';
 import { findPreviousMovement } from '@/domain/history/previousMovement';
 import type { SearchCriteria } from '@/domain/history/search';
@@ -18,7 +12,7 @@ import { getDayKey, type Timestamp } from '@/domain/timestamps';
 import { readRecords } from './diaryRecords';
 
 /** UTC offsets span 26 hours, so the day keys of one instant differ by at most this many days. */
-const MAX_DAY_KEY_SKEW = 2;
+export const MAX_DAY_KEY_SKEW = 2;
 const MATCHES_PER_PAGE = 40;
 
 export interface DayPage {
@@ -149,24 +143,4 @@ export async function readSearchPage(
   );
   const nextOffset = offset + MATCHES_PER_PAGE;
   return { records, totalCount, nextOffset: nextOffset < totalCount ? nextOffset : null };
-}
-
-export interface WeekOverview {
-  days: DiaryDay[];
-  /** Null if the last movement is older than the week. */
-  lastMovement: MovementEntry | null;
-  isDiaryEmpty: boolean;
-}
-
-export async function readWeekOverview(repos: Repos, todayKey: DayKey): Promise<WeekOverview> {
-  // After a flight west, the last movement can be dated later than today.
-  const days = await readDays(repos, {
-    ...createTrailingRange(todayKey, DAYS_PER_WEEK),
-    lastDayKey: shiftDayKey(todayKey, MAX_DAY_KEY_SKEW),
-  });
-  return {
-    days: days.filter(({ dayKey }) => dayKey <= todayKey),
-    lastMovement: sortEntries(listMovements(days)).at(-1) ?? null,
-    isDiaryEmpty: days.length === 0 && (await isDiaryEmpty(repos)),
-  };
 }

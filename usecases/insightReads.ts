@@ -1,6 +1,6 @@
 import type { Repos } from '@/database/types';
-import { createTrailingRange, shiftDayKey, type DayKey } from '@/domain/days';
-import { computeCompleteness, findNudge, NUDGE_DAY_COUNT } from '@/domain/insights/completeness';
+import { createTrailingRange, type DayKey } from '@/domain/days';
+import { computeCompleteness } from '@/domain/insights/completeness';
 import { findFoodSignals, SIGNAL_DAY_COUNT } from '@/domain/insights/foodSignal';
 import { buildFoodTable } from '@/domain/insights/foodTable';
 import { listObservations } from '@/domain/insights/observations';
@@ -29,16 +29,4 @@ export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: Per
 export async function readFoodSignals(repos: Repos, todayKey: DayKey) {
   const days = await readSymptomDays(repos, createTrailingRange(todayKey, SIGNAL_DAY_COUNT));
   return findFoodSignals(days, todayKey);
-}
-
-/** Reads day keys only, because Home repeats this read after every log. */
-export async function readNudge({ entries, checkins }: Repos, todayKey: DayKey) {
-  const query = { beforeDayKey: shiftDayKey(todayKey, 1), limit: NUDGE_DAY_COUNT };
-  const [entryDayKeys, checkinDayKeys] = await Promise.all([
-    entries.listDayKeys(query),
-    checkins.listDayKeys(query),
-  ]);
-  const { firstDayKey } = createTrailingRange(todayKey, NUDGE_DAY_COUNT);
-  const loggedDayKeys = entryDayKeys.filter((dayKey) => dayKey >= firstDayKey);
-  return findNudge(loggedDayKeys, checkinDayKeys);
 }

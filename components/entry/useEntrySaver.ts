@@ -6,11 +6,12 @@ import type { DateFormatter } from '@/domain/dateFormatter';
 import type { DayKey } from '@/domain/days';
 import type { DiaryChange } from '@/domain/diary';
 import { isMovement, type Entry, type NewEntryParams } from '@/domain/entry';
+import { getDayKey } from '@/domain/timestamps';
 import { useAppDispatch, useAppStore } from '@/hooks/useAppStore';
 import { selectDateFormatter, useDateFormatter } from '@/hooks/useDevice';
 import { useDoubleTapGuard, useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { createNewEntryParams, useServices } from '@/hooks/useServices';
-import { readDeviceState, setDeviceState } from '@/store/deviceSlice';
+import { setTodayKey } from '@/store/deviceSlice';
 import { diaryApi } from '@/store/diaryApi';
 import { openDietSheet, selectHasOpenSheet } from '@/store/draftSlice';
 import { selectSettings } from '@/store/settingsApi';
@@ -43,7 +44,7 @@ export function useEntrySaver({
     services.haptics.playImpact();
     onSaved?.();
     // The day or the time zone can have changed since the last clock tick.
-    dispatch(setDeviceState(readDeviceState(services)));
+    dispatch(setTodayKey(getDayKey(services.clock.getTimestamp())));
     const state = store.getState();
     const message = formatSavedMessage(entry, change, selectDateFormatter(state));
     dispatch(openToast({ kind: 'success', message, undoableChange: change }));

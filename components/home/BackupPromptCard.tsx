@@ -9,22 +9,16 @@ import { isBackupPromptDue } from '@/domain/settings';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useWriteAction } from '@/hooks/useExclusiveAction';
-import { useIsActiveTab } from '@/hooks/useScreen';
-import { selectDataOnly } from '@/store/api';
-import { useGetDiaryDayCountQuery } from '@/store/diaryApi';
 import { selectSettings, useResetBackupPromptMutation } from '@/store/settingsApi';
 
-export function BackupPromptCard() {
+export function BackupPromptCard({ dayCount }: { dayCount: number }) {
   const settings = useAppSelector(selectSettings);
   const [resetBackupPrompt] = useResetBackupPromptMutation();
   const dismissPrompt = useWriteAction(async () => {
     await resetBackupPrompt({ isBackupSaved: false }).unwrap();
   });
-  const { data: dayCount } = useGetDiaryDayCountQuery(undefined, {
-    skip: !useIsActiveTab(),
-    selectFromResult: selectDataOnly,
-  });
-  if (dayCount === undefined || !isBackupPromptDue(dayCount, settings)) {
+
+  if (!isBackupPromptDue(dayCount, settings)) {
     return null;
   }
   return (

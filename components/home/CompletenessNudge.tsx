@@ -5,28 +5,20 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
-import { NUDGE_DAY_COUNT } from '@/domain/insights/completeness';
+import { NUDGE_DAY_COUNT, type Nudge } from '@/domain/insights/completeness';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
-import { useIsActiveTab } from '@/hooks/useScreen';
 import { useSettings } from '@/hooks/useSettings';
-import { selectDataOnly } from '@/store/api';
 import { openDietSheet } from '@/store/draftSlice';
-import { useGetNudgeQuery } from '@/store/insightsApi';
 
-export function CompletenessNudge() {
+export function CompletenessNudge({ nudge }: { nudge: Nudge }) {
   const dispatch = useAppDispatch();
   const todayKey = useTodayKey();
   const { formatRelativeDate } = useDateFormatter();
-  const isActiveTab = useIsActiveTab();
-  const [settings, updateSettings] = useSettings();
-  const isDismissed = settings.nudgeDismissedOn === todayKey;
-  const { data: nudge } = useGetNudgeQuery(todayKey, {
-    skip: !isActiveTab || isDismissed,
-    selectFromResult: selectDataOnly,
-  });
 
-  if (!nudge || isDismissed) {
+  const [settings, updateSettings] = useSettings();
+
+  if (settings.nudgeDismissedOn === todayKey) {
     return null;
   }
   return (

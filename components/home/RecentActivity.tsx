@@ -3,6 +3,7 @@ import { RepeatMovementCard } from '@/components/entry/RepeatMovementCard';
 import { useQuickLog } from '@/components/entry/useEntrySaver';
 import { WarningSignNotice } from '@/components/entry/WarningSignNotice';
 import { usePickImportFile } from '@/components/transfer/useImportActions';
+import { TrialHomeRow } from '@/components/trial/TrialLinks';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MessageCard } from '@/components/ui/MessageCard';
@@ -20,8 +21,9 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { useTodayKey } from '@/hooks/useDevice';
 import { useIsActiveTab } from '@/hooks/useScreen';
 import { selectDataAndError } from '@/store/api';
-import { useGetWeekOverviewQuery } from '@/store/diaryApi';
+import { useGetHomeOverviewQuery } from '@/store/diaryApi';
 
+import { BackupPromptCard } from './BackupPromptCard';
 import { CompletenessNudge } from './CompletenessNudge';
 import { WeekCard } from './WeekCard';
 
@@ -67,7 +69,7 @@ function formatTodayLabel(movementCount: number): string {
 
 export function RecentActivity() {
   const todayKey = useTodayKey();
-  const query = useGetWeekOverviewQuery(todayKey, {
+  const query = useGetHomeOverviewQuery(todayKey, {
     skip: !useIsActiveTab(),
     selectFromResult: selectDataAndError,
   });
@@ -75,20 +77,22 @@ export function RecentActivity() {
     return <QueryPlaceholder query={query} />;
   }
 
-  const { days, lastMovement, isDiaryEmpty } = query.data;
+  const { days, lastMovement, currentTrial, nudge, diaryDayCount } = query.data;
   const today = getDay(days, todayKey);
   const repeatSummary = lastMovement && formatCopiedObservations(lastMovement);
   const warning = findWeekWarning(days, todayKey);
   return (
     <>
+      {currentTrial && <TrialHomeRow overview={currentTrial} />}
       {lastMovement && repeatSummary !== null && (
         <RepeatShortcut movement={lastMovement} summary={repeatSummary} />
       )}
       {warning && <WarningSignNotice {...warning} />}
-      {isDiaryEmpty && <WelcomeCard />}
+      {diaryDayCount === 0 && <WelcomeCard />}
       <WeekCard days={days} />
       <DayCard day={today} label={formatTodayLabel(countMovements(today))} offersDayRecord />
-      <CompletenessNudge />
+      {nudge && <CompletenessNudge nudge={nudge} />}
+      <BackupPromptCard dayCount={diaryDayCount} />
     </>
   );
 }

@@ -16,7 +16,6 @@ import {
 } from '@/domain/trial/trialLabels';
 import type { TrialOverview } from '@/domain/trial/trialOverview';
 import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
-import { useIsActiveTab } from '@/hooks/useScreen';
 import { selectDataOnly } from '@/store/api';
 import { useGetCurrentTrialQuery } from '@/store/trialApi';
 
@@ -82,16 +81,8 @@ function getHomeRowText(overview: TrialOverview, formatDay: (dayKey: DayKey) => 
   return { title: overview.status === 'running' ? progress : `${trialTitle} · ${progress}` };
 }
 
-export function TrialHomeRow() {
+export function TrialHomeRow({ overview }: { overview: TrialOverview }) {
   const formatDay = useDayFormatter();
-  const { data: overview } = useGetCurrentTrialQuery(useTodayKey(), {
-    skip: !useIsActiveTab(),
-    selectFromResult: selectDataOnly,
-  });
-
-  if (!overview) {
-    return null;
-  }
   return (
     <ListCard>
       <ListRow

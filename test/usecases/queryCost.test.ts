@@ -8,7 +8,8 @@ import {
   readPreviousMovement,
 } from '@/usecases/dayReads';
 import { saveEntry } from '@/usecases/entryWrites';
-import { readFoodSignals, readNudge } from '@/usecases/insightReads';
+import { readNudge } from '@/usecases/homeReads';
+import { readFoodSignals } from '@/usecases/insightReads';
 import { readPeriod } from '@/usecases/periodReads';
 
 import { buildMovement } from '../support/factories';

@@ -1,11 +1,9 @@
-import { BackupPromptCard } from '@/components/home/BackupPromptCard';
 import { QuickLogButtons } from '@/components/home/QuickLogButtons';
 import { RecentActivity } from '@/components/home/RecentActivity';
 import { Shortcuts } from '@/components/home/Shortcuts';
 import { LockNowButton } from '@/components/lock/LockTriggers';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
-import { TrialHomeRow } from '@/components/trial/TrialLinks';
 import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 
 export default function HomeRoute() {
@@ -19,9 +17,8 @@ export default function HomeRoute() {
         </TabHeader>
         <QuickLogButtons />
         <Shortcuts />
-        <TrialHomeRow />
+
         <RecentActivity />
-        <BackupPromptCard />
       </TabScrollView>
     </TabScreen>
   );

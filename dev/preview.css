@@ -93,7 +93,7 @@ div[style*='width: 40px']:has(> input[role='switch']) {
 
 /*
  * A covered stack screen keeps its layout on a phone. The web stack sets `display: none`, where
- * FlashList measures each row as 0 px and loses its scroll position.
+ * a list measures each row as 0 px and loses its scroll position.
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

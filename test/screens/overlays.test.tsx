@@ -1,6 +1,6 @@
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -65,10 +65,9 @@ function BackHandlingScreen({ onBack }) {
   return null;
 }
 
-function swipeSheetDown() {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: 300 }]),
-  );
+async function swipeSheetDown() {
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: 300 }]);
+  await advanceTime(300);
 }
 
 describe('a destructive confirm button', () => {

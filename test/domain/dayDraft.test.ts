@@ -9,12 +9,12 @@ import {
 
 import { buildDayRecord, buildMedicine } from '../support/factories';
 
-const DAY = '2027-01-09';
+const DAY_KEY = '2027-01-09';
 const NOW = '2027-01-09T13:15:00-08:00';
 
 test('an edit that is reverted is not a change', () => {
-  const stored = buildDayRecord(DAY, { medicineIds: ['a', 'b'] });
-  const edited = editDayDraft(createDayDraft(DAY), stored, { medicineIds: ['b'] });
+  const stored = buildDayRecord(DAY_KEY, { medicineIds: ['a', 'b'] });
+  const edited = editDayDraft(createDayDraft(DAY_KEY), stored, { medicineIds: ['b'] });
 
   const reverted = editDayDraft(edited, stored, { medicineIds: ['b', 'a'] });
 
@@ -22,14 +22,14 @@ test('an edit that is reverted is not a change', () => {
 });
 
 test('a typed medicine name is a change', () => {
-  expect(hasDayDraftChanges({ ...createDayDraft(DAY), medicineName: 'Iron' })).toBe(true);
+  expect(hasDayDraftChanges({ ...createDayDraft(DAY_KEY), medicineName: 'Iron' })).toBe(true);
 });
 
 describe('applyDayDraft', () => {
   test('keeps a concurrent write to a field that was not edited', () => {
-    const draft = editDayDraft(createDayDraft(DAY), buildDayRecord(DAY), { bloating: 2 });
+    const draft = editDayDraft(createDayDraft(DAY_KEY), buildDayRecord(DAY_KEY), { bloating: 2 });
 
-    const record = applyDayDraft(draft, buildDayRecord(DAY, { note: 'Moved' }), NOW);
+    const record = applyDayDraft(draft, buildDayRecord(DAY_KEY, { note: 'Moved' }), NOW);
 
     expect(record).toMatchObject({ bloating: 2, note: 'Moved' });
   });
@@ -41,15 +41,17 @@ describe('applyDayDraft', () => {
     ['was shortened by an Undo', 'Old\nMoved', 'Old', 'Typed'],
     ['was replaced', 'Old', 'Restored', 'Typed\nRestored'],
   ])('merges a typed note with a stored note that %s', (_name, baseNote, note, expectedNote) => {
-    const base = buildDayRecord(DAY, { note: baseNote });
-    const draft = editDayDraft(createDayDraft(DAY), base, { note: ' Typed\n' });
+    const base = buildDayRecord(DAY_KEY, { note: baseNote });
+    const draft = editDayDraft(createDayDraft(DAY_KEY), base, { note: ' Typed\n' });
 
-    expect(applyDayDraft(draft, buildDayRecord(DAY, { note }), NOW).note).toBe(expectedNote);
+    expect(applyDayDraft(draft, buildDayRecord(DAY_KEY, { note }), NOW).note).toBe(expectedNote);
   });
 
   test('keeps text that reached the note between two keystrokes', () => {
-    const stored = buildDayRecord(DAY, { note: 'Moved' });
-    const firstDraft = editDayDraft(createDayDraft(DAY), buildDayRecord(DAY), { note: 'A' });
+    const stored = buildDayRecord(DAY_KEY, { note: 'Moved' });
+    const firstDraft = editDayDraft(createDayDraft(DAY_KEY), buildDayRecord(DAY_KEY), {
+      note: 'A',
+    });
 
     const secondDraft = editDayDraft(firstDraft, stored, { note: 'Ab' });
 
@@ -59,8 +61,11 @@ describe('applyDayDraft', () => {
 
 describe('addTypedMedicine', () => {
   function addName(medicineName: string, medicines = []) {
-    const draft = { ...createDayDraft(DAY), medicineName };
-    return addTypedMedicine(draft, buildDayRecord(DAY), medicines, { id: 'new', updatedAt: NOW });
+    const draft = { ...createDayDraft(DAY_KEY), medicineName };
+    return addTypedMedicine(draft, buildDayRecord(DAY_KEY), medicines, {
+      id: 'new',
+      updatedAt: NOW,
+    });
   }
 
   test('creates and selects a medicine for an unknown name', () => {
@@ -85,7 +90,7 @@ describe('addTypedMedicine', () => {
   });
 
   test('ignores a blank name', () => {
-    expect(addName(' ')).toEqual(createDayDraft(DAY));
+    expect(addName(' ')).toEqual(createDayDraft(DAY_KEY));
   });
 });
 

@@ -50,6 +50,10 @@ test.each([
   ['2024-02-29', true],
   ['2026-02-29', false],
   ['0026-03-25', false],
+  ['2026-02-31', false],
+  ['2027-1-9', false],
+  ['today', false],
+  ['', false],
 ])('isValidDayKey(%j) is %s', (text, expected) => {
   expect(isValidDayKey(text)).toBe(expected);
 });

@@ -50,7 +50,7 @@ test.each([
     '2027-03-14T09:00:00-04:00',
     '2027-03-14T08:30:00+09:00',
   ],
-])('a time picked %s gets the right offset', (_name, occurredAt, now, expected) => {
+])('resolves the UTC offset of a time picked %s', (_name, occurredAt, now, expected) => {
   expect(pickTime(occurredAt, expected.slice(0, 19), now)).toBe(expected);
 });
 

@@ -3,12 +3,12 @@ import { expect, test } from '@playwright/test';
 import { clickButton, getControl } from './pageActions';
 import { NOW, waitForTransitions } from '../screenStates/stateActions';
 
-const DAY = '/day/2027-01-07';
+const DAY_URL = '/day/2027-01-07';
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(NOW));
 
 test('a day record with a new medicine survives a reload', async ({ page }) => {
-  await page.goto(DAY);
+  await page.goto(DAY_URL);
   await clickButton(page, 'Add symptoms or a note');
   await clickButton(page, 'Add a medicine');
   await page.keyboard.type('<b>Iron</b>');
@@ -42,14 +42,14 @@ test.describe('at 200% text on a small phone', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   test('an empty day offers both actions without scrolling', async ({ page }) => {
-    await page.goto(`${DAY}?fontScale=2`);
+    await page.goto(`${DAY_URL}?fontScale=2`);
 
     await expect(getControl(page, 'button', 'No poop')).toBeInViewport({ ratio: 1 });
     await expect(getControl(page, 'button', 'Add entry')).toBeInViewport({ ratio: 1 });
   });
 
   test('a toast leaves the stepper uncovered', async ({ page }) => {
-    await page.goto(`${DAY}?fontScale=2`);
+    await page.goto(`${DAY_URL}?fontScale=2`);
 
     await clickButton(page, 'No poop');
 
@@ -67,7 +67,7 @@ test.describe('at 200% text on a small phone', () => {
   });
 
   test('a failed save does not move the food sheet’s buttons', async ({ page }) => {
-    await page.goto(`${DAY}?fontScale=2&failWrites=1`);
+    await page.goto(`${DAY_URL}?fontScale=2&failWrites=1`);
     await clickButton(page, /^Add foods/);
     await waitForTransitions(page);
     const button = getControl(page, 'button', 'None of these');
@@ -82,7 +82,7 @@ test.describe('at 200% text on a small phone', () => {
 });
 
 test('a tap outside the food sheet asks about unsaved ticks', async ({ page }) => {
-  await page.goto(DAY);
+  await page.goto(DAY_URL);
   await clickButton(page, /^Add foods/);
   await waitForTransitions(page);
   await getControl(page, 'checkbox', 'Spicy').click();

@@ -5,7 +5,7 @@ import { buildCheckin, buildDayRecord, buildMedicine, buildMovement } from '../s
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { flushUpdates, pressButton } from '../support/userActions';
 
-const PAST_DAY = '2027-01-07';
+const PAST_DAY_KEY = '2027-01-07';
 const MS_PER_HOUR = 3_600_000;
 
 function buildMovements(dayKey: string, count: number) {
@@ -18,12 +18,12 @@ function countEntryRows() {
 
 test('shows the entries, foods and record of the day', async () => {
   const medicine = buildMedicine('Macrogol');
-  await renderApp(`/day/${PAST_DAY}`, {
-    entries: [buildMovement(PAST_DAY, { bristol: 2 }), buildMovement(PAST_DAY)],
-    checkins: [buildCheckin(PAST_DAY, ['dairy'])],
+  await renderApp(`/day/${PAST_DAY_KEY}`, {
+    entries: [buildMovement(PAST_DAY_KEY, { bristol: 2 }), buildMovement(PAST_DAY_KEY)],
+    checkins: [buildCheckin(PAST_DAY_KEY, ['dairy'])],
     medicines: [medicine],
     dayRecords: [
-      buildDayRecord(PAST_DAY, { bloating: 3, medicineIds: [medicine.id], note: 'Train' }),
+      buildDayRecord(PAST_DAY_KEY, { bloating: 3, medicineIds: [medicine.id], note: 'Train' }),
     ],
   });
   await flushUpdates();
@@ -42,26 +42,41 @@ test('two past days take a step and a tap each, without a food sheet', async () 
   await pressButton('Previous day');
   await pressButton('No poop');
 
-  expect(database.tables.entries).toMatchObject([{ dayKey: YESTERDAY }, { dayKey: PAST_DAY }]);
+  expect(database.tables.entries).toMatchObject([{ dayKey: YESTERDAY }, { dayKey: PAST_DAY_KEY }]);
+});
+
+test('the message after No poop names the day', async () => {
+  await renderApp(`/day/${PAST_DAY_KEY}`);
+
+  await pressButton('No poop');
+
   expect(screen.getByText('Marked as a no-poop day · Jan 7')).toBeVisible();
 });
 
 test('Add entry saves on the shown day', async () => {
-  const { database } = await renderApp(`/day/${PAST_DAY}`);
+  const { database } = await renderApp(`/day/${PAST_DAY_KEY}`);
 
   await pressButton('Add entry');
   await pressButton('Save');
 
-  expect(database.tables.entries).toMatchObject([{ dayKey: PAST_DAY }]);
+  expect(database.tables.entries).toMatchObject([{ dayKey: PAST_DAY_KEY }]);
 });
 
-test('Add foods saves on the shown day and names it', async () => {
-  const { database } = await renderApp(`/day/${PAST_DAY}`);
+test('Add foods saves on the shown day', async () => {
+  const { database } = await renderApp(`/day/${PAST_DAY_KEY}`);
 
   await pressButton(/^Add foods/);
   await pressButton('None of these');
 
-  expect(database.tables.checkins).toMatchObject([{ dayKey: PAST_DAY }]);
+  expect(database.tables.checkins).toMatchObject([{ dayKey: PAST_DAY_KEY }]);
+});
+
+test('the message after saving foods names the day', async () => {
+  await renderApp(`/day/${PAST_DAY_KEY}`);
+
+  await pressButton(/^Add foods/);
+  await pressButton('None of these');
+
   expect(screen.getByText('Foods saved · Jan 7')).toBeVisible();
 });
 
@@ -103,7 +118,9 @@ test('a future day shows the entries that it holds', async () => {
 });
 
 test('offers Retry instead of an empty day when the read fails', async () => {
-  const { database } = await renderApp(`/day/${YESTERDAY}`, { entries: [buildMovement(PAST_DAY)] });
+  const { database } = await renderApp(`/day/${YESTERDAY}`, {
+    entries: [buildMovement(PAST_DAY_KEY)],
+  });
   database.runQuery.mockRejectedValueOnce(new Error('read failed'));
   await pressButton('Previous day');
 
@@ -113,7 +130,7 @@ test('offers Retry instead of an empty day when the read fails', async () => {
 });
 
 test('a long day unfolds', async () => {
-  await renderApp(`/day/${PAST_DAY}`, { entries: buildMovements(PAST_DAY, 14) });
+  await renderApp(`/day/${PAST_DAY_KEY}`, { entries: buildMovements(PAST_DAY_KEY, 14) });
 
   await pressButton('Show 4 earlier entries');
 
@@ -121,7 +138,7 @@ test('a long day unfolds', async () => {
 });
 
 test('a day of 5,000 entries shows ten and offers the rest', async () => {
-  await renderApp(`/day/${PAST_DAY}`, { entries: buildMovements(PAST_DAY, 5000) });
+  await renderApp(`/day/${PAST_DAY_KEY}`, { entries: buildMovements(PAST_DAY_KEY, 5000) });
 
   expect(countEntryRows()).toBe(10);
   expect(screen.getByRole('button', { name: 'See all 5,000 entries' })).toBeVisible();

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { setAppState, suspendApp } from '../support/deviceEvents';
 import { CORRECT_PATTERN, enterPattern, renderUnlockedApp } from '../support/patternLock';
-import { renderApp, restartApp } from '../support/renderApp';
+import { renderApp, restartApp, YESTERDAY } from '../support/renderApp';
 import { flushUpdates, pressButton, pressControl, typeText } from '../support/userActions';
 
 async function endProcessInBackground(services) {
@@ -36,6 +36,37 @@ test('the diet sheet comes back with its ticks after the process ends', async ()
   expect(screen.getByRole('checkbox', { name: 'Spicy' })).toBeChecked();
 });
 
+test('the day sheet comes back with its note after the process ends', async () => {
+  const services = await renderApp(`/day/${YESTERDAY}`);
+  await pressButton('Add symptoms or a note');
+  await typeText('Note', 'Exam');
+
+  await endProcessInBackground(services);
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Exam');
+});
+
+test('the marker sheet comes back with its label after the process ends', async () => {
+  const services = await renderApp('/insights');
+  await pressControl('radio', 'Trends');
+  await pressButton('Mark a change');
+  await typeText('What changed?', 'Kiwis');
+
+  await endProcessInBackground(services);
+
+  expect(screen.getByLabelText('What changed?')).toHaveDisplayValue('Kiwis');
+});
+
+test('the trial form comes back with its food and portion after the process ends', async () => {
+  const services = await renderApp('/trial/new?tagId=dairy');
+  await typeText('Usual portion (optional)', 'One glass');
+
+  await endProcessInBackground(services);
+
+  expect(screen.getByRole('radio', { name: 'Dairy' })).toBeChecked();
+  expect(screen.getByLabelText('Usual portion (optional)')).toHaveDisplayValue('One glass');
+});
+
 describe('with a pattern set', () => {
   beforeEach(async () => {
     const services = await renderUnlockedApp();
@@ -62,7 +93,7 @@ describe('with a pattern set', () => {
   });
 });
 
-test('a discarded form leaves the database', async () => {
+test('a discarded form is deleted from the database', async () => {
   const { database } = await renderApp();
   await typeIntoNewEntry();
   await suspendApp(1000);

@@ -4,7 +4,7 @@ import { buildMedicine } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { pressButton, typeText } from '../support/userActions';
 
-const URL = '/settings/medicines';
+const MEDICINES_URL = '/settings/medicines';
 
 test('a medicine that is added from Settings is listed', async () => {
   await renderApp('/settings');
@@ -18,7 +18,7 @@ test('a medicine that is added from Settings is listed', async () => {
 });
 
 test('an empty name gets a message', async () => {
-  await renderApp(URL);
+  await renderApp(MEDICINES_URL);
   await pressButton('Add a medicine');
 
   await pressButton('Save');
@@ -27,7 +27,7 @@ test('an empty name gets a message', async () => {
 });
 
 test('a renamed medicine keeps its id', async () => {
-  const { database } = await renderApp(URL, { medicines: [buildMedicine('Iron')] });
+  const { database } = await renderApp(MEDICINES_URL, { medicines: [buildMedicine('Iron')] });
   await pressButton('Iron');
 
   await typeText('Name', ' pill');
@@ -41,7 +41,7 @@ test.each([
   ['Bring back', false],
 ])('%s sets archived to %s', async (buttonName, archived) => {
   const medicines = [buildMedicine('Iron', { archived: !archived })];
-  const { database } = await renderApp(URL, { medicines });
+  const { database } = await renderApp(MEDICINES_URL, { medicines });
   await pressButton('Iron');
 
   await pressButton(buttonName);
@@ -50,7 +50,7 @@ test.each([
 });
 
 test('keeps the name when the write fails', async () => {
-  const { database } = await renderApp(URL);
+  const { database } = await renderApp(MEDICINES_URL);
   await pressButton('Add a medicine');
   await typeText('Name', 'Iron');
   database.failNextWrite();

@@ -16,7 +16,7 @@ const OBSERVATIONS = {
   mucus: true,
 };
 
-const HOUR_MS = 3_600_000;
+const MS_PER_HOUR = 3_600_000;
 
 describe('on Home', () => {
   const lastMovement = buildMovement(YESTERDAY, { bristol: 6, urgency: 2, nocturnal: true });
@@ -53,7 +53,7 @@ describe('on Home', () => {
     await renderApp('/', { entries: [lastMovement], now: '2027-01-10T07:30:00-08:00' });
     expect(screen.getByRole('button', { name: REPEAT_BUTTON })).toBeVisible();
 
-    await suspendApp(HOUR_MS);
+    await suspendApp(MS_PER_HOUR);
 
     expect(screen.queryByRole('button', { name: REPEAT_BUTTON })).toBeNull();
   });

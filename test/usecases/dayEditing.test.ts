@@ -5,18 +5,18 @@ import { revertChange } from '@/usecases/diaryRecords';
 import { createDiaryDatabase, readSortedDiary } from '../support/diaryDatabase';
 import { buildCheckin, buildDayRecord, buildMedicine } from '../support/factories';
 
-const DAY = '2027-01-09';
+const DAY_KEY = '2027-01-09';
 const NOW = '2027-01-09T13:15:00-08:00';
 
 describe('saveDayDraft', () => {
   function saveDraft(database, fields) {
-    const draft = { ...createDayDraft(DAY), ...fields };
+    const draft = { ...createDayDraft(DAY_KEY), ...fields };
     return database.runTransaction((repos) => saveDayDraft(repos, { draft, now: NOW }));
   }
 
   test('deletes a record that ends up empty', async () => {
     const database = await createDiaryDatabase({
-      dayRecords: [buildDayRecord(DAY, { bloating: 1 })],
+      dayRecords: [buildDayRecord(DAY_KEY, { bloating: 1 })],
     });
 
     await saveDraft(database, { edits: { bloating: null, note: ' \n' } });
@@ -97,11 +97,11 @@ describe('saveMedicine', () => {
 
 test('mergeCheckin keeps the tags that the day already has', async () => {
   const database = await createDiaryDatabase({
-    checkins: [buildCheckin(DAY, ['dairy', 'sugary'])],
+    checkins: [buildCheckin(DAY_KEY, ['dairy', 'sugary'])],
   });
 
   await database.runTransaction((repos) =>
-    mergeCheckin(repos, buildCheckin(DAY, ['spicy', 'dairy'])),
+    mergeCheckin(repos, buildCheckin(DAY_KEY, ['spicy', 'dairy'])),
   );
 
   expect((await readSortedDiary(database)).checkins).toMatchObject([

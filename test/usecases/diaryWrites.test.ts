@@ -76,7 +76,7 @@ test('Undo of a timed entry does not overwrite a timer that was started since', 
   expect(database.tables).toMatchObject({ entries: [], timerSession: { running: true } });
 });
 
-test('a timed sit is not saved if its timer cannot be cleared', async () => {
+test('a timed entry is not saved if its timer cannot be cleared', async () => {
   const database = createFakeDatabase();
   database.failNextWrite({ skipCount: 1 });
 

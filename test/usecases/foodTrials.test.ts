@@ -35,10 +35,10 @@ test('the result reads the day after the last block', async () => {
 });
 
 test.each([
-  ['overlaps its last day', '2027-02-11', '2027-03-01', 1],
-  ['starts after its last day', '2027-02-12', '2027-03-01', 0],
-  ['ends before its result day', '2027-01-01', '2027-02-12', 0],
-])('a range that %s: the ended trials', async (_name, firstDayKey, todayKey, expectedCount) => {
+  ['includes a trial whose last day it overlaps', '2027-02-11', '2027-03-01', 1],
+  ['omits a trial that ended before it', '2027-02-12', '2027-03-01', 0],
+  ['omits a trial that has no result yet', '2027-01-01', '2027-02-12', 0],
+])('a range %s', async (_name, firstDayKey, todayKey, expectedCount) => {
   const database = await createDiaryDatabase({ foodTrials: [TRIAL] });
 
   const trials = await database.runQuery((repos) =>

@@ -31,10 +31,12 @@ test('a second running trial arrives stopped today', () => {
 });
 
 test.each([
-  ['a running trial', FILE_TRIAL, 1],
-  ['a trial that was already stopped', { ...FILE_TRIAL, stoppedOn: '2027-01-07' }, 0],
-])('stoppedTrialCount of a file with %s', (_name, fileTrial, expected) => {
-  expect(planTrialMerge([STORED_TRIAL], [fileTrial]).summary.stoppedTrialCount).toBe(expected);
+  [null, 1],
+  ['2027-01-07', 0],
+])('a second trial with stoppedOn %s gives a stoppedTrialCount of %i', (stoppedOn, expected) => {
+  const { summary } = planTrialMerge([STORED_TRIAL], [{ ...FILE_TRIAL, stoppedOn }]);
+
+  expect(summary.stoppedTrialCount).toBe(expected);
 });
 
 test('a second restore on a later day changes nothing and reports no conflict', () => {

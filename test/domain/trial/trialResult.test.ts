@@ -83,11 +83,16 @@ test('a check-in against the plan is not on plan', () => {
   expect(adherence.onPlanDayCount).toBe(21);
 });
 
-test('rounds with nothing logged add no difference', () => {
+describe('with nothing logged in the last three rounds', () => {
   const result = computeResult((day) => (day.dayIndex < 24 ? getSameDayTypes(day) : []));
 
-  expect(result).toMatchObject({ verdict: 'tooFewDays', pValue: 1 / 16 });
-  expect(formatRoundSummary(result.rounds)).toBe('Worse in 4 of 4 rounds');
+  test('those rounds add no difference', () => {
+    expect(result).toMatchObject({ verdict: 'tooFewDays', pValue: 1 / 16 });
+  });
+
+  test('the summary counts the other four', () => {
+    expect(formatRoundSummary(result.rounds)).toBe('Worse in 4 of 4 rounds');
+  });
 });
 
 test('a trial with nothing logged has too few days and no means', () => {

@@ -3,7 +3,7 @@ import type { Diary, DiaryRecords, RecordName } from './diary';
 import type { Timestamp } from './timestamps';
 import { createEntryValidator } from './transfer/entrySchema';
 import type { DateSchemas } from './transfer/fieldSchemas';
-import { adoptStoredMedicineIds, mergeEntries } from './transfer/merge/mergeRecords';
+import { remapMedicineIds, mergeEntries } from './transfer/merge/mergeRecords';
 import {
   createChangeMarkerSchema,
   createCheckinSchema,
@@ -72,7 +72,7 @@ export const RECORD_TYPES: { [Name in RecordName]: RecordType<DiaryRecords[Name]
     getKey: (medicine) => medicine.id,
     contentFields: ['name', 'archived'],
     createValidator: defineValidator(createMedicineSchema),
-    reconcileFile: adoptStoredMedicineIds,
+    reconcileFile: remapMedicineIds,
   },
   changeMarkers: {
     label: 'Marked changes',

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormContent, TextField } from '@/components/ui/TextField';
 import {
+  MIN_PASSWORD_LENGTH,
   validateNewPassword,
   type ProtectedBackup,
 } from '@/domain/transfer/backup/protectedBackup';
@@ -46,7 +47,7 @@ export function NewPasswordSheet({ onSubmit, onCancel }: NewPasswordSheetProps) 
   return (
     <Sheet
       title="Choose a password"
-      subtitle="8 characters or more"
+      subtitle={`${MIN_PASSWORD_LENGTH} characters or more`}
       dismissLabel="Cancel"
       onDismiss={onCancel}
       hasUnsavedChanges={password !== ''}
@@ -83,7 +84,7 @@ interface BackupPasswordStepProps {
   onDecrypted: (bytes: Uint8Array) => void;
 }
 
-/** Asks for the password of a picked backup until it fits. */
+/** Asks for the password of a picked backup until it decrypts the file. */
 export function BackupPasswordStep({ backup, onDecrypted }: BackupPasswordStepProps) {
   const { crypto } = useServices();
   const [password, setPassword] = useState('');

@@ -41,7 +41,7 @@ function getPreviousStep(step: ImportStep | undefined): ImportStep | null {
   if (step.page !== 'summary') {
     return { ...step, page: 'summary' };
   }
-  return step.followsMapping ? { status: 'mapping', draft: step.draft, isSurveying: false } : null;
+  return step.followsMapping ? { status: 'mapping', draft: step.draft, isAnalyzing: false } : null;
 }
 
 /** Keeps Back inside the flow, and drops the picked file on any unmount other than a relock. */

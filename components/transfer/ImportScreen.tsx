@@ -55,24 +55,24 @@ export function ImportStatusCard({ children, ...cardProps }: MessageCardProps & 
 interface GuardedButtonProps {
   label: string;
   /** What the user has to do first, or false. */
-  blocker: string | false;
+  disabledReason: string | false;
   onPress: () => void;
 }
 
-export function GuardedButton({ label, blocker, onPress }: GuardedButtonProps) {
+export function GuardedButton({ label, disabledReason, onPress }: GuardedButtonProps) {
   return (
     <>
-      {blocker && (
+      {disabledReason && (
         <AppText
           variant="caption"
           color="foregroundMuted"
           align="center"
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         >
-          {blocker}
+          {disabledReason}
         </AppText>
       )}
-      <Button label={label} disabled={blocker !== false} onPress={onPress} />
+      <Button label={label} disabled={disabledReason !== false} onPress={onPress} />
     </>
   );
 }

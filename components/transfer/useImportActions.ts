@@ -43,7 +43,7 @@ export function useUndoImport(onUndone?: () => void) {
   const result = useAppSelector(selectUndoableImport);
   const [isUndoing, setIsUndoing] = useState(false);
 
-  const undo = useWriteAction(async (undoneImport: ImportResult) => {
+  const runUndo = useWriteAction(async (undoneImport: ImportResult) => {
     setIsUndoing(true);
     const outcome = await dispatch(undoImport(undoneImport)).finally(() => setIsUndoing(false));
     dispatch(
@@ -59,7 +59,7 @@ export function useUndoImport(onUndone?: () => void) {
   return (
     result && {
       label: isUndoing ? 'Undoing…' : IMPORT_WORDING[result.kind].undo,
-      onPress: () => undo(result),
+      onPress: () => runUndo(result),
     }
   );
 }

@@ -173,7 +173,7 @@ function renderStrip(strip: Strip, stripIndex: number, layout: ChartLayout): Htm
   `;
 }
 
-/** A label is centered on its line, and stays within half the distance to each neighbour. */
+/** A label is centered on its line, and stays within half the distance to each neighbor. */
 function renderMarkers(markers: ChangeMarker[], layout: ChartLayout, { range }: Report): Html[] {
   const lines = markers.map(({ dayKey, label }) => ({
     label,

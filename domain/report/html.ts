@@ -37,7 +37,7 @@ export function renderTableRow(label: HtmlValue, cells: HtmlValue[]): Html {
   </tr>`;
 }
 
-/** Isolates the user's `text`, so that a right-to-left script does not reorder its neighbours. */
+/** Isolates the user's `text`, so that a right-to-left script does not reorder its neighbors. */
 export function renderUserText(text: string): Html {
   return html`<bdi>${text}</bdi>`;
 }

@@ -105,8 +105,10 @@ export function createEntryValidator(dateSchemas: DateSchemas): RecordValidator<
   return (input, location) => {
     const fields = validateRecord(entrySchema, input, location);
     const createdAt = fields.createdAt ?? fields.occurredAt;
-    const datedEntry = { ...fields, createdAt, updatedAt: fields.updatedAt ?? createdAt };
-    const entry = isMovement(datedEntry) ? datedEntry : moveDetailsToNotes(datedEntry);
+    const timestampedEntry = { ...fields, createdAt, updatedAt: fields.updatedAt ?? createdAt };
+    const entry = isMovement(timestampedEntry)
+      ? timestampedEntry
+      : moveDetailsToNotes(timestampedEntry);
 
     if (!isConsistentDayKey(entry.dayKey, entry.occurredAt)) {
       const cause = `It must be the day of occurredAt, ${getDayKey(entry.occurredAt)}.`;

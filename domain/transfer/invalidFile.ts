@@ -5,7 +5,12 @@ const EXCERPT_PATTERN = /^.{0,40}/u;
 /** Aborts parsing. `message` is shown to the user. */
 export class InvalidFileError extends Error {}
 
-/** Returns the start of the first line of `text`, so that no text from a file can flood a screen. */
+/** `excess` states the exceeded limit, as in "This file has over 200 filled columns". */
+export function createLimitError(excess: string): InvalidFileError {
+  return new InvalidFileError(`${excess}, which is more than Fennel can read.`);
+}
+
+/** Returns the start of the first line of `text`, which bounds the length of a message. */
 export function abbreviateText(text: string): string {
   const excerpt = EXCERPT_PATTERN.exec(text)?.[0] ?? '';
   return excerpt === text ? text : `${excerpt}…`;

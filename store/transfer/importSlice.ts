@@ -12,13 +12,13 @@ import type { ImportRequest, ImportResult } from '@/usecases/diaryTransfer';
 export interface MappingStep {
   status: 'mapping';
   draft: CsvDraft;
-  /** True while `draft.survey` still describes the previous columns. */
-  isSurveying: boolean;
+  /** True while `draft.analysis` still describes the previous columns. */
+  isAnalyzing: boolean;
 }
 
 export interface CsvPreviewStep {
   status: 'csvPreview';
-  page: 'summary' | 'differingDays' | 'leftOutRows';
+  page: 'summary' | 'differingDays' | 'excludedRows';
   draft: CsvDraft;
   /** If true, Back from the summary returns to the mapping step. */
   followsMapping: boolean;

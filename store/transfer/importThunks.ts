@@ -7,7 +7,7 @@ import {
   type CsvDraft,
 } from '@/domain/transfer/csv/csvDraft';
 import { previewCsv } from '@/domain/transfer/csv/preview';
-import { surveyRows } from '@/domain/transfer/csv/survey';
+import { analyzeRows } from '@/domain/transfer/csv/rowAnalysis';
 import type { Answers } from '@/domain/transfer/csv/valueMapping';
 import { InvalidFileError } from '@/domain/transfer/invalidFile';
 import {
@@ -156,7 +156,7 @@ function readImportFile(bytes: Uint8Array): AppThunk<Promise<void>> {
         );
         return isFullyRecognized(draft)
           ? readCsvPreview(draft, false, services, scaleProgress(reportProgress, 0.5, 1))
-          : { status: 'mapping', draft, isSurveying: false };
+          : { status: 'mapping', draft, isAnalyzing: false };
       }
     }
   });
@@ -193,23 +193,23 @@ export function readDecryptedBackup(passwordStep: ImportStep, bytes: Uint8Array)
   };
 }
 
-/** Shows the new columns at once, and their questions when the rows are surveyed. */
+/** Shows the new columns at once, and their questions when the rows are analyzed. */
 export function changeColumnMapping(
   draft: CsvDraft,
   mapping: ColumnMapping,
 ): AppThunk<Promise<void>> {
   return runRead(
-    { status: 'mapping', draft: { ...draft, mapping }, isSurveying: true },
+    { status: 'mapping', draft: { ...draft, mapping }, isAnalyzing: true },
     async ({ clock }, reportProgress) => {
-      const survey = await surveyRows(mapping, clock.getTimestamp(), reportProgress);
-      return { status: 'mapping', draft: { ...draft, mapping, survey }, isSurveying: false };
+      const analysis = await analyzeRows(mapping, clock.getTimestamp(), reportProgress);
+      return { status: 'mapping', draft: { ...draft, mapping, analysis }, isAnalyzing: false };
     },
   );
 }
 
 export function answerQuestions(draft: CsvDraft, answers: Answers) {
   const answeredDraft = { ...draft, answers: { ...draft.answers, ...answers } };
-  return setImportStep({ status: 'mapping', draft: answeredDraft, isSurveying: false });
+  return setImportStep({ status: 'mapping', draft: answeredDraft, isAnalyzing: false });
 }
 
 export function previewCsvDraft(draft: CsvDraft): AppThunk<Promise<void>> {

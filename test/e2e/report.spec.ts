@@ -36,7 +36,7 @@ async function countPrintedPages(reportPage: Page, labelPrefix: string, format: 
 }
 
 /** Has every symptom at every level, every factor, 8 medicines, and enough gaps for "At least". */
-function buildFullestData(note = '') {
+function buildWorstCaseData(note = '') {
   const fullDay = { types: Array(15).fill(7), tags: ['dairy'] };
   const diary = buildDiary(repeatDays(18, fullDay, { types: ['noPoop'] }, {}, {}, fullDay));
   const entries = diary.entries.map((entry, index) => {
@@ -111,7 +111,7 @@ for (const languageTag of ['en-US', 'pt-BR', 'ja-JP']) {
   test(`the fullest page one fits with ${languageTag} dates`, async ({ page }) => {
     await page.setViewportSize(WEBKIT_PAGE_SIZE);
 
-    await page.setContent(renderReportHtml(buildFullestData(), { languageTag }));
+    await page.setContent(renderReportHtml(buildWorstCaseData(), { languageTag }));
 
     const { height } = await getControl(page, 'region', 'Summary').boundingBox();
     expect(height).toBeLessThan(WEBKIT_PAGE_SIZE.height);
@@ -131,7 +131,7 @@ for (const [noteKind, note] of Object.entries(LONG_NOTES)) {
   test(`no day-by-day page overflows with long notes of ${noteKind}`, async ({ page }) => {
     await page.setViewportSize(WEBKIT_PAGE_SIZE);
 
-    await page.setContent(renderReportHtml(buildFullestData(note), { languageTag: 'pt-BR' }));
+    await page.setContent(renderReportHtml(buildWorstCaseData(note), { languageTag: 'pt-BR' }));
 
     const heights = await page
       .locator('.diary')

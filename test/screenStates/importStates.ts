@@ -25,7 +25,7 @@ const importSpreadsheet = importCsv(
     '2026-11-04,4,25:00',
   ].join('\n'),
 );
-const importTypedWords = importCsv(`When,Category,Stool type,Notes,Foods,Mood,Place
+const importFreeText = importCsv(`When,Category,Stool type,Notes,Foods,Mood,Place
 03/04/2026,stool,4 smooth,After tea,"latte, toast",good,home
 04/04/2026,stool,No BM,,,low,home
 05/04/2026,stool,5-6,Cramps all morning,spicy,low,work
@@ -49,27 +49,27 @@ export const IMPORT_STATES: Record<string, ScreenState> = {
   },
   'import-mapping': {
     url: BACKUP_URL,
-    steps: [importTypedWords],
+    steps: [importFreeText],
     expectedText: 'What do these mean?',
   },
   'import-column-sheet': {
     url: BACKUP_URL,
-    steps: [importTypedWords, /^Notes/],
+    steps: [importFreeText, /^Notes/],
     expectedText: 'Which column has it?',
   },
   'import-value-sheet': {
     url: BACKUP_URL,
-    steps: [importTypedWords, /^“5-6”/],
+    steps: [importFreeText, /^“5-6”/],
     expectedText: 'Hard lumps',
   },
   'import-food-sheet': {
     url: BACKUP_URL,
-    steps: [importTypedWords, /^“latte”/],
+    steps: [importFreeText, /^“latte”/],
     expectedText: 'Tick all that fit',
   },
   'import-date-order': {
     url: BACKUP_URL,
-    steps: [importTypedWords, /^Date order/],
+    steps: [importFreeText, /^Date order/],
     expectedText: 'Day first',
   },
   'import-preview': { url: FLARE_URL, steps: [importSpreadsheet], expectedText: 'Ready to import' },

@@ -6,7 +6,6 @@ import { HISTORY_STATES } from './historyStates';
 import { IMPORT_STATES } from './importStates';
 import { LOGGING_STATES } from './loggingStates';
 import { PRIVACY_STATES } from './privacyStates';
-import { REPORT_STATES } from './reportStates';
 import { NOW, waitForTransitions, type ScreenState } from './stateActions';
 import { TOAST_STATES } from './toastStates';
 import { TRANSFER_STATES } from './transferStates';
@@ -20,7 +19,6 @@ export const SCREEN_STATES = {
   ...HISTORY_STATES,
   ...FOOD_STATES,
   ...PRIVACY_STATES,
-  ...REPORT_STATES,
   ...TRANSFER_STATES,
   ...IMPORT_STATES,
   ...TREND_STATES,

@@ -44,4 +44,10 @@ export const TRANSFER_STATES: Record<string, ScreenState> = {
     steps: ['Create a backup', /^Without/],
     expectedText: 'nothing to back up',
   },
+  report: { url: `/settings/report?${SAMPLE}`, expectedText: 'Create and share PDF' },
+  'report-flare': {
+    url: `/settings/report?${SAMPLE}&sampleProfile=flare`,
+    expectedText: 'Create and share PDF',
+  },
+  'report-empty': { url: '/settings/report', expectedText: 'Go to Home' },
 };

@@ -34,9 +34,26 @@ test('a restored daily reminder is scheduled', async () => {
 
   await pressButton('Restore');
 
-  expect(screen.getByText('Settings from the backup')).toBeVisible();
   expect(services.notifications.listPendingReminders()).toHaveLength(1);
 });
+
+test.each([
+  [true, 'an empty', 'granted', []],
+  [false, 'an empty', 'requestable', []],
+  [true, 'a non-empty', 'requestable', [buildMovement(TODAY)]],
+])(
+  'restoring dailyReminderOn: %s into %s diary leaves the permission %s',
+  async (dailyReminderOn, _diaryState, expected, entries) => {
+    const services = await renderApp('/settings/backup', { entries });
+    const backup = { entries: [buildMovement('2026-03-25')], settings: { dailyReminderOn } };
+
+    await pickFile(services, buildBackupText(backup));
+    await pressButton('Restore');
+    await pressButton('Done');
+
+    expect(services.notifications.permission).toBe(expected);
+  },
+);
 
 test('a restore that adds no day does not point to History', async () => {
   const services = await renderApp();
@@ -111,6 +128,16 @@ describe('a backup’s settings', () => {
     await pressButton('Restore');
 
     expect(tables.settings.themeMode).toBe('dark');
+  });
+
+  test('are listed in the result', async () => {
+    await previewDarkBackup();
+    await pressControl('switch', 'Settings from the backup');
+
+    await pressButton('Restore');
+
+    expect(screen.getByText('Restore complete')).toBeVisible();
+    expect(screen.getByText('Settings from the backup')).toBeVisible();
   });
 });
 

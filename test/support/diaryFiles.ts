@@ -7,7 +7,7 @@ import {
   listDraftQuestions,
   readDraftRecords,
 } from '@/domain/transfer/csv/csvDraft';
-import { surveyRows } from '@/domain/transfer/csv/survey';
+import { analyzeRows } from '@/domain/transfer/csv/rowAnalysis';
 import { isOpenQuestion } from '@/domain/transfer/csv/valueMapping';
 import { parseDiaryFile } from '@/domain/transfer/parseDiaryFile';
 import { createTimeZone } from '@/services/clock';
@@ -48,7 +48,7 @@ export async function openCsv(
   if (filter) {
     mapping = { ...mapping, filter: { columnIndex: findIndex(filter[0]), value: filter[1] } };
   }
-  return { ...draft, mapping, answers, survey: await surveyRows(mapping, now, ignoreProgress) };
+  return { ...draft, mapping, answers, analysis: await analyzeRows(mapping, now, ignoreProgress) };
 }
 
 export async function listOpenQuestionIds(content: string, choices = {}) {

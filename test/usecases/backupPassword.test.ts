@@ -52,7 +52,7 @@ function assertForProtectedBackups(assertBackup) {
   return fc.assert(property, { seed: 13, numRuns: 25 });
 }
 
-test('a protected backup restores whole', () =>
+test('a protected backup restores every record', () =>
   assertForProtectedBackups(async ({ diary, password, text }) => {
     const database = await createDiaryDatabase();
 
@@ -100,7 +100,7 @@ test('the fixture opens with its password typed in decomposed form', async () =>
   expect(Buffer.from(bytes).toString()).toBe(readFixture('backup-v2.json'));
 });
 
-test('a wrong password opens nothing', async () => {
+test('a wrong password fails to decrypt', async () => {
   const backup = parseProtectedBackup(
     JSON.parse(await createProtectedText(VERSION_2_DIARY, 'correct horse')),
   );
@@ -109,7 +109,7 @@ test('a wrong password opens nothing', async () => {
 });
 
 test.each(['salt', 'nonce', 'ciphertext'])(
-  'a backup with an altered %s opens nothing',
+  'a backup with an altered %s fails to decrypt',
   async (field) => {
     const backup = parseProtectedBackup(
       JSON.parse(await createProtectedText(VERSION_2_DIARY, 'correct horse')),

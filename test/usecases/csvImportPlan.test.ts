@@ -13,7 +13,7 @@ import { buildCheckin, buildDayRecord, buildMovement } from '../support/factorie
 
 const DAY = '2027-01-05';
 const HEADER = 'date,time,type';
-const morning = buildMovement(DAY, {
+const storedMovement = buildMovement(DAY, {
   occurredAt: `${DAY}T07:30:20-08:00`,
   pain: 2,
   notes: 'Cramps',
@@ -42,7 +42,7 @@ test.each([
   ['the same type and no time', `date,type\n${DAY},4`],
   ['another day', `${HEADER}\n2027-01-06,7:30,6`],
 ])('no day differs for a row with %s', async (_name, content) => {
-  expect(await listDifferingDayKeys({ entries: [morning] }, content)).toEqual([]);
+  expect(await listDifferingDayKeys({ entries: [storedMovement] }, content)).toEqual([]);
 });
 
 test.each([
@@ -51,7 +51,7 @@ test.each([
   ['one more row', `${HEADER}\n${DAY},7:30,4\n${DAY},19:00,4`],
   ['other foods', `${HEADER},foods\n${DAY},7:30,4,dairy`],
 ])('a day differs if the file has %s', async (_name, content) => {
-  const diary = { entries: [morning], checkins: [buildCheckin(DAY, ['spicy'])] };
+  const diary = { entries: [storedMovement], checkins: [buildCheckin(DAY, ['spicy'])] };
 
   expect(await listDifferingDayKeys(diary, content)).toEqual([DAY]);
 });
@@ -60,45 +60,45 @@ describe('a type that was corrected in a spreadsheet', () => {
   const content = `${HEADER}\n${DAY},7:30,6\n2027-01-06,8:00,3`;
 
   test.each([
-    ['useFile', [6, 3]],
-    ['addNew', [4, 6, 3]],
-    ['skip', [4, 3]],
+    ['useFile', [3, 6]],
+    ['addNew', [3, 4, 6]],
+    ['skip', [3, 4]],
   ])('with %s leaves the types %j', async (resolution, expected) => {
-    const { entries } = await importCsv({ entries: [morning] }, content, resolution);
+    const { entries } = await importCsv({ entries: [storedMovement] }, content, resolution);
 
-    expect(entries.map(({ bristol }) => bristol).sort()).toEqual(expected.sort());
+    expect(entries.map(({ bristol }) => bristol).sort()).toEqual(expected);
   });
 
   test('reports the note that useFile removes', async () => {
-    const { summary } = await importCsv({ entries: [morning] }, content, 'useFile');
+    const { summary } = await importCsv({ entries: [storedMovement] }, content, 'useFile');
 
     expect(summary.discardedNotes).toEqual([{ source: 'diary', dayKey: DAY, notes: 'Cramps' }]);
   });
 });
 
 test('a cell that was corrected in an export comes in without a new updatedAt', async () => {
-  const { content } = createCsvFile({ entries: [morning], checkins: [] }, NOW);
+  const { content } = createCsvFile({ entries: [storedMovement], checkins: [] }, NOW);
 
   const { entries } = await importCsv(
-    { entries: [morning] },
+    { entries: [storedMovement] },
     content.replace('Cramps', 'Fine'),
     'useFile',
   );
 
-  expect(entries).toEqual([{ ...morning, notes: 'Fine', updatedAt: expect.any(String) }]);
+  expect(entries).toEqual([{ ...storedMovement, notes: 'Fine', updatedAt: expect.any(String) }]);
 });
 
 test('an entry whose occurredAt was edited moves to that day', async () => {
-  const content = `id,occurredAt,type\n${morning.id},2027-01-03T07:30:00-08:00,4`;
+  const content = `id,occurredAt,type\n${storedMovement.id},2027-01-03T07:30:00-08:00,4`;
 
-  const { entries } = await importCsv({ entries: [morning] }, content, 'useFile');
+  const { entries } = await importCsv({ entries: [storedMovement] }, content, 'useFile');
 
-  expect(entries).toMatchObject([{ id: morning.id, dayKey: '2027-01-03' }]);
+  expect(entries).toMatchObject([{ id: storedMovement.id, dayKey: '2027-01-03' }]);
 });
 
 test('useFile keeps the details that the file has no column for', async () => {
   const { entries } = await importCsv(
-    { entries: [morning] },
+    { entries: [storedMovement] },
     `${HEADER},blood\n${DAY},7:30,4,yes`,
     'useFile',
   );
@@ -133,13 +133,17 @@ test('a day’s note gains the file’s text once, and keeps the rest of its rec
 });
 
 test('a no-poop row is not added beside a movement', async () => {
-  const { entries } = await importCsv({ entries: [morning] }, `date,type\n${DAY},none`, 'addNew');
+  const { entries } = await importCsv(
+    { entries: [storedMovement] },
+    `date,type\n${DAY},none`,
+    'addNew',
+  );
 
-  expect(entries).toEqual([morning]);
+  expect(entries).toEqual([storedMovement]);
 });
 
-describe('a file that version 1 imported doubles nothing', () => {
-  const atNoon = { occurredAt: `${DAY}T12:00:00-08:00`, id: 'csv-20270105-4-0' };
+describe('a file that version 1 imported creates no duplicate', () => {
+  const noonFields = { occurredAt: `${DAY}T12:00:00-08:00`, id: 'csv-20270105-4-0' };
 
   test.each([
     [
@@ -147,9 +151,9 @@ describe('a file that version 1 imported doubles nothing', () => {
       `${HEADER}\n${DAY},7:30,4`,
       { occurredAt: `${DAY}T07:30:00-08:00`, id: 'csv-20270105T073000-4-0' },
     ],
-    ['without times', `date,type\n${DAY},4`, atNoon],
-    ['with times that it dropped', `timestamp,date,type\n${DAY} 21:30,${DAY},4`, atNoon],
-    ['with ids', `id,date,type\nA1,${DAY},4`, { ...atNoon, id: 'A1' }],
+    ['without times', `date,type\n${DAY},4`, noonFields],
+    ['with times that it dropped', `timestamp,date,type\n${DAY} 21:30,${DAY},4`, noonFields],
+    ['with ids', `id,date,type\nA1,${DAY},4`, { ...noonFields, id: 'A1' }],
   ])('%s', async (_name, content, overrides) => {
     const { entries } = await importCsv(
       { entries: [buildMovement(DAY, overrides)] },

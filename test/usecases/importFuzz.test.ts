@@ -68,7 +68,7 @@ const tableArbitrary = fc.shuffledSubarray(COLUMN_NAMES, { maxLength: 4 }).chain
 });
 
 /** Replaces a short part of a fixture. */
-const damagedFixtureArbitrary = fc
+const corruptFixtureArbitrary = fc
   .tuple(
     fc.constantFrom('export-v1.csv', 'export-v2.csv', 'backup-v2.json').map(readFixture),
     fc.nat(),
@@ -82,7 +82,7 @@ const damagedFixtureArbitrary = fc
 
 test.each([
   ['a random table', tableArbitrary],
-  ['a damaged fixture', damagedFixtureArbitrary],
+  ['a damaged fixture', corruptFixtureArbitrary],
 ])('%s is refused, or stored exactly as it was read', async (_name, contentArbitrary) => {
   const property = fc.asyncProperty(contentArbitrary, async (content) => {
     const database = await createDiaryDatabase();

@@ -8,7 +8,7 @@ import { hasRequiredColumns } from '@/domain/transfer/csv/columnMapping';
 import { listDraftQuestions } from '@/domain/transfer/csv/csvDraft';
 import {
   isOpenQuestion,
-  LEFT_OUT,
+  EXCLUDED_VALUE,
   type Answers,
   type Question,
 } from '@/domain/transfer/csv/valueMapping';
@@ -26,7 +26,7 @@ import { QuestionRow } from './QuestionRow';
 
 const QUESTIONS_PER_PAGE = 20;
 /** Up to this many open values, answering each is quick enough. */
-const MAX_SINGLY_ANSWERED_COUNT = 5;
+const BULK_ACTION_THRESHOLD = 5;
 
 interface QuestionsCardProps {
   label: string;
@@ -54,11 +54,13 @@ function QuestionsCard({ label, questions, onAnswer }: QuestionsCardProps) {
         ))}
         {moreButton}
       </ListCard>
-      {openValues.length > MAX_SINGLY_ANSWERED_COUNT && (
+      {openValues.length > BULK_ACTION_THRESHOLD && (
         <Button
           variant="text"
           label={`Leave out the ${formatCount(openValues.length, 'value')} still to choose`}
-          onPress={() => onAnswer(Object.fromEntries(openValues.map(({ id }) => [id, LEFT_OUT])))}
+          onPress={() =>
+            onAnswer(Object.fromEntries(openValues.map(({ id }) => [id, EXCLUDED_VALUE])))
+          }
         />
       )}
     </Section>
@@ -70,11 +72,11 @@ function isFoodQuestion(question: Question): boolean {
 }
 
 /** The step in which the user matches columns and gives unknown values a meaning. */
-export function CsvMapping({ step: { draft, isSurveying } }: { step: MappingStep }) {
+export function CsvMapping({ step: { draft, isAnalyzing } }: { step: MappingStep }) {
   const dispatch = useAppDispatch();
   const fileName = useAppSelector(selectImportFileName);
   const hasColumns = hasRequiredColumns(draft.mapping);
-  const questions = hasColumns && !isSurveying ? listDraftQuestions(draft) : [];
+  const questions = hasColumns && !isAnalyzing ? listDraftQuestions(draft) : [];
   const openCount = questions.filter(isOpenQuestion).length;
   const saveAnswers = (answers: Answers) => dispatch(answerQuestions(draft, answers));
 
@@ -83,10 +85,10 @@ export function CsvMapping({ step: { draft, isSurveying } }: { step: MappingStep
   const footer = (
     <GuardedButton
       label="Continue"
-      blocker={
+      disabledReason={
         (!hasColumns && 'Choose the date and stool type columns') ||
         (openCount > 0 && `${formatCount(openCount, 'thing')} left to choose`) ||
-        (isSurveying && 'Reading the rows…')
+        (isAnalyzing && 'Reading the rows…')
       }
       onPress={() => void dispatch(previewCsvDraft(draft))}
     />

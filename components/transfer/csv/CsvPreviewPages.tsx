@@ -47,9 +47,9 @@ interface PageProps {
   step: CsvPreviewStep;
 }
 
-function LeftOutRowsPage({ step }: PageProps) {
-  const { leftOutRows } = step.records;
-  const { visibleItems, moreButton } = usePagedItems(leftOutRows, ROWS_PER_PAGE, 'Show more rows');
+function ExcludedRowsPage({ step }: PageProps) {
+  const { excludedRows } = step.records;
+  const { visibleItems, moreButton } = usePagedItems(excludedRows, ROWS_PER_PAGE, 'Show more rows');
   return (
     <ImportScreen title="Rows left out">
       <AppText color="foregroundMuted">
@@ -148,11 +148,11 @@ function DecisionsCard({ step }: PageProps) {
           onPress={() => dispatch(setImportStep({ ...step, page: 'differingDays' }))}
         />
       )}
-      {records.leftOutRows.length > 0 && (
+      {records.excludedRows.length > 0 && (
         <ListRow
-          title={`${formatCount(records.leftOutRows.length, 'row')} left out`}
+          title={`${formatCount(records.excludedRows.length, 'row')} left out`}
           value="See why"
-          onPress={() => dispatch(setImportStep({ ...step, page: 'leftOutRows' }))}
+          onPress={() => dispatch(setImportStep({ ...step, page: 'excludedRows' }))}
         />
       )}
       <ListRow
@@ -161,7 +161,7 @@ function DecisionsCard({ step }: PageProps) {
         description={
           unusedNames.length > 0 ? `Not used: ${abbreviateText(unusedNames.join(', '))}` : undefined
         }
-        onPress={() => dispatch(setImportStep({ status: 'mapping', draft, isSurveying: false }))}
+        onPress={() => dispatch(setImportStep({ status: 'mapping', draft, isAnalyzing: false }))}
       />
     </ListCard>
   );
@@ -176,7 +176,7 @@ function SummaryPage({ step }: PageProps) {
   const resolution = step.resolution ?? 'skip';
   const summary = preview.summaries[resolution];
   const canImport = needsChoice || hasChanges(summary);
-  const onlyAdds = RECORD_NAMES.every((name) => {
+  const isAddOnly = RECORD_NAMES.every((name) => {
     const { updatedCount, removedCount, skippedCount } = summary[name];
     return updatedCount + removedCount + skippedCount === 0;
   });
@@ -190,7 +190,7 @@ function SummaryPage({ step }: PageProps) {
   const footer = canImport ? (
     <GuardedButton
       label="Import"
-      blocker={needsChoice && 'Choose what happens to the days that differ'}
+      disabledReason={needsChoice && 'Choose what happens to the days that differ'}
       onPress={() => void dispatch(writeImport({ kind: 'csv', records, resolution }))}
     />
   ) : (
@@ -207,7 +207,7 @@ function SummaryPage({ step }: PageProps) {
       <InconsistentFoodsNotice dayKeys={records.inconsistentFoodDayKeys} />
       {firstDay && <FirstDayCard day={firstDay} isFirst />}
       <DecisionsCard step={step} />
-      {!needsChoice && !onlyAdds && <ChangeSummary summary={summary} kind="csv" phase="planned" />}
+      {!needsChoice && !isAddOnly && <ChangeSummary summary={summary} kind="csv" phase="planned" />}
       {!needsChoice && <DiscardedNotesCard discardedNotes={summary.discardedNotes} />}
       {nextDays.map((day) => (
         <FirstDayCard key={day.dayKey} day={day} isFirst={false} />
@@ -223,7 +223,7 @@ export function CsvPreviewPages({ step }: PageProps) {
       return <SummaryPage step={step} />;
     case 'differingDays':
       return <DifferingDaysPage step={step} />;
-    case 'leftOutRows':
-      return <LeftOutRowsPage step={step} />;
+    case 'excludedRows':
+      return <ExcludedRowsPage step={step} />;
   }
 }

@@ -70,7 +70,7 @@ export function DifferingDaysPage({ step }: { step: CsvPreviewStep }) {
   const footer = (
     <GuardedButton
       label="Continue"
-      blocker={step.resolution === null && 'Choose one of the three'}
+      disabledReason={step.resolution === null && 'Choose one of the three'}
       onPress={() => dispatch(setImportStep({ ...step, page: 'summary' }))}
     />
   );

@@ -11,8 +11,8 @@ import { formatCount } from '@/domain/text';
 import { NO_POOP, parseFood, splitFoods, type Scale } from '@/domain/transfer/csv/cellValues';
 import type { DateOrder } from '@/domain/transfer/csv/dateText';
 import { FIELD_LABELS } from '@/domain/transfer/csv/fields';
-import type { ValueField } from '@/domain/transfer/csv/survey';
-import { isGradedField, LEFT_OUT, type Question } from '@/domain/transfer/csv/valueMapping';
+import type { ValueField } from '@/domain/transfer/csv/rowAnalysis';
+import { isGradedField, EXCLUDED_VALUE, type Question } from '@/domain/transfer/csv/valueMapping';
 import { quoteValue } from '@/domain/transfer/invalidFile';
 import { useDateFormatter } from '@/hooks/useDevice';
 
@@ -86,7 +86,9 @@ interface QuestionProps<Subject> {
 /** A food can have several tags, so its sheet stays open until "Done". */
 function FoodRow({ question, onAnswer }: QuestionProps<ValueQuestion>) {
   const [isOpen, setIsOpen] = useState(false);
-  const tags = splitFoods(question.answer ?? LEFT_OUT).flatMap((name) => parseFood(name) ?? []);
+  const tags = splitFoods(question.answer ?? EXCLUDED_VALUE).flatMap(
+    (name) => parseFood(name) ?? [],
+  );
   return (
     <>
       <ListRow
@@ -184,7 +186,7 @@ export function QuestionRow({ question, onAnswer }: QuestionProps<Question>) {
           hint={describeValue(question)}
           choices={[
             ...listMeaningChoices(question.field),
-            { value: LEFT_OUT, label: 'Leave out', description },
+            { value: EXCLUDED_VALUE, label: 'Leave out', description },
           ]}
         />
       );

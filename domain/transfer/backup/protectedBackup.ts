@@ -8,7 +8,7 @@ import { checkFormatVersion } from './backupFormat';
 
 const PROTECTED_BACKUP_FORMAT = 'fennel-protected-backup';
 const PROTECTED_BACKUP_VERSION = 1;
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 const NONCE_BYTE_COUNT = 12;
 /** The smallest `memoryKiB` that Argon2 allows with one lane. */
 const MIN_MEMORY_KIB = 8;

@@ -36,7 +36,12 @@ const TYPE_PATTERN = /^(?:bristol\s*)?(?:type\s*)?(\d)(?:[.,]0+)?(?:\s*[-–—�
 /** "6 (twice)" stands for more than one movement. */
 const REPETITION_PATTERN = /twice|times/i;
 const NO_POOP_NAMES = ['none', 'nopoop'];
-const SEVERITIES_OF_TEN_POINT_SCALE = [0, 1, 1, 1, 2, 2, 2, 3, 3, 3, 3] as const;
+/** The severity of each number of a scale. */
+const SEVERITIES_BY_SCALE: Record<Scale, readonly Severity[]> = {
+  '0-3': SEVERITIES,
+  '0-10': [0, 1, 1, 1, 2, 2, 2, 3, 3, 3, 3],
+  other: [],
+};
 
 /** Indexes each of `ids` by its own normalized name and by that of its label. */
 function indexByName<Id extends string>(ids: readonly Id[], labels: Record<Id, string>) {
@@ -81,7 +86,7 @@ export function parseMinutes(text: string): number | undefined {
 export function parseSeverity(text: string, scale: Scale): Severity | undefined {
   const number = parseInteger(text);
   if (number !== undefined) {
-    return { '0-3': SEVERITIES, '0-10': SEVERITIES_OF_TEN_POINT_SCALE, other: [] }[scale][number];
+    return SEVERITIES_BY_SCALE[scale][number];
   }
   const isPresent = parseBoolean(text);
   if (isPresent !== undefined) {
@@ -99,7 +104,7 @@ export function parseType(text: string): BristolType | typeof NO_POOP | undefine
 }
 
 /** Returns the likely type of "4 smooth", "Mushy" or "No BM", for the user to confirm. */
-export function guessType(text: string): BristolType | typeof NO_POOP | undefined {
+export function suggestType(text: string): BristolType | typeof NO_POOP | undefined {
   const name = normalizeName(text);
   if (/^no(bm|stool|poo|movement|bowelmovement)$/.test(name)) {
     return NO_POOP;

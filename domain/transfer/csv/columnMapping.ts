@@ -1,6 +1,6 @@
 import { memoizeFunction } from '@/domain/memoize';
 import { MAX_DATE_LENGTH } from '@/domain/transfer/fieldSchemas';
-import { InvalidFileError } from '@/domain/transfer/invalidFile';
+import { createLimitError } from '@/domain/transfer/invalidFile';
 
 import { parseKind } from './cellValues';
 import { isDateText, listPossibleDays, splitDateTime } from './dateText';
@@ -12,7 +12,7 @@ import {
   listFieldNames,
   type Field,
 } from './fields';
-import { countValue, sortValueCounts, type ValueCount } from './survey';
+import { countValue, sortValueCounts, type ValueCount } from './rowAnalysis';
 import type { CsvColumn, CsvTable } from './tables';
 import { isEmptyOrMidnight, parseTimeText } from './timeText';
 
@@ -88,7 +88,7 @@ function matchDateColumns(table: CsvTable): ColumnIndexes {
 }
 
 /** Returns false for a column that has a field's name and another meaning. */
-function fitsField(field: Field, { name, samples }: CsvColumn): boolean {
+function isCompatibleColumn(field: Field, { name, samples }: CsvColumn): boolean {
   if (field === 'bristol') {
     return BRISTOL_RANGE_HINTS.includes(findRangeHint(name));
   }
@@ -106,8 +106,8 @@ function checkDateLengths({ table, columnIndexes }: ColumnMapping): void {
       ({ cells }) => (cells[index]?.trim().length ?? 0) > MAX_DATE_LENGTH,
     );
     if (row) {
-      throw new InvalidFileError(
-        `Row ${row.number} has a ${field} of over ${MAX_DATE_LENGTH} characters, which is more than Fennel can read.`,
+      throw createLimitError(
+        `Row ${row.number} has a ${field} of over ${MAX_DATE_LENGTH} characters`,
       );
     }
   }
@@ -118,7 +118,7 @@ export function inferColumnMapping(table: CsvTable): ColumnMapping {
   const columnIndexes = matchDateColumns(table);
   for (const field of FIELDS.filter((name) => !(name in columnIndexes))) {
     const columns = listNamedColumns(table, listFieldNames(field));
-    columnIndexes[field] = columns.find((column) => fitsField(field, column))?.index;
+    columnIndexes[field] = columns.find((column) => isCompatibleColumn(field, column))?.index;
   }
   const mapping = { table, columnIndexes, filter: null };
   checkDateLengths(mapping);
@@ -159,7 +159,7 @@ export function listUnusedColumns({ table, columnIndexes, filter }: ColumnMappin
   );
 }
 
-export function isCertainMapping(mapping: ColumnMapping): boolean {
+export function isUnambiguousMapping(mapping: ColumnMapping): boolean {
   return (
     hasRequiredColumns(mapping) &&
     findKnownName(findColumn(mapping, 'date')?.name ?? '') !== null &&

@@ -2,6 +2,7 @@ import type { DayRecord } from '@/domain/dayRecord';
 import { indexByDay, type DayKey } from '@/domain/days';
 import type { Diary } from '@/domain/diary';
 import { createEmptyDay, groupByDay, type DiaryDay } from '@/domain/diaryDay';
+import type { DietCheckin } from '@/domain/diet';
 import { isNoPoopEntry, sortEntries, type Entry } from '@/domain/entry';
 import { DAY_SYMPTOM_IDS } from '@/domain/symptoms';
 import { getEpochMs, MS_PER_MINUTE, type Timestamp } from '@/domain/timestamps';
@@ -29,10 +30,10 @@ export interface ImportComparison {
 
 const MINUTE_FORMAT = 'YYYY-MM-DDTHH:mm';
 /** The id of a row without a time. Version 1 stored such a row at noon, without `timeUnknown`. */
-const TIMELESS_ID_PATTERN = /^csv-\d{8}-/;
+const UNTIMED_ID_PATTERN = /^csv-\d{8}-/;
 
-function isTimeless(entry: Entry): boolean {
-  return entry.timeUnknown || isNoPoopEntry(entry) || TIMELESS_ID_PATTERN.test(entry.id);
+function isUntimed(entry: Entry): boolean {
+  return entry.timeUnknown || isNoPoopEntry(entry) || UNTIMED_ID_PATTERN.test(entry.id);
 }
 
 function getWallClockMinute({ occurredAt }: Entry): string {
@@ -50,14 +51,14 @@ const getWallClockKey: GetMatchKey = (entry) =>
 const getInstantKey: GetMatchKey = (entry) =>
   !entry.timeUnknown && `${getEpochMinute(entry)} ${entry.bristol}`;
 const getDayTypeKey: GetMatchKey = (entry) => `${entry.dayKey} ${entry.bristol}`;
-const getTimelessKey: GetMatchKey = (entry) => isTimeless(entry) && getDayTypeKey(entry);
+const getUntimedKey: GetMatchKey = (entry) => isUntimed(entry) && getDayTypeKey(entry);
 
 /** The keys of a row and of a stored entry that share no id, from the most certain match to the least. */
 const MATCH_PASSES = [
   [getWallClockKey, getWallClockKey],
   [getInstantKey, getInstantKey],
-  [getDayTypeKey, getTimelessKey],
-  [getTimelessKey, getDayTypeKey],
+  [getDayTypeKey, getUntimedKey],
+  [getUntimedKey, getDayTypeKey],
 ] as const;
 
 /** Pairs each row with at most one stored entry, and each stored entry with at most one row. */
@@ -137,6 +138,22 @@ function hasConflictingSymptoms(left: DayRecord, right: DayRecord): boolean {
   );
 }
 
+/** Returns the check-ins and day records of `file` that contradict the stored ones of their day. */
+function listConflictingRecords(stored: Diary, file: CsvRecords): (DietCheckin | DayRecord)[] {
+  const storedCheckins = indexByDay(stored.checkins);
+  const storedRecords = indexByDay(stored.dayRecords);
+  return [
+    ...file.checkins.filter((checkin) => {
+      const storedCheckin = storedCheckins.get(checkin.dayKey);
+      return storedCheckin && !hasEqualFields(checkin, storedCheckin, ['tags']);
+    }),
+    ...file.dayRecords.filter((record) => {
+      const storedRecord = storedRecords.get(record.dayKey);
+      return storedRecord && hasConflictingSymptoms(record, storedRecord);
+    }),
+  ];
+}
+
 export function compareWithDiary(
   stored: Diary,
   file: CsvRecords,
@@ -161,19 +178,13 @@ export function compareWithDiary(
   }
 
   const fileDays = indexByDay(file.entries);
-  const matchedSet = new Set(matchedEntries.values());
-  const storedCheckins = indexByDay(stored.checkins);
-  const storedRecords = indexByDay(stored.dayRecords);
-  [
-    ...stored.entries.filter((entry) => fileDays.has(entry.dayKey) && !matchedSet.has(entry)),
-    ...file.checkins.filter(
-      (checkin) =>
-        !hasEqualFields(checkin, storedCheckins.get(checkin.dayKey) ?? checkin, ['tags']),
-    ),
-    ...file.dayRecords.filter((record) =>
-      hasConflictingSymptoms(record, storedRecords.get(record.dayKey) ?? record),
-    ),
-  ].forEach(({ dayKey }) => differingDayKeys.add(dayKey));
+  const matchedStoredEntries = new Set(matchedEntries.values());
+  const storedOnlyEntries = stored.entries.filter(
+    (entry) => fileDays.has(entry.dayKey) && !matchedStoredEntries.has(entry),
+  );
+  for (const { dayKey } of [...storedOnlyEntries, ...listConflictingRecords(stored, file)]) {
+    differingDayKeys.add(dayKey);
+  }
 
   return { stored, file, matches, differingDayKeys };
 }

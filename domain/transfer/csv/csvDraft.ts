@@ -8,12 +8,12 @@ import type { ReadContext } from '@/domain/transfer/types';
 import {
   hasRequiredColumns,
   inferColumnMapping,
-  isCertainMapping,
+  isUnambiguousMapping,
   type ColumnMapping,
 } from './columnMapping';
-import { isFennelExport } from './ownExport';
+import { isFennelExport } from './fennelExport';
 import { readCsvRecords, type CsvRecords } from './records';
-import { surveyRows, type Survey } from './survey';
+import { analyzeRows, type RowAnalysis } from './rowAnalysis';
 import type { CsvTable } from './tables';
 import {
   createValueMapping,
@@ -27,7 +27,7 @@ import {
 export interface CsvDraft {
   tables: CsvTable[];
   mapping: ColumnMapping;
-  survey: Survey;
+  analysis: RowAnalysis;
   answers: Answers;
 }
 
@@ -47,12 +47,17 @@ export async function createCsvDraft(
   if (!mapping) {
     throw new InvalidFileError('This file isn’t a Fennel backup, or a CSV with dates in it.');
   }
-  return { tables, mapping, survey: await surveyRows(mapping, now, reportProgress), answers: {} };
+  return {
+    tables,
+    mapping,
+    analysis: await analyzeRows(mapping, now, reportProgress),
+    answers: {},
+  };
 }
 
-export function listDraftQuestions({ mapping, survey, answers }: CsvDraft): Question[] {
-  const questions = listQuestions(mapping, survey, answers);
-  // In an export, an unknown value other than a food is damage and no matter of opinion.
+export function listDraftQuestions({ mapping, analysis, answers }: CsvDraft): Question[] {
+  const questions = listQuestions(mapping, analysis, answers);
+  // In an export, an unknown value other than a food is corruption, so it is not asked.
   return isFennelExport(mapping)
     ? questions.filter((question) => question.kind !== 'value' || question.field === 'tags')
     : questions;
@@ -62,7 +67,7 @@ export function listDraftQuestions({ mapping, survey, answers }: CsvDraft): Ques
 export function isFullyRecognized(draft: CsvDraft): boolean {
   return (
     draft.tables.length === 1 &&
-    isCertainMapping(draft.mapping) &&
+    isUnambiguousMapping(draft.mapping) &&
     // A suggested meaning is a guess, so the user sees it too.
     !listDraftQuestions(draft).some(
       (question) => isOpenQuestion(question) || question.kind === 'value',
@@ -75,7 +80,7 @@ export function readDraftRecords(
   { now, timeZone }: ReadContext,
   reportProgress: ReportProgress,
 ): Promise<CsvRecords> {
-  const values = createValueMapping(draft.survey, listDraftQuestions(draft));
+  const values = createValueMapping(draft.analysis, listDraftQuestions(draft));
   const context = { now, timeZone: memoizeTimeZone(timeZone) };
   return readCsvRecords(draft.mapping, values, context, reportProgress);
 }

@@ -40,7 +40,7 @@ interface CollectedDay {
 
 const FOODS_PREFIX = 'Foods: ';
 
-function findWorseSeverity(left: Severity | null, right: Severity | undefined): Severity | null {
+function getMaxSeverity(left: Severity | null, right: Severity | undefined): Severity | null {
   return right !== undefined && right > (left ?? -1) ? right : left;
 }
 
@@ -95,9 +95,9 @@ export function createDayCollector(now: Timestamp) {
     const { record } = day;
     const otherDetails = noPoopDetails ? describeOtherDetails(noPoopDetails, occurredAt) : '';
     addNoteTexts(day, [note, otherDetails].filter(Boolean), foods.notedNames);
-    record.bloating = findWorseSeverity(record.bloating, bloating);
+    record.bloating = getMaxSeverity(record.bloating, bloating);
     if (noPoopDetails?.pain) {
-      record.bellyPain = findWorseSeverity(record.bellyPain, noPoopDetails.pain);
+      record.bellyPain = getMaxSeverity(record.bellyPain, noPoopDetails.pain);
     }
     if (noPoopDetails?.blood) {
       record.factors = ['bleeding'];

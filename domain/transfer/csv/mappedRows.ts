@@ -22,7 +22,7 @@ export interface RowRejection {
   /** Shown to the user. */
   reason: string;
   /** True if Fennel cannot have exported such a row. */
-  isDamage: boolean;
+  isCorrupt: boolean;
   isFiltered?: boolean;
 }
 
@@ -30,7 +30,7 @@ export interface RowRejection {
 export class RowError extends Error {
   constructor(
     message: string,
-    readonly isDamage = true,
+    readonly isCorrupt = true,
   ) {
     super(message);
   }
@@ -93,20 +93,20 @@ function createRejectionCheck(mapping: ColumnMapping) {
 
   return (source: CsvRow, cells: Cells): RowRejection | null => {
     if (source.hasUnclosedQuote) {
-      return { reason: 'A quotation mark isn’t closed. The file may be cut off.', isDamage: true };
+      return { reason: 'A quotation mark isn’t closed. The file may be cut off.', isCorrupt: true };
     }
     if (isShifted(source)) {
       const reason = 'It has more cells than the header. Text with a comma needs quotes around it.';
-      return { reason, isDamage: true };
+      return { reason, isCorrupt: true };
     }
     if (isSummaryRow(table, source, cells)) {
-      return { reason: 'It sums up other rows.', isDamage: false };
+      return { reason: 'It sums up other rows.', isCorrupt: false };
     }
     if (
       filter &&
       source.cells[filter.columnIndex]?.trim().toLowerCase() !== filter.value.toLowerCase()
     ) {
-      return { reason: filterReason, isDamage: false, isFiltered: true };
+      return { reason: filterReason, isCorrupt: false, isFiltered: true };
     }
     return null;
   };

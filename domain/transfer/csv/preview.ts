@@ -42,12 +42,12 @@ export async function previewCsv(
     return planImport(comparison, resolution, now).summary;
   }
 
-  const skip = await summarizePlan('skip', 0.5);
+  const skipSummary = await summarizePlan('skip', 0.5);
   const summaries =
     differingDays.length === 0
-      ? { skip, useFile: skip, addNew: skip }
+      ? { skip: skipSummary, useFile: skipSummary, addNew: skipSummary }
       : {
-          skip,
+          skip: skipSummary,
           useFile: await summarizePlan('useFile', 0.6),
           addNew: await summarizePlan('addNew', 0.7),
         };

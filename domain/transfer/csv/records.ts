@@ -11,7 +11,12 @@ import {
 import { FLAG_SYMPTOM_IDS, GRADED_SYMPTOM_IDS } from '@/domain/symptoms';
 import { exceedsCharacterCount, formatCount } from '@/domain/text';
 import { getDayKey } from '@/domain/timestamps';
-import { InvalidFileError, InvalidValueError, quoteValue } from '@/domain/transfer/invalidFile';
+import {
+  createLimitError,
+  InvalidFileError,
+  InvalidValueError,
+  quoteValue,
+} from '@/domain/transfer/invalidFile';
 import type { ReportProgress } from '@/domain/transfer/progress';
 import {
   createDuplicateIdCheck,
@@ -24,9 +29,9 @@ import type { Imported, ReadContext } from '@/domain/transfer/types';
 
 import type { ColumnMapping } from './columnMapping';
 import { createDayCollector } from './dayCollector';
+import { checkTruncation, isFennelExport } from './fennelExport';
 import { FIELDS, type Field } from './fields';
 import { forEachMappedRow, RowError, type MappedRow, type RowRejection } from './mappedRows';
-import { checkExportEnd, isFennelExport } from './ownExport';
 import { createIdSource } from './rowIds';
 import { createTimeReader, type RowTime } from './rowTime';
 import { createValueReader, type RowDetails, type RowStool } from './rowValues';
@@ -35,7 +40,7 @@ import type { ValueMapping } from './valueMapping';
 
 // Step 4 of an import: the rows become entries, check-ins and day records.
 
-interface LeftOutRow {
+interface ExcludedRow {
   rowNumber: number;
   reason: string;
 }
@@ -51,8 +56,8 @@ export interface CsvRecords {
   inconsistentFoodDayKeys: DayKey[];
   /** The details that the file has a column for. An import leaves an entry's other details alone. */
   statedFields: (keyof Entry)[];
-  /** The rows that the filter drops come last, so that they do not bury the others. */
-  leftOutRows: LeftOutRow[];
+  /** The rows that the filter drops come last, since they can far outnumber the others. */
+  excludedRows: ExcludedRow[];
 }
 
 interface RowEntry extends Imported<Entry> {
@@ -68,27 +73,30 @@ const ENTRY_FIELDS_BY_FIELD: Partial<Record<Field, (keyof Entry)[]>> = {
   notes: ['notes'],
 };
 
-/** Keeps the newest row of each id. A row that merely repeats it is not worth listing. */
-function removeOlderVersions(rowEntries: RowEntry[], leftOutRows: LeftOutRow[]): RowEntry[] {
+/** Keeps the newest row of each id. An exact duplicate is dropped without being listed. */
+function removeOlderVersions(rowEntries: RowEntry[], excludedRows: ExcludedRow[]): RowEntry[] {
   const newestById = indexNewestVersions(rowEntries, ({ id }) => id);
   return rowEntries.filter((version) => {
     const { record, rowNumber } = version;
     const newest = newestById.get(record.id) ?? version;
     if (newest !== version && !hasEqualFields(record, newest.record, ENTRY_CONTENT_FIELDS)) {
-      leftOutRows.push({ rowNumber, reason: 'Another row has the same id and was updated later.' });
+      excludedRows.push({
+        rowNumber,
+        reason: 'Another row has the same id and was updated later.',
+      });
     }
     return newest === version;
   });
 }
 
 /** A day holds either movements or one no-poop entry. */
-function removeDayConflicts(versions: RowEntry[], leftOutRows: LeftOutRow[]): Entry[] {
+function removeDayConflicts(versions: RowEntry[], excludedRows: ExcludedRow[]): Entry[] {
   const movements = versions.map(({ record }) => record).filter(isMovement);
   const loggedDayKeys = new Set(movements.map(({ dayKey }) => dayKey));
 
   return versions.flatMap(({ record, rowNumber }) => {
     if (isNoPoopEntry(record) && loggedDayKeys.has(record.dayKey)) {
-      leftOutRows.push({ rowNumber, reason: 'It says no poop on a day that another row covers.' });
+      excludedRows.push({ rowNumber, reason: 'It says no poop on a day that another row covers.' });
       return [];
     }
     loggedDayKeys.add(record.dayKey);
@@ -102,12 +110,12 @@ function catchRowError(readRow: () => void): RowRejection | null {
     return null;
   } catch (error) {
     if (error instanceof RowError) {
-      return { reason: error.message, isDamage: error.isDamage };
+      return { reason: error.message, isCorrupt: error.isCorrupt };
     }
     if (error instanceof InvalidValueError) {
       return {
         reason: `Its ${error.fieldName} is ${quoteValue(error.value)}. ${error.reason}`,
-        isDamage: true,
+        isCorrupt: true,
       };
     }
     throw error;
@@ -130,8 +138,8 @@ export async function readCsvRecords(
   const checkDuplicateId = createDuplicateIdCheck();
   const rowEntries: RowEntry[] = [];
   const days = createDayCollector(context.now);
-  const leftOutRows: LeftOutRow[] = [];
-  const filteredRows: LeftOutRow[] = [];
+  const excludedRows: ExcludedRow[] = [];
+  const filteredRows: ExcludedRow[] = [];
 
   function addEntries(
     row: MappedRow,
@@ -194,16 +202,16 @@ export async function readCsvRecords(
     }
   }
 
-  function rejectRow(row: MappedRow, { reason, isDamage, isFiltered }: RowRejection): void {
+  function rejectRow(row: MappedRow, { reason, isCorrupt, isFiltered }: RowRejection): void {
     const rowNumber = row.source.number;
-    if (isDamage && isExportedRow(row)) {
+    if (isCorrupt && isExportedRow(row)) {
       throw new InvalidFileError(`Row ${rowNumber}: ${reason}`);
     }
-    (isFiltered ? filteredRows : leftOutRows).push({ rowNumber, reason });
+    (isFiltered ? filteredRows : excludedRows).push({ rowNumber, reason });
   }
 
   if (isExport) {
-    checkExportEnd(mapping);
+    checkTruncation(mapping);
   }
   await forEachMappedRow(mapping, reportProgress, (row) => {
     const rejection = row.rejection ?? catchRowError(() => readRow(row));
@@ -211,13 +219,11 @@ export async function readCsvRecords(
       rejectRow(row, rejection);
     }
     if (rowEntries.length > MAX_ROW_COUNT) {
-      throw new InvalidFileError(
-        `This file has over ${formatCount(MAX_ROW_COUNT, 'movement')}, which is more than Fennel can read.`,
-      );
+      throw createLimitError(`This file has over ${formatCount(MAX_ROW_COUNT, 'movement')}`);
     }
   });
 
-  const entries = removeDayConflicts(removeOlderVersions(rowEntries, leftOutRows), leftOutRows);
+  const entries = removeDayConflicts(removeOlderVersions(rowEntries, excludedRows), excludedRows);
   return {
     entries,
     checkins: days.listCheckins(),
@@ -226,7 +232,7 @@ export async function readCsvRecords(
     statedFields: FIELDS.filter((field) => mapping.columnIndexes[field] !== undefined).flatMap(
       (field) => ENTRY_FIELDS_BY_FIELD[field] ?? [],
     ),
-    leftOutRows: leftOutRows
+    excludedRows: excludedRows
       .sort((left, right) => left.rowNumber - right.rowNumber)
       .concat(filteredRows),
   };

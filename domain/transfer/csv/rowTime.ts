@@ -68,9 +68,12 @@ export function createTimeReader(
 
   /** Returns null for no text, and for words such as "morning". */
   function readClockTime(text: string | undefined, period: string | undefined): ClockTime | null {
-    const fullText = period === undefined || /[ap]/i.test(text ?? '') ? text : `${text} ${period}`;
-    const clockTime = text === undefined ? null : parseTimeText(fullText ?? '');
-    if (clockTime === null && /\d/.test(text ?? '')) {
+    if (text === undefined) {
+      return null;
+    }
+    const fullText = period === undefined || /[ap]/i.test(text) ? text : `${text} ${period}`;
+    const clockTime = parseTimeText(fullText);
+    if (clockTime === null && /\d/.test(text)) {
       throw new RowError(
         `The time is ${quoteValue(fullText)}. It must be a time of day, such as 19:30 or 7:30 PM.`,
       );
@@ -80,7 +83,10 @@ export function createTimeReader(
 
   /** Unlike a time that follows a date, a time in its own cell can be a fraction of a day. */
   function readTimeCell({ time, period }: Cells): ClockTime | null {
-    const ambiguousTimes = listAmbiguousTimes(time ?? '');
+    if (time === undefined) {
+      return null;
+    }
+    const ambiguousTimes = listAmbiguousTimes(time);
     if (ambiguousTimes) {
       throw new RowError(
         `The time is ${quoteValue(time)}. That could mean ${ambiguousTimes.join(' or ')}.`,
@@ -89,11 +95,11 @@ export function createTimeReader(
     if (
       columnIndexes.period !== undefined &&
       period === undefined &&
-      TWELVE_HOUR_PATTERN.test(time ?? '')
+      TWELVE_HOUR_PATTERN.test(time)
     ) {
       throw new RowError(`The time is ${quoteValue(time)}, and its AM or PM is missing.`);
     }
-    return readClockTime(time && convertDayFraction(time), period);
+    return readClockTime(convertDayFraction(time), period);
   }
 
   function resolveClockTime(wallClockKey: string, { offset }: ClockTime): Timestamp {
@@ -152,15 +158,18 @@ export function createTimeReader(
     };
   }
 
-  /** Reads `createdAt` or `updatedAt`. Neither is shown, so an unreadable one costs no row. */
+  /** Reads `createdAt` or `updatedAt`. Neither is shown, so an unreadable one does not reject its row. */
   function readAuditTime(text: string | undefined): Timestamp | undefined {
+    if (text === undefined) {
+      return undefined;
+    }
     try {
-      return text === undefined ? undefined : readRowTime({ date: text }).timestamp;
+      return readRowTime({ date: text }).timestamp;
     } catch (error) {
       if (!(error instanceof RowError)) {
         throw error;
       }
-      const isFuture = listPossibleDays(text ?? '').some((dayKey) => dayKey > range.lastDayKey);
+      const isFuture = listPossibleDays(text).some((dayKey) => dayKey > range.lastDayKey);
       return isFuture ? now : undefined;
     }
   }

@@ -24,8 +24,8 @@ import { unescapeFormula } from './createCsvFile';
 import type { Field } from './fields';
 import { RowError, type Cells } from './mappedRows';
 import type { RowTime } from './rowTime';
-import type { ValueField } from './survey';
-import { LEFT_OUT, type ValueMapping } from './valueMapping';
+import type { ValueField } from './rowAnalysis';
+import { EXCLUDED_VALUE, type ValueMapping } from './valueMapping';
 
 export interface RowStool {
   /** Null for a no-poop day. */
@@ -53,9 +53,9 @@ const MAX_MOVEMENTS_PER_ROW = 50;
 
 /** Returns the readers of a row's values, which throw a `RowError` for text without a meaning. */
 export function createValueReader(mapping: ColumnMapping, values: ValueMapping) {
-  function createCellError(field: Field, cells: Cells, cause: string, isDamage = true): RowError {
+  function createCellError(field: Field, cells: Cells, cause: string, isCorrupt = true): RowError {
     const columnName = abbreviateText(findColumn(mapping, field)?.name ?? field);
-    return new RowError(`${columnName} is ${quoteValue(cells[field])}. ${cause}`, isDamage);
+    return new RowError(`${columnName} is ${quoteValue(cells[field])}. ${cause}`, isCorrupt);
   }
 
   /** The reader returns undefined for an empty cell, and for a value that the user left out. */
@@ -65,15 +65,15 @@ export function createValueReader(mapping: ColumnMapping, values: ValueMapping) 
   ) {
     const interpretCell = memoizeFunction((cell: string) => {
       const text = values.resolveValue(field, cell);
-      return { isLeftOut: text === LEFT_OUT, value: parseValue(text) };
+      return { isExcluded: text === EXCLUDED_VALUE, value: parseValue(text) };
     });
     return (cells: Cells): Value | undefined => {
       const cell = cells[field];
       if (cell === undefined) {
         return undefined;
       }
-      const { isLeftOut, value } = interpretCell(cell);
-      if (!isLeftOut && value === undefined) {
+      const { isExcluded, value } = interpretCell(cell);
+      if (!isExcluded && value === undefined) {
         throw createCellError(field, cells, 'Fennel doesn’t know what that means.');
       }
       return value;

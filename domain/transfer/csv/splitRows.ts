@@ -1,8 +1,8 @@
 // papaparse builds a whole row before a limit can be checked, and reads neither mixed line endings
 // nor a space before a quoted cell. This scanner does, in one pass.
 import { exceedsCharacterCount, formatCount } from '@/domain/text';
+import { createLimitError } from '@/domain/transfer/invalidFile';
 
-import { InvalidFileError } from '../invalidFile';
 import type { ReportProgress } from '../progress';
 
 export const MAX_ROW_COUNT = 200_000;
@@ -49,8 +49,8 @@ function findClosingQuote(text: string, openOffset: number): number {
 
 function checkCellLength(value: string, rowNumber: number): string {
   if (exceedsCharacterCount(value, MAX_CELL_LENGTH)) {
-    throw new InvalidFileError(
-      `Row ${rowNumber} has a cell of over ${formatCount(MAX_CELL_LENGTH, 'character')}, which is more than Fennel can read.`,
+    throw createLimitError(
+      `Row ${rowNumber} has a cell of over ${formatCount(MAX_CELL_LENGTH, 'character')}`,
     );
   }
   return value;
@@ -88,12 +88,6 @@ function createCellScanner(text: string, delimiter: string) {
   };
 }
 
-function createLimitError(count: number, noun: string): InvalidFileError {
-  return new InvalidFileError(
-    `This file has over ${formatCount(count, noun)}, which is more than Fennel can read.`,
-  );
-}
-
 export async function splitRows(
   text: string,
   delimiter: string,
@@ -107,7 +101,9 @@ export async function splitRows(
   function getColumnIndex(position: number): number {
     const index = columnIndexes.get(position) ?? columnIndexes.size;
     if (index === MAX_COLUMN_COUNT) {
-      throw createLimitError(MAX_COLUMN_COUNT, 'filled column');
+      throw createLimitError(
+        `This file has over ${formatCount(MAX_COLUMN_COUNT, 'filled column')}`,
+      );
     }
     if (index === columnIndexes.size) {
       columnIndexes.set(position, index);
@@ -115,7 +111,7 @@ export async function splitRows(
     return index;
   }
 
-  function scanRow(number: number): void {
+  function scanRow(rowNumber: number): void {
     const cells: string[] = [];
     let position = 0;
     let hasUnclosedQuote = false;
@@ -125,7 +121,7 @@ export async function splitRows(
         offset += 1;
         continue;
       }
-      const cell = scanCell(offset, number);
+      const cell = scanCell(offset, rowNumber);
       // An exported note can be all spaces, but such a cell does not fill a column.
       if (cell.value.trim() !== '' || (cell.value !== '' && columnIndexes.has(position))) {
         cells[getColumnIndex(position)] = cell.value;
@@ -137,7 +133,7 @@ export async function splitRows(
       const hasLineEnding = offset < text.length;
       // The copy drops the array's spare capacity.
       rows.push({
-        number,
+        number: rowNumber,
         cells: cells.slice(),
         cellCount: position + 1,
         hasUnclosedQuote,
@@ -148,15 +144,15 @@ export async function splitRows(
   }
 
   let reportOffset = 0;
-  for (let number = 1; offset < text.length; number += 1) {
+  for (let rowNumber = 1; offset < text.length; rowNumber += 1) {
     if (offset >= reportOffset) {
       await reportProgress(offset / text.length);
       reportOffset = offset + CHARACTERS_PER_REPORT;
     }
-    scanRow(number);
+    scanRow(rowNumber);
     // The header is not counted.
     if (rows.length - 1 > MAX_ROW_COUNT) {
-      throw createLimitError(MAX_ROW_COUNT, 'filled row');
+      throw createLimitError(`This file has over ${formatCount(MAX_ROW_COUNT, 'filled row')}`);
     }
   }
   return { rows, columnPositions: [...columnIndexes.keys()] };

@@ -51,7 +51,7 @@ function detectDelimiter(text: string): string {
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-function namesField(row: CsvRow, field: Field): boolean {
+function hasFieldName(row: CsvRow, field: Field): boolean {
   const fieldNames = listFieldNames(field);
   return listFilledCells(row).some((cell) => fieldNames.includes(findKnownName(cell) ?? ''));
 }
@@ -69,11 +69,11 @@ function isHeader(row: CsvRow, section: Section, previousRow?: CsvRow, nextRow?:
   if (cells.length < 2 || hasDate(row)) {
     return false;
   }
-  const hasOnlyWords = !cells.some((cell) => /^\d/.test(cell));
-  if (namesField(row, 'date')) {
-    return hasOnlyWords || namesField(row, 'bristol');
+  const hasNoNumber = !cells.some((cell) => /^\d/.test(cell));
+  if (hasFieldName(row, 'date')) {
+    return hasNoNumber || hasFieldName(row, 'bristol');
   }
-  if (!hasOnlyWords || !nextRow || !hasDate(nextRow)) {
+  if (!hasNoNumber || !nextRow || !hasDate(nextRow)) {
     return false;
   }
   const followsGap = previousRow?.number !== row.number - 1;
@@ -109,7 +109,7 @@ async function splitSections(rows: CsvRow[], reportProgress: ReportProgress): Pr
 function selectTableSections(sections: Section[]): Section[] {
   const countDatedRows = ({ rows }: Section) =>
     rows.slice(0, SEARCH_LINE_COUNT).filter(hasDate).length;
-  const hasDateName = ({ header }: Section) => header !== null && namesField(header, 'date');
+  const hasDateName = ({ header }: Section) => header !== null && hasFieldName(header, 'date');
 
   const firstTableIndex = sections.findIndex((section) =>
     hasDateName(section)

@@ -2,7 +2,7 @@ import { SEVERITIES } from '@/domain/entry';
 
 import {
   GRADED_FIELDS,
-  guessType,
+  suggestType,
   parseBloodAmount,
   parseBoolean,
   parseColor,
@@ -20,20 +20,20 @@ import { findRangeHint } from './fields';
 import {
   VALUE_FIELDS,
   type DateOrderOption,
-  type Survey,
+  type RowAnalysis,
   type ValueCount,
   type ValueField,
-} from './survey';
+} from './rowAnalysis';
 
 // Step 3 of an import: the user settles what Fennel does not recognize in the matched columns.
 
 /**
  * By question id. The answer to a `value` question is text that the field's parser recognizes, such
- * as "5" or "dairy;fried", or `LEFT_OUT`.
+ * as "5" or "dairy;fried", or `EXCLUDED_VALUE`.
  */
 export type Answers = Readonly<Partial<Record<string, string>>>;
 
-export const LEFT_OUT = '';
+export const EXCLUDED_VALUE = '';
 
 type QuestionSubject =
   | { kind: 'dateOrder'; options: DateOrderOption[] }
@@ -81,11 +81,11 @@ function suggestScale(columnName: string, numbers: number[]): Scale | undefined 
   return numbers.every((number) => number < SEVERITIES.length) ? '0-3' : undefined;
 }
 
-function listDateQuestions(survey: Survey, answers: Answers): Question[] {
-  const { dateOrderOptions: options, fittingOrder, emptyDateRowCount: rowCount } = survey;
+function listDateQuestions(analysis: RowAnalysis, answers: Answers): Question[] {
+  const { dateOrderOptions: options, inferredOrder, emptyDateRowCount: rowCount } = analysis;
   const questions: Question[] = [];
   if (options.length > 0) {
-    const answer = options.find(({ order }) => order === answers.dateOrder)?.order ?? fittingOrder;
+    const answer = options.find(({ order }) => order === answers.dateOrder)?.order ?? inferredOrder;
     questions.push({ kind: 'dateOrder', id: 'dateOrder', options, answer });
   }
   if (rowCount > 0) {
@@ -97,8 +97,8 @@ function listDateQuestions(survey: Survey, answers: Answers): Question[] {
 function createValueQuestion(field: ValueField, value: ValueCount, answers: Answers): Question {
   const id = getValueId(field, value.text);
   const suggestions: Partial<Record<ValueField, string>> = {
-    bristol: guessType(value.text)?.toString(),
-    tags: LEFT_OUT,
+    bristol: suggestType(value.text)?.toString(),
+    tags: EXCLUDED_VALUE,
   };
   return { kind: 'value', id, field, ...value, answer: answers[id] ?? suggestions[field] };
 }
@@ -141,16 +141,16 @@ function listUnknownValues(field: Exclude<ValueField, GradedField>, values: Valu
 
 export function listQuestions(
   mapping: ColumnMapping,
-  survey: Survey,
+  analysis: RowAnalysis,
   answers: Answers,
 ): Question[] {
   const fieldQuestions = VALUE_FIELDS.flatMap((field) => {
-    const values = survey.values[field];
+    const values = analysis.values[field];
     return isGradedField(field)
       ? listGradedQuestions(field, findColumn(mapping, field)?.name ?? '', values, answers)
       : listUnknownValues(field, values).map((value) => createValueQuestion(field, value, answers));
   });
-  const questions = [...listDateQuestions(survey, answers), ...fieldQuestions];
+  const questions = [...listDateQuestions(analysis, answers), ...fieldQuestions];
   return questions.some((question) => question.kind === 'value' && question.field === 'tags')
     ? [{ kind: 'foodList', id: 'foodList', answer: answers.foodList }, ...questions]
     : questions;
@@ -160,15 +160,15 @@ export function isOpenQuestion({ answer }: Question): boolean {
   return answer === undefined;
 }
 
-export function createValueMapping(survey: Survey, questions: Question[]): ValueMapping {
+export function createValueMapping(analysis: RowAnalysis, questions: Question[]): ValueMapping {
   const answers = new Map(questions.map(({ id, answer }) => [id, answer]));
   return {
     dateOrder:
       DATE_ORDERS.find((order) => order === answers.get('dateOrder')) ??
-      survey.fittingOrder ??
+      analysis.inferredOrder ??
       'dayFirst',
     fillsEmptyDates: answers.get('emptyDates') === 'yes',
-    hasOnlyMidnights: survey.hasOnlyMidnights,
+    hasOnlyMidnights: analysis.hasOnlyMidnights,
     isFoodListComplete: !answers.has('foodList') || answers.get('foodList') === 'yes',
     getScale: (field) => SCALES.find((scale) => scale === answers.get(`scale:${field}`)) ?? '0-3',
     resolveValue: (field, text) => answers.get(getValueId(field, text)) ?? text,

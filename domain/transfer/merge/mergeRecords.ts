@@ -76,7 +76,7 @@ export function mergeNewestRecords<Item extends { updatedAt: Timestamp }>(
 }
 
 /** A medicine that was added separately on two phones has two ids. The file takes the stored one. */
-export function adoptStoredMedicineIds(file: ImportedDiary, stored: Diary): ImportedDiary {
+export function remapMedicineIds(file: ImportedDiary, stored: Diary): ImportedDiary {
   const fileIds = new Set(file.medicines.map(({ record }) => record.id));
   const storedIds = new Set(stored.medicines.map(({ id }) => id));
   const unmatchedMedicines = stored.medicines.filter(({ id }) => !fileIds.has(id));

@@ -1,8 +1,8 @@
-import { listDraftQuestions } from '@/domain/transfer/csv/csvDraft';
+import { isFullyRecognized, listDraftQuestions } from '@/domain/transfer/csv/csvDraft';
 
 import {
-  NOW,
   listOpenQuestionIds,
+  NOW,
   openCsv,
   readCsv,
   readCsvEntries,
@@ -124,11 +124,11 @@ test.each([
 });
 
 test('a row that disagrees with the chosen order is left out', async () => {
-  const { leftOutRows } = await readCsv('date,type\n25/03/2026,4\n03/26/2026,4', {
+  const { excludedRows } = await readCsv('date,type\n25/03/2026,4\n03/26/2026,4', {
     answers: { dateOrder: 'dayFirst' },
   });
 
-  expect(leftOutRows).toMatchObject([
+  expect(excludedRows).toMatchObject([
     { rowNumber: 3, reason: expect.stringContaining('another order') },
   ]);
 });
@@ -162,4 +162,81 @@ test('a future updatedAt counts as now', async () => {
   const [entry] = await readCsvEntries('date,type,updatedAt\n2026-03-25,4,2062-03-25T07:00:00Z');
 
   expect(entry.updatedAt).toBe(NOW);
+});
+
+test.each([
+  ['2026/03/05 7:30:12 PM GMT+1', '2026-03-05T19:30:12+01:00'],
+  ['2026/03/05 7:30:12 AM GMT+5:30', '2026-03-05T07:30:12+05:30'],
+  ['2026/03/05 7:30:12 PM PST', '2026-03-05T19:30:12-08:00'],
+  ['March 5, 2026 7:30 PM (GMT-5)', '2026-03-05T19:30:00-05:00'],
+  ['Thu Mar 05 2026 19:30:00 GMT+0100 (Central European Time)', '2026-03-05T19:30:00+01:00'],
+  ['2026-03-05 07:30 -0500', '2026-03-05T07:30:00-05:00'],
+  ['5 Mar 2026 - 7:30 p. m.', '2026-03-05T19:30:00-08:00'],
+])('the timestamp %j is %s', async (text, expected) => {
+  expect(await readCsvEntries(`timestamp;type\n${text};4`)).toMatchObject([
+    { occurredAt: expected },
+  ]);
+});
+
+test.each(['2026-03-05T00:00:00.000Z', '2026-03-05T00:00:00+01:00'])(
+  'a column of midnights such as %s holds days without times',
+  async (text) => {
+    expect(await readCsvEntries(`date,type\n${text},4`)).toMatchObject([
+      { dayKey: '2026-03-05', timeUnknown: true },
+    ]);
+  },
+);
+
+test('an exported movement at midnight keeps its time', async () => {
+  const timestamp = '2026-03-05T00:00:00+01:00';
+  const content = `id,kind,occurredAt,dayKey,bristol,createdAt,updatedAt
+abc,movement,${timestamp},2026-03-05,4,${timestamp},${timestamp}\n`;
+
+  expect(await readCsvEntries(content)).toMatchObject([
+    { occurredAt: timestamp, timeUnknown: false },
+  ]);
+});
+
+test('PM does not turn the midnight of a date cell into noon', async () => {
+  const entries = await readCsvEntries('date,time,AM/PM,type\n2026-03-05 00:00:00,7:30,PM,4');
+
+  expect(entries).toMatchObject([{ occurredAt: '2026-03-05T19:30:00-08:00' }]);
+});
+
+test('a 12-hour time with an empty AM/PM cell is left out', async () => {
+  const { excludedRows } = await readCsv(
+    'date,time,AM/PM,type\n2026-03-05,7:30,PM,4\n2026-03-06,7:30,,4\n2026-03-07,19:30,,4',
+  );
+
+  expect(excludedRows).toMatchObject([{ rowNumber: 3 }]);
+});
+
+test('a time cell loses the 1899 date that a spreadsheet put before it', async () => {
+  const entries = await readCsvEntries('Date,Time,Type\n2026-03-05,1899-12-30 19:30:00,4');
+
+  expect(entries).toMatchObject([{ occurredAt: '2026-03-05T19:30:00-08:00' }]);
+});
+
+describe('a form’s submission time', () => {
+  const content = 'Timestamp,Time,Type\n2026-03-05 21:04:11,7:30 AM,4';
+
+  test('beside a typed time is shown to the user', async () => {
+    expect(isFullyRecognized(await openCsv(content))).toBe(false);
+  });
+
+  test('loses to the matched time column', async () => {
+    expect(await readCsvEntries(content, { columns: { time: 'Time' } })).toMatchObject([
+      { occurredAt: '2026-03-05T07:30:00-08:00' },
+    ]);
+  });
+
+  test('is shown to the user if only a late row is backdated', async () => {
+    const rows = `${'2026-03-01 08:00,2026-03-01,4\n'.repeat(500)}2026-03-09 08:00,2026-03-05,6`;
+
+    expect(isFullyRecognized(await openCsv(`Timestamp,Date,Type\n${rows}`))).toBe(false);
+  });
+});
+
+test('a month name between two-digit numbers leaves the order open', async () => {
+  expect(await listOpenQuestionIds('Date,Type\n26-Mar-05,4')).toEqual(['dateOrder']);
 });

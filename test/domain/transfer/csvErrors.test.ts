@@ -40,7 +40,7 @@ test.each([
   ['date,type,notes\n2026-03-25,4,"Tea', 'A quotation mark isn’t closed.'],
   ['date,type\n2026-03-25,none\n2026-03-25,4', 'no poop on a day that another row covers'],
 ])('leaves out row 2 of %j', async (content, expected) => {
-  expect((await readCsv(content)).leftOutRows).toEqual([
+  expect((await readCsv(content)).excludedRows).toEqual([
     { rowNumber: 2, reason: expect.stringContaining(expected) },
   ]);
 });
@@ -49,6 +49,8 @@ test.each([
   ['type', '4.5', 'value:bristol:4.5'],
   ['type', '4-5', 'value:bristol:4-5'],
   ['type', '9', 'value:bristol:9'],
+  ['type', '6 (twice)', 'value:bristol:6 (twice)'],
+  ['type', '6 - three times', 'value:bristol:6 - three times'],
   ['pain', '8', 'scale:pain'],
   ['pain (1-5)', '2', 'value:pain:2'],
   ['blood', 'Maybe', 'value:blood:maybe'],
@@ -57,18 +59,18 @@ test.each([
   expect(await listOpenQuestionIds(`date,${columnName}\n2026-03-25,${cell}`)).toEqual([expected]);
 });
 
-test('an unclosed quotation mark costs only its own row', async () => {
+test('an unclosed quotation mark rejects only its own row', async () => {
   const entries = await readCsvEntries('date,type,notes\n2026-03-25,4,"Tea\n2026-03-26,5,"Toast"');
 
   expect(entries).toMatchObject([{ notes: 'Toast' }]);
 });
 
 test('row numbers count titles and empty rows, and not line breaks in a note', async () => {
-  const { leftOutRows } = await readCsv(
+  const { excludedRows } = await readCsv(
     'Diary\n\ndate,type,notes\n2026-03-25,4,"one\ntwo"\n\n2026-03-26,,',
   );
 
-  expect(leftOutRows).toMatchObject([{ rowNumber: 6 }]);
+  expect(excludedRows).toMatchObject([{ rowNumber: 6 }]);
 });
 
 describe('Fennel’s own export', () => {
@@ -98,7 +100,7 @@ describe('Fennel’s own export', () => {
   });
 
   test.each(['2027-01-04\r\n', '2027-01-04', '1/4/2027 10:00', 'yesterday'])(
-    'is whole if its last updatedAt is retyped as %j',
+    'is accepted if its last updatedAt is retyped as %j',
     async (text) => {
       expect(await readCsvEntries(exportText.replace(/[^,]+$/, text))).toHaveLength(5);
     },

@@ -1,9 +1,9 @@
 import { parse, unparse } from 'papaparse';
 
 import { createCsvFile } from '@/domain/transfer/csv/createCsvFile';
-import { LEFT_OUT } from '@/domain/transfer/csv/valueMapping';
+import { EXCLUDED_VALUE } from '@/domain/transfer/csv/valueMapping';
 
-import { NOW, readCsv, readCsvEntries, readFixture } from '../../support/diaryFiles';
+import { NOW, openCsv, readCsv, readCsvEntries, readFixture } from '../../support/diaryFiles';
 import { buildCheckin, buildMovement } from '../../support/factories';
 
 async function readCheckins(content: string) {
@@ -73,6 +73,31 @@ describe('layout', () => {
   });
 });
 
+describe('a row of words below the header', () => {
+  test('is data if its date is written once a day', async () => {
+    const content = `Date,Time,Type,Notes
+2026-03-01,morning,Mushy,
+,noon,Mushy,
+,evening,Mushy,cramps
+2026-03-02,morning,Mushy,`;
+
+    expect(await readCsvEntries(content, { answers: { emptyDates: 'yes' } })).toHaveLength(4);
+  });
+
+  test('is left out if it is a heading above the first entry', async () => {
+    expect(await readCsv('Date,Type,Notes\n\nMarch,new diet\n2026-03-01,4,Tea')).toMatchObject({
+      entries: [{ notes: 'Tea' }],
+      excludedRows: [{ rowNumber: 3 }],
+    });
+  });
+
+  test('starts a table that is offered, however short it is', async () => {
+    const { tables } = await openCsv('Date,Type\n2026-03-30,4\n\nWhen,Stool\n2026-04-01,4');
+
+    expect(tables.map(({ header }) => header.number)).toEqual([1, 4]);
+  });
+});
+
 describe('cells', () => {
   test.each([
     ['4', 'movement', 4],
@@ -110,8 +135,8 @@ describe('cells', () => {
     ).toBe(expected);
   });
 
-  test('a symptom that the user leaves out costs no row', async () => {
-    const answers = { 'value:color:blue': LEFT_OUT };
+  test('a color that the user leaves out does not reject its row', async () => {
+    const answers = { 'value:color:blue': EXCLUDED_VALUE };
 
     expect(await readCsvEntries('date,type,color\n2026-03-25,4,Blue', { answers })).toMatchObject([
       { color: null },
@@ -175,10 +200,20 @@ describe('ids', () => {
     expect(entries[0].id).toBe('csv-20260325-4-1');
   });
 
-  test('an id that every row repeats loses no row', async () => {
-    expect(await readCsvEntries('id,date,type\nkim,2026-03-25,4\nkim,2026-03-26,4')).toHaveLength(
-      2,
+  test('a row that a later version replaces is listed as left out', async () => {
+    const { excludedRows } = await readCsv(
+      'id,date,type,updated_at\na1,2026-03-01,4,2026-03-01 08:00\na1,2026-03-02,6,2026-03-02 08:00',
     );
+
+    expect(excludedRows).toEqual([
+      { rowNumber: 2, reason: 'Another row has the same id and was updated later.' },
+    ]);
+  });
+
+  test('an id that several rows share identifies none of them', async () => {
+    const entries = await readCsvEntries('id,date,type\nP001,2026-03-01,4\nP001,2026-03-02,5');
+
+    expect(entries.map(({ id }) => id)).toEqual(['csv-20260301-4-0', 'csv-20260302-5-0']);
   });
 
   test('a row number in an ID column is not used as the id', async () => {
@@ -239,7 +274,7 @@ describe('the foods of an export with two rows on a day', () => {
   ])('are consistent if %s', async (_name, editedContent) => {
     expect(await readCsv(editedContent)).toMatchObject({
       inconsistentFoodDayKeys: [],
-      leftOutRows: [],
+      excludedRows: [],
     });
   });
 });

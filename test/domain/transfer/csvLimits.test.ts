@@ -37,9 +37,9 @@ test.each([
 });
 
 test('a message quotes only the start of a long value', async () => {
-  const { leftOutRows } = await readCsv(`date,type\n2026-03-25,${'x'.repeat(9000)}`);
+  const { excludedRows } = await readCsv(`date,type\n2026-03-25,${'x'.repeat(9000)}`);
 
-  expect(leftOutRows[0].reason).toBe(
+  expect(excludedRows[0].reason).toBe(
     `type is “${'x'.repeat(40)}…”. Fennel doesn’t know what that means.`,
   );
 });
@@ -47,7 +47,7 @@ test('a message quotes only the start of a long value', async () => {
 test('a row whose text would overfill the day’s note is left out', async () => {
   const rows = Array.from({ length: 11 }, (_, index) => `\n${ROW},${index}${'x'.repeat(9900)}`);
 
-  expect((await readCsv(`date,type,notes${rows.join('')}`)).leftOutRows).toMatchObject([
+  expect((await readCsv(`date,type,notes${rows.join('')}`)).excludedRows).toMatchObject([
     { rowNumber: 12 },
   ]);
 });

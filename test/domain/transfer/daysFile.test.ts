@@ -98,7 +98,7 @@ test.each(['=1+1', '+1', '-1', '@A1', '=A1\nsecond line'])('the text %j is no fo
   ]);
 });
 
-test('an import refuses the file by name', async () => {
+test('an import refuses the file and names its export', async () => {
   const { content } = createDaysFile(buildDiary(repeatDays(5, { types: [6, 7] })), LAST_DAY_KEY);
 
   await expect(openCsv(content)).rejects.toThrow('This file is from Export days');

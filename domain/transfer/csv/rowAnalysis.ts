@@ -15,7 +15,7 @@ import {
   type DateReadings,
 } from './dateText';
 import { forEachMappedRow } from './mappedRows';
-import { isFennelExport } from './ownExport';
+import { isFennelExport } from './fennelExport';
 import { isEmptyOrMidnight } from './timeText';
 
 /** The fields whose values the user can give a meaning. */
@@ -43,25 +43,25 @@ export interface DateOrderOption {
 }
 
 /** What the matched columns hold. One pass over the rows serves every question. */
-export interface Survey {
+export interface RowAnalysis {
   values: Record<ValueField, ValueCount[]>;
   /** Empty if no date depends on the order. */
   dateOrderOptions: DateOrderOption[];
   /** The only order that fits every date, if there is one. */
-  fittingOrder: DateOrder | undefined;
+  inferredOrder: DateOrder | undefined;
   emptyDateRowCount: number;
   /** True if every time in the date column is midnight. An export has `timeUnknown` instead. */
   hasOnlyMidnights: boolean;
 }
 
-interface SurveyedDate {
+interface AnalyzedDate {
   text: string;
   readings: DateReadings;
   /** False for a date that is filled in ahead of its entry. */
   hasContent: boolean;
 }
 
-/** Nobody answers more questions. A value past the limit is treated as unanswered. */
+/** Bounds the questions per column. A value past the limit is treated as unanswered. */
 const MAX_DISTINCT_VALUE_COUNT = 2000;
 
 /** Counts one row for `text`, whatever its case. */
@@ -78,49 +78,49 @@ export function sortValueCounts(counts: Map<string, ValueCount>): ValueCount[] {
   return [...counts.values()].sort((left, right) => right.rowCount - left.rowCount);
 }
 
-function surveyDateOrder(allDates: SurveyedDate[], range: DayRange) {
+function analyzeDateOrder(allDates: AnalyzedDate[], range: DayRange) {
   const dates = allDates.filter(({ readings }) => new Set(Object.values(readings)).size > 1);
-  const isImported = ({ readings }: SurveyedDate, order: DateOrder) =>
+  const isImported = ({ readings }: AnalyzedDate, order: DateOrder) =>
     isInRange(readings[order] ?? '', range);
   // A date that no order can import, such as one with a mistyped year, rules out none.
   const decidingDates = dates.filter(
     (date) => date.hasContent && DATE_ORDERS.some((order) => isImported(date, order)),
   );
-  const fittingOrders = DATE_ORDERS.filter(
+  const consistentOrders = DATE_ORDERS.filter(
     (order) =>
       dates.every(({ readings }) => readings[order] !== null) &&
       decidingDates.every((date) => isImported(date, order)),
   );
 
-  const isAmbiguous = ({ readings }: SurveyedDate) =>
-    new Set(fittingOrders.map((order) => readings[order])).size > 1;
+  const isAmbiguous = ({ readings }: AnalyzedDate) =>
+    new Set(consistentOrders.map((order) => readings[order])).size > 1;
   const ambiguousDates = decidingDates.filter(isAmbiguous);
-  const isAsked = ambiguousDates.length > 0;
-  const dateOrderOptions = (isAsked ? fittingOrders : DATE_ORDERS).flatMap((order) => {
-    const example = (isAsked ? ambiguousDates : decidingDates).find((date) =>
+  const isOrderAmbiguous = ambiguousDates.length > 0;
+  const dateOrderOptions = (isOrderAmbiguous ? consistentOrders : DATE_ORDERS).flatMap((order) => {
+    const example = (isOrderAmbiguous ? ambiguousDates : decidingDates).find((date) =>
       isImported(date, order),
     );
     const exampleDayKey = example?.readings[order];
     return exampleDayKey ? [{ order, exampleText: example.text, exampleDayKey }] : [];
   });
-  return { dateOrderOptions, fittingOrder: isAsked ? undefined : fittingOrders[0] };
+  return { dateOrderOptions, inferredOrder: isOrderAmbiguous ? undefined : consistentOrders[0] };
 }
 
-export async function surveyRows(
+export async function analyzeRows(
   mapping: ColumnMapping,
   now: Timestamp,
   reportProgress: ReportProgress,
-): Promise<Survey> {
+): Promise<RowAnalysis> {
   const fieldCounts = VALUE_FIELDS.map((field) => ({
     field,
     counts: new Map<string, ValueCount>(),
   }));
-  const getDate = memoizeFunction((text: string): SurveyedDate => ({
+  const getDate = memoizeFunction((text: string): AnalyzedDate => ({
     text,
     readings: parseDateText(text),
     hasContent: false,
   }));
-  const dates = new Set<SurveyedDate>();
+  const dates = new Set<AnalyzedDate>();
   let emptyDateRowCount = 0;
   let hasOnlyMidnights = !isFennelExport(mapping);
 
@@ -151,8 +151,8 @@ export async function surveyRows(
   return {
     values: Object.fromEntries(
       fieldCounts.map(({ field, counts }) => [field, sortValueCounts(counts)]),
-    ) as Survey['values'],
-    ...surveyDateOrder([...dates], createImportedRange(now)),
+    ) as RowAnalysis['values'],
+    ...analyzeDateOrder([...dates], createImportedRange(now)),
     emptyDateRowCount,
     hasOnlyMidnights,
   };

@@ -1,10 +1,12 @@
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TabScreen, TabScrollView } from '@/components/navigation/TabScreen';
-import { AppSection } from '@/components/settings/AppSection';
-import { DataSection } from '@/components/settings/DataSection';
-import { LoggingSection } from '@/components/settings/LoggingSection';
-import { PrivacySection } from '@/components/settings/PrivacySection';
-import { RemindersSection } from '@/components/settings/RemindersSection';
+import {
+  AppSection,
+  DataSection,
+  LoggingSection,
+  PrivacySection,
+  RemindersSection,
+} from '@/components/settings/SettingsSections';
 
 export default function SettingsRoute() {
   return (

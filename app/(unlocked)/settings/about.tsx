@@ -1,11 +1,7 @@
 import appConfig from '@/app.json';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
-import {
-  AbnormalityCard,
-  BristolGuideCard,
-  StorageCard,
-} from '@/components/settings/about/AboutCards';
+import { AbnormalityCard, BristolGuideCard, StorageCard } from '@/components/settings/AboutCards';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MessageCard } from '@/components/ui/MessageCard';

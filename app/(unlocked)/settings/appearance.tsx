@@ -1,8 +1,6 @@
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
-import { AccentCard } from '@/components/settings/appearance/AccentCard';
-import { ContrastCard } from '@/components/settings/appearance/ContrastCard';
-import { ThemeModeCard } from '@/components/settings/appearance/ThemeModeCard';
+import { AccentCard, ContrastCard, ThemeModeCard } from '@/components/settings/AppearanceCards';
 
 export default function AppearanceRoute() {
   return (

@@ -4,9 +4,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { SwitchRow } from '@/components/ui/ListRow';
 import { OptionTile } from '@/components/ui/OptionTile';
+import { RowContent } from '@/components/ui/RowContent';
+import { Swatch, SwatchGroup } from '@/components/ui/Swatch';
+import { ACCENTS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { THEME_MODES, type ThemeMode } from '@/domain/settings';
+import { ACCENT_NAMES, THEME_MODES, type AccentName, type ThemeMode } from '@/domain/settings';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -54,6 +61,61 @@ export function ThemeModeCard() {
         })}
       </Grid>
     </Card>
+  );
+}
+
+const ACCENT_LABELS: Record<AccentName, string> = {
+  green: 'Green',
+  blue: 'Blue',
+  orange: 'Orange',
+  purple: 'Purple',
+  red: 'Red',
+  teal: 'Teal',
+};
+
+export function AccentCard() {
+  const { colors, colorScheme } = useAppTheme();
+  const [settings, updateSettings] = useSettings();
+  return (
+    <Card label="Accent color">
+      <SwatchGroup label="Accent color">
+        {ACCENT_NAMES.map((accentName) => (
+          <Swatch
+            key={accentName}
+            label={ACCENT_LABELS[accentName]}
+            fill={ACCENTS[accentName][colorScheme].accent}
+            checkmark={colors.onAccent}
+            isSelected={accentName === settings.accentName}
+            onPress={() => updateSettings({ accentName })}
+          />
+        ))}
+      </SwatchGroup>
+    </Card>
+  );
+}
+
+const CONTRAST_ROW = { icon: 'contrast-outline', title: 'Increase contrast' } as const;
+
+export function ContrastCard() {
+  const [settings, updateSettings] = useSettings();
+  const isEnabledBySystem = useAppSelector((state) => state.device.isHighContrast);
+  return (
+    <ListCard>
+      {isEnabledBySystem ? (
+        <RowContent
+          {...CONTRAST_ROW}
+          value="On"
+          description="Follows your phone’s contrast setting"
+        />
+      ) : (
+        <SwitchRow
+          {...CONTRAST_ROW}
+          description="Stronger text and outlines"
+          isOn={settings.highContrastOn}
+          onChange={(highContrastOn) => updateSettings({ highContrastOn })}
+        />
+      )}
+    </ListCard>
   );
 }
 

@@ -196,6 +196,15 @@ describe('theme', () => {
   });
 });
 
+test('does not mirror the layout for a right-to-left language', async () => {
+  const strings = await project.readXml(`${RESOURCE_DIRECTORY}/values/strings.xml`);
+
+  expect(strings.resources.string).toContainEqual({
+    $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+    _: 'false',
+  });
+});
+
 test('opts out of predictive back, so that Back reaches BackHandler', async () => {
   const application = await readApplication();
 

@@ -146,7 +146,7 @@ export const PRIVACY_STATES: Record<string, ScreenState> = {
   },
   'lock-biometrics': {
     url: '/',
-    steps: [...LOCK_WITH_BIOMETRICS],
+    steps: LOCK_WITH_BIOMETRICS,
     expectedText: 'Use face or fingerprint',
   },
   'lock-biometrics-failed': {

@@ -21,7 +21,8 @@ const LOCK_SCREEN_TEXTS = [
 
 const ROUTE_URLS = readdirSync('app', { recursive: true })
   .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
-  .map((filePath) => `/${filePath.replace(/(index)?\.tsx$/, '').replace('[id]', entry.id)}`);
+  .map((filePath) => `/${filePath.replace(/(index)?\.tsx$/, '')}`)
+  .map((url) => url.replace('[id]', entry.id).replace('[dayKey]', TODAY));
 
 function listMountedTexts() {
   return screen

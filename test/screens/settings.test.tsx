@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import packageJson from '@/package.json';
+
 import { createFakeServices } from '../fakes/services';
 import { renderApp, restartApp } from '../support/renderApp';
 import { pressButton, pressControl } from '../support/userActions';

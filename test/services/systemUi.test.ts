@@ -58,7 +58,7 @@ describe('haptics', () => {
 });
 
 describe('system settings', () => {
-  test('only Android 12 opens the exact-alarm setting', () => {
+  test('the exact-alarm setting opens on Android 12, and not on iOS', () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
 
     createSystemSettings().openExactAlarmSettings?.();

@@ -1,7 +1,7 @@
 import { isAbnormalDay } from '@/domain/abnormality';
 import type { ChangeMarker } from '@/domain/changeMarker';
 import type { DayRecord } from '@/domain/dayRecord';
-import type { DayKey, DayRange } from '@/domain/days';
+import type { DayKey } from '@/domain/days';
 import type { DietCheckin } from '@/domain/diet';
 import type { Entry } from '@/domain/entry';
 import {
@@ -16,8 +16,8 @@ import { RECORD_NAMES } from '@/domain/recordTypes';
 import type { FoodTrial } from '@/domain/trial/foodTrial';
 
 import type { SqliteConnection } from './connection';
-import { createDayRepo, createRecordRepo, type Table } from './table';
-import { getRecordRepo, type EntryRepo, type RecordRepos, type SymptomGroup } from './types';
+import { createDayRepo, createRecordRepo, selectDayGroups, type Table } from './table';
+import { getRecordRepo, type EntryRepo, type RecordRepos } from './types';
 
 const ENTRIES_TABLE: Table<Entry> = {
   name: 'entries',
@@ -114,30 +114,6 @@ const FOOD_TRIALS_TABLE: Table<FoodTrial> = {
   },
 };
 
-type SymptomRow = Omit<EntrySymptoms, 'blood' | 'mucus' | 'accident'> &
-  Record<'blood' | 'mucus' | 'accident', number> & { dayKeys: string };
-
-async function listSymptomGroups(
-  connection: SqliteConnection,
-  { firstDayKey, lastDayKey }: DayRange,
-): Promise<SymptomGroup[]> {
-  const columns = ENTRY_SYMPTOM_FIELDS.join(', ');
-  const rows = await connection.getAllAsync<SymptomRow>(
-    `SELECT ${columns}, json_group_array(dayKey) AS dayKeys FROM entries
-     WHERE dayKey BETWEEN ? AND ? GROUP BY ${columns}`,
-    [firstDayKey, lastDayKey],
-  );
-  return rows.map(({ dayKeys, blood, mucus, accident, ...fields }) => ({
-    symptoms: {
-      ...fields,
-      blood: blood === 1,
-      mucus: mucus === 1,
-      accident: accident === 1,
-    } as EntrySymptoms,
-    dayKeys: JSON.parse(dayKeys) as DayKey[],
-  }));
-}
-
 function createEntryRepo(connection: SqliteConnection): EntryRepo {
   async function selectDayKey(clause: string, params: string[]): Promise<DayKey | null> {
     const [row] = await connection.getAllAsync<{ dayKey: DayKey }>(
@@ -149,7 +125,13 @@ function createEntryRepo(connection: SqliteConnection): EntryRepo {
 
   return {
     ...createDayRepo(connection, ENTRIES_TABLE),
-    listSymptomGroups: (range) => listSymptomGroups(connection, range),
+    async listSymptomGroups(range) {
+      const groups = await selectDayGroups(connection, ENTRIES_TABLE, ENTRY_SYMPTOM_FIELDS, range);
+      return groups.map(({ dayKeys, ...symptoms }) => ({
+        symptoms: symptoms as EntrySymptoms,
+        dayKeys,
+      }));
+    },
     findFirstDayKey: () => selectDayKey("WHERE dayKey > '' ORDER BY dayKey", []),
     findLastMovementDayKey: (beforeDayKey) =>
       selectDayKey("WHERE dayKey < ? AND kind = 'movement' ORDER BY dayKey DESC", [beforeDayKey]),

@@ -1,4 +1,4 @@
-import type { DayKey } from '@/domain/days';
+import type { DayKey, DayRange } from '@/domain/days';
 
 import type { SqliteConnection } from './connection';
 import type { DayRepo, RecordRepo } from './types';
@@ -19,6 +19,19 @@ const UPSERT_BATCH_SIZE = 1000;
 const MAX_DAY_KEY = '9999-99-99';
 const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
+type Row = Record<string, unknown>;
+
+/** Replaces the stored values of `columns` in `rows`, without copying the rows. */
+function decodeRows(columns: Record<string, ColumnEncoding>, rows: Row[]): Row[] {
+  const encodedColumns = Object.entries(columns).filter(([, encoding]) => encoding !== 'plain');
+  for (const row of rows) {
+    for (const [column, encoding] of encodedColumns) {
+      row[column] = encoding === 'boolean' ? row[column] === 1 : JSON.parse(String(row[column]));
+    }
+  }
+  return rows;
+}
+
 /** `clause` follows the table name, so it must be a constant. */
 export async function selectRecords<Item>(
   connection: SqliteConnection,
@@ -27,14 +40,25 @@ export async function selectRecords<Item>(
   params: string[] = [],
 ): Promise<Item[]> {
   const sql = `SELECT ${Object.keys(columns).join(', ')} FROM ${name} ${clause}`;
-  const rows = await connection.getAllAsync<Record<string, unknown>>(sql, params);
-  const encodedColumns = Object.entries(columns).filter(([, encoding]) => encoding !== 'plain');
-  for (const row of rows) {
-    for (const [column, encoding] of encodedColumns) {
-      row[column] = encoding === 'boolean' ? row[column] === 1 : JSON.parse(String(row[column]));
-    }
-  }
-  return rows as Item[];
+  return decodeRows(columns, await connection.getAllAsync<Row>(sql, params)) as Item[];
+}
+
+type DayGroup<Fields> = Fields & { dayKeys: DayKey[] };
+
+/** Returns each distinct combination of `fields` in `range`, with the day of each row that has it. */
+export async function selectDayGroups<Item, Field extends keyof Item & string>(
+  connection: SqliteConnection,
+  { name, columns }: Table<Item>,
+  fields: readonly Field[],
+  { firstDayKey, lastDayKey }: DayRange,
+): Promise<DayGroup<Pick<Item, Field>>[]> {
+  const rows = await connection.getAllAsync<Row>(
+    `SELECT ${fields.join(', ')}, json_group_array(dayKey) AS dayKeys FROM ${name}
+     WHERE dayKey BETWEEN ? AND ? GROUP BY ${fields.join(', ')}`,
+    [firstDayKey, lastDayKey],
+  );
+  const fieldColumns = Object.fromEntries(fields.map((field) => [field, columns[field]]));
+  return decodeRows({ ...fieldColumns, dayKeys: 'json' }, rows) as DayGroup<Pick<Item, Field>>[];
 }
 
 /** Inserts or updates `records`. Each batch is one statement with one bound JSON array. */

@@ -1,12 +1,13 @@
 import { use, useRef, useState, type ReactNode } from 'react';
 import {
+  ScrollView,
   StyleSheet,
   TextInput,
   View,
   type HostInstance,
   type LayoutChangeEvent,
 } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

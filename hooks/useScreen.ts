@@ -1,5 +1,4 @@
-import { useRoute, useNavigation } from 'expo-router';
-import { useNavigationState } from 'expo-router/react-navigation';
+import { useNavigation, useRoute } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -33,11 +32,13 @@ export function useCloseScreen(): () => void {
   };
 }
 
+/** The selected tab's route key. `useNavigationState` would report it one render later. */
+export const ActiveTabKeyContext = createContext<string | undefined>(undefined);
+
 /**
  * Hidden tabs stay mounted, so they skip their queries while this is false. Unlike `useIsFocused`,
  * it stays true under a stack screen, so History keeps its loaded pages during an edit.
  */
 export function useIsActiveTab(): boolean {
-  const { key } = useRoute();
-  return useNavigationState((state) => state.routes[state.index]?.key === key);
+  return useRoute().key === use(ActiveTabKeyContext);
 }

@@ -59,18 +59,16 @@ export function formatCsvText(columnNames: readonly string[], rows: unknown[][])
 }
 
 function listCells(entry: Entry, checkin: DietCheckin | undefined): unknown[] {
-  return EXPORT_COLUMNS.map((column) => {
-    switch (column) {
-      case 'abnormal':
-        return isAbnormalDay([entry]);
-      case 'dietLogged':
-        return checkin !== undefined;
-      case 'tags':
-        return checkin?.tags.join(';');
-      default:
-        return entry[column];
-    }
-  });
+  const derivedValues = {
+    abnormal: isAbnormalDay([entry]),
+    dietLogged: checkin !== undefined,
+    tags: checkin?.tags.join(';'),
+  };
+  return EXPORT_COLUMNS.map((column) =>
+    column === 'abnormal' || column === 'dietLogged' || column === 'tags'
+      ? derivedValues[column]
+      : entry[column],
+  );
 }
 
 export function createCsvFile(

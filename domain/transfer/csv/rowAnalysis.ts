@@ -14,8 +14,8 @@ import {
   type DateOrder,
   type DateReadings,
 } from './dateText';
-import { forEachMappedRow } from './mappedRows';
 import { isFennelExport } from './fennelExport';
+import { forEachMappedRow } from './mappedRows';
 import { isEmptyOrMidnight } from './timeText';
 
 /** The fields whose values the user can give a meaning. */

@@ -23,8 +23,8 @@ import { findColumn, type ColumnMapping } from './columnMapping';
 import { unescapeFormula } from './createCsvFile';
 import type { Field } from './fields';
 import { RowError, type Cells } from './mappedRows';
-import type { RowTime } from './rowTime';
 import type { ValueField } from './rowAnalysis';
+import type { RowTime } from './rowTime';
 import { EXCLUDED_VALUE, type ValueMapping } from './valueMapping';
 
 export interface RowStool {

@@ -48,14 +48,15 @@ export async function mergeCheckin(repos: Repos, checkin: DietCheckin): Promise<
 export interface SaveMedicineResult {
   /** If not null, nothing was written. */
   nameError: string | null;
+  change?: DiaryChange;
 }
 
 export async function saveMedicine(repos: Repos, medicine: Medicine): Promise<SaveMedicineResult> {
   const otherMedicines = (await repos.medicines.listAll()).filter(({ id }) => id !== medicine.id);
   const nameError = findMedicineNameError(medicine.name, otherMedicines);
-  if (nameError === null) {
-    const medicines = [{ ...medicine, name: normalizeMedicineName(medicine.name) }];
-    await writeRecords(repos, { saved: { medicines } });
+  if (nameError !== null) {
+    return { nameError };
   }
-  return { nameError };
+  const medicines = [{ ...medicine, name: normalizeMedicineName(medicine.name) }];
+  return { nameError, change: await writeRecords(repos, { saved: { medicines } }) };
 }

@@ -7,7 +7,7 @@ import { NOW } from '../support/diaryFiles';
 import { buildCheckin, buildMovement } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { pickFile } from '../support/transferActions';
-import { flushUpdates, pressButton, pressControl } from '../support/userActions';
+import { flushUpdates, pressButton, pressControl, typeText } from '../support/userActions';
 
 const SIMPLE_CSV = 'Date,Time,Type\n2026-03-02,8:10,4\n2026-03-05,19:30,6';
 
@@ -182,16 +182,33 @@ describe('Undo import', () => {
     expect(tables.entries).toEqual(entries);
   });
 
-  test('ends with the next change to the diary', async () => {
-    await completeImport();
-    await pressButton('Done');
-    act(() => router.navigate('/'));
+  async function navigateTo(href: string) {
+    act(() => router.navigate(href));
     await flushUpdates();
+  }
 
+  async function logMovement() {
+    await navigateTo('/');
     await pressButton(/^Normal/);
     await pressButton('Skip');
-    act(() => router.navigate('/settings/backup'));
-    await flushUpdates();
+  }
+
+  async function addMedicine() {
+    await navigateTo('/settings/medicines');
+    await pressButton('Add a medicine');
+    await typeText('Name', 'Iron');
+    await pressButton('Save');
+  }
+
+  test.each([
+    ['a new entry', logMovement],
+    ['a new medicine', addMedicine],
+  ])('ends with %s', async (_name, changeDiary) => {
+    await completeImport();
+    await pressButton('Done');
+
+    await changeDiary();
+    await navigateTo('/settings/backup');
 
     expect(screen.getByRole('button', { name: 'Import a CSV' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Undo import' })).toBeNull();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
+import { MAX_FONT_SCALES } from '@/constants/textStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -26,10 +26,14 @@ export function Notice({ icon, tone, title, message, children }: NoticeProps) {
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       {!isLargeText && <Icon name={icon} color={tone} />}
       <View style={styles.textColumn}>
-        <AppText variant="control" color={tone} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        <AppText variant="control" color={tone}>
           {title}
         </AppText>
-        {message !== undefined && <AppText variant="detail">{message}</AppText>}
+        {message !== undefined && (
+          <AppText variant="detail" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
+            {message}
+          </AppText>
+        )}
         {children !== undefined && <View style={styles.action}>{children}</View>}
       </View>
     </View>

@@ -11,7 +11,8 @@ export const browserAccessibility: AccessibilityService = {
   },
 
   moveFocus(target) {
-    if (target instanceof HTMLElement) {
+    // A screen reader's focus does not interrupt typing, whereas the browser's would.
+    if (target instanceof HTMLElement && !document.activeElement?.matches('input, textarea')) {
       target.tabIndex = -1;
       target.focus({ preventScroll: true });
     }

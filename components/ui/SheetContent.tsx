@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -8,9 +8,6 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { PAGE_GUTTER, RADII, SPACING } from '@/constants/layout';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -19,8 +16,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
-import { OverlayLayoutContext } from './OverlayHost';
 import { OverlayTitle } from './OverlayTitle';
+import { useKeyboardHeight } from './SheetPanel';
 import { StableHeightView } from './StableHeightView';
 import { FormContent } from './TextField';
 
@@ -38,31 +35,7 @@ export interface SheetContentProps {
   children: ReactNode;
 }
 
-/** The room for a one-line toast. */
-const MIN_TOAST_CLEARANCE = 56;
-/** Taller toasts overlap the sheet, whose buttons would otherwise leave the screen. */
-const MAX_TOAST_CLEARANCE_RATIO = 0.4;
-
-/** Returns the height that leaves room for the toasts above the sheet. */
-function useMaxSheetHeight(keyboardHeight: number): number | undefined {
-  const { hostHeight, toastHeight } = use(OverlayLayoutContext);
-  const insets = useSafeAreaInsets();
-  // The clearance never shrinks, so a toast's timeout does not move the sheet under a finger.
-  const [clearance, setClearance] = useState(MIN_TOAST_CLEARANCE);
-  if (toastHeight > clearance) {
-    setClearance(toastHeight);
-  }
-  if (hostHeight === undefined) {
-    return undefined;
-  }
-  const availableHeight = hostHeight - insets.top - SPACING.md;
-  return (
-    availableHeight -
-    Math.min(clearance, (availableHeight - keyboardHeight) * MAX_TOAST_CLEARANCE_RATIO)
-  );
-}
-
-/** The content of a `Sheet`. The sheet follows its height, which includes the keyboard's. */
+/** The content of a `Sheet`. Its header and footer stay in place, and the rest scrolls. */
 export function SheetContent({
   title,
   subtitle,
@@ -74,10 +47,10 @@ export function SheetContent({
   children,
 }: SheetContentProps) {
   const { colors } = useAppTheme();
-  const insets = useSafeAreaInsets();
+
   const isLargeText = useIsLargeText();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const maxHeight = useMaxSheetHeight(keyboardHeight);
+  const keyboardHeight = useKeyboardHeight();
+
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
@@ -106,7 +79,7 @@ export function SheetContent({
   );
 
   return (
-    <View style={{ maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) }}>
+    <>
       <View style={[styles.handle, { backgroundColor: colors.divider }]} />
       <View style={[styles.header, !isLargeText && styles.headerWithHeading]}>
         {!isLargeText && heading}
@@ -133,7 +106,7 @@ export function SheetContent({
       {footer ? (
         <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
       ) : null}
-    </View>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryRow } from '@/components/entry/EntryRow';
+import { MOUNTED_SCREEN_COUNT } from '@/components/history/PagedList';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { Divider } from '@/components/ui/ListCard';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
@@ -26,6 +27,7 @@ export function DayEntryList({ dayKey }: { dayKey: DayKey }) {
         data={day?.entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <EntryRow entry={item} />}
+        windowSize={MOUNTED_SCREEN_COUNT}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={day && <SectionLabel>{formatDaySummary(day)}</SectionLabel>}
         ListEmptyComponent={day ? null : <QueryPlaceholder query={query} />}

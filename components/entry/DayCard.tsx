@@ -21,7 +21,7 @@ const MAX_UNFOLDED_ENTRY_COUNT = 30;
 /** The rows of a day's entries, newest first. Rows beyond `foldedCount` are behind a button. */
 export function EntryRows({ day, foldedCount }: { day: DiaryDay; foldedCount: number }) {
   const { dayKey, entries } = day;
-  // A recycled list cell keeps its state, so the state names the day.
+  // The Day screen keeps this component when it steps to another day, so the state names the day.
   const [unfoldedDayKey, setUnfoldedDayKey] = useState<DayKey | null>(null);
   const canUnfold = entries.length <= MAX_UNFOLDED_ENTRY_COUNT;
   // The button is as tall as a row, so it never replaces a single one.

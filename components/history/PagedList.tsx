@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { SPACING } from '@/constants/layout';
 
-const MOUNTED_SCREEN_COUNT = 5;
+export const MOUNTED_SCREEN_COUNT = 5;
 
 interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'contentContainerStyle'> {
   /** Undefined until the first page is loaded. */

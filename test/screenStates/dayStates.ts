@@ -7,10 +7,10 @@ import {
   type ScreenState,
 } from './stateActions';
 
-const DAY = '/day/2027-01-07';
-const FLARE = 'sampleDayCount=180&sampleProfile=flare';
-const HUGE_DAY = `${DAY}?sampleDayCount=3&sampleEntriesPerDay=300`;
-const MEDICINES = '/settings/medicines';
+const DAY_URL = '/day/2027-01-07';
+const FLARE_SAMPLE = 'sampleDayCount=180&sampleProfile=flare';
+const LONG_DAY_URL = `${DAY_URL}?sampleDayCount=3&sampleEntriesPerDay=300`;
+const MEDICINES_URL = '/settings/medicines';
 
 const OPEN_DAY_SHEET = [/^(Add|Edit) symptoms/, waitForTransitions];
 const FILL_DAY_SHEET = [
@@ -35,40 +35,40 @@ const REOPEN_SAVED_FOODS = [
 ];
 
 export const DAY_STATES: Record<string, ScreenState> = {
-  'day-empty': { url: DAY, expectedText: 'Not logged' },
-  day: { url: `${DAY}?${SAMPLE}`, expectedText: 'Add entry' },
+  'day-empty': { url: DAY_URL, expectedText: 'Not logged' },
+  day: { url: `${DAY_URL}?${SAMPLE}`, expectedText: 'Add entry' },
   'day-constipated': {
-    url: `${DAY}?${SAMPLE}&sampleProfile=constipated`,
+    url: `${DAY_URL}?${SAMPLE}&sampleProfile=constipated`,
     expectedText: 'Add entry',
   },
-  'day-three-days': { url: `${DAY}?sampleDayCount=3`, expectedText: 'Add entry' },
-  'day-flare': { url: `${DAY}?${FLARE}`, expectedText: 'Abnormal day' },
+  'day-three-days': { url: `${DAY_URL}?sampleDayCount=3`, expectedText: 'Add entry' },
+  'day-flare': { url: `${DAY_URL}?${FLARE_SAMPLE}`, expectedText: 'Abnormal day' },
   'day-no-poop': {
-    url: DAY,
+    url: DAY_URL,
     steps: ['No poop', ...FILL_DAY_SHEET, 'Save'],
     expectedText: 'Day saved',
   },
   'day-future': { url: '/day/2027-02-01', expectedText: 'still to come' },
   'day-invalid': { url: '/day/2027-02-30', expectedText: 'lead to a day' },
   'day-read-error': {
-    url: DAY,
+    url: DAY_URL,
     steps: [injectDatabaseError, 'Previous day'],
     expectedText: 'Could not load this',
   },
-  'day-all-entries': { url: HUGE_DAY, steps: [/^See all/], expectedText: 'Jan 7' },
-  'day-sheet': { url: DAY, steps: FILL_DAY_SHEET, expectedText: '39/500' },
+  'day-all-entries': { url: LONG_DAY_URL, steps: [/^See all/], expectedText: 'Jan 7' },
+  'day-sheet': { url: DAY_URL, steps: FILL_DAY_SHEET, expectedText: '39/500' },
   'day-sheet-warning': {
-    url: `${DAY}?${FLARE}`,
+    url: `${DAY_URL}?${FLARE_SAMPLE}`,
     steps: [...OPEN_DAY_SHEET, clickControl('checkbox', 'Bleeding without a movement')],
     expectedText: 'Get emergency help',
   },
   'day-sheet-name-error': {
-    url: DAY,
+    url: DAY_URL,
     steps: [...OPEN_DAY_SHEET, 'Add a medicine', 'Add to list'],
     expectedText: 'Type a name first.',
   },
   'day-sheet-write-error': {
-    url: `${DAY}?failWrites=1`,
+    url: `${DAY_URL}?failWrites=1`,
     steps: [...FILL_DAY_SHEET, 'Save'],
     expectedText: 'Could not save',
   },
@@ -82,9 +82,9 @@ export const DAY_STATES: Record<string, ScreenState> = {
     steps: [...REOPEN_SAVED_FOODS, 'None of these'],
     expectedText: 'Clear the saved foods?',
   },
-  'medicines-empty': { url: MEDICINES, expectedText: 'Add a medicine' },
+  'medicines-empty': { url: MEDICINES_URL, expectedText: 'Add a medicine' },
   'medicines-archived': {
-    url: `${MEDICINES}?${FLARE}`,
+    url: `${MEDICINES_URL}?${FLARE_SAMPLE}`,
     steps: [
       'Add a medicine',
       fillField('Name', 'Senna'),
@@ -96,7 +96,7 @@ export const DAY_STATES: Record<string, ScreenState> = {
     expectedText: 'Your list',
   },
   'medicines-edit': {
-    url: MEDICINES,
+    url: MEDICINES_URL,
     steps: ['Add a medicine', fillField('Name', 'Senna'), 'Save', 'Senna'],
     expectedText: 'Edit medicine',
   },

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { createEmptyDiary } from '@/domain/recordTypes';
+
 import {
   clickControl,
   DENSE_SAMPLE,
@@ -19,15 +21,13 @@ const openTrends = clickControl('radio', 'Trends');
 
 /** Restores `records` from the welcome card of Home, then opens Trends. */
 function openTrendsWith(records) {
-  const emptyLists = {
-    entries: [],
-    checkins: [],
-    dayRecords: [],
-    medicines: [],
-    changeMarkers: [],
-    foodTrials: [],
+  const backup = {
+    format: 'fennel-backup',
+    version: 2,
+    createdAt: NOW,
+    ...createEmptyDiary(),
+    ...records,
   };
-  const backup = { format: 'fennel-backup', version: 2, createdAt: NOW, ...emptyLists, ...records };
   return async (page: Page) => {
     await pickFile(page, 'Restore a backup', JSON.stringify(backup));
     await clickButton(page, 'Restore');

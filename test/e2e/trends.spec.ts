@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { clickButton, getControl } from './pageActions';
-import { NOW } from '../screenStates/stateActions';
+import { NOW, waitForTransitions } from '../screenStates/stateActions';
 
 async function openTrends(page: Page) {
   await page.clock.setSystemTime(NOW);
@@ -9,6 +9,7 @@ async function openTrends(page: Page) {
   await getControl(page, 'radio', 'Trends').click();
   const chart = getControl(page, 'img', /^Chart of 30 days/);
   await chart.waitFor();
+  await waitForTransitions(page);
   return chart.boundingBox();
 }
 

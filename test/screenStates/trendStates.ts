@@ -9,6 +9,7 @@ import {
   injectDatabaseError,
   NOW,
   SAMPLE,
+  waitForTransitions,
   type ScreenState,
 } from './stateActions';
 import { clickButton, getControl, openTab, pickFile } from '../e2e/pageActions';
@@ -40,6 +41,13 @@ function openTrendsWith(records) {
 function scrollToText(text: string) {
   return (page: Page) =>
     page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
+}
+
+async function selectChartDay(page: Page) {
+  const chart = getControl(page, 'img', /^Chart of/);
+  await chart.waitFor();
+  await waitForTransitions(page);
+  await chart.click({ position: { x: 170, y: 60 } });
 }
 
 const openManyMarkers = openTrendsWith({
@@ -81,11 +89,7 @@ export const TREND_STATES: Record<string, ScreenState> = {
   },
   'trends-selected-day': {
     url: FLARE_URL,
-    steps: [
-      openTrends,
-      (page) => getControl(page, 'img', /^Chart of/).click({ position: { x: 170, y: 60 } }),
-      scrollToText('Movements'),
-    ],
+    steps: [openTrends, selectChartDay, scrollToText('Movements')],
     expectedText: 'Open day',
   },
   'trends-constipated': { url: CONSTIPATED_URL, steps: [openTrends], expectedText: 'Longest gap' },

@@ -91,7 +91,8 @@ export function DailyChart({
   const markerLayouts = computeMarkerLayouts(markers, dayKeys, axis, !isLargeText);
 
   function selectDayAt({ x }: { x: number }) {
-    const dayKey = dayKeys[getDayIndexAt(axis, x - gutterWidth)];
+    const dayIndex = getDayIndexAt(axis, x - gutterWidth);
+    const dayKey = dayIndex === null ? undefined : dayKeys[dayIndex];
     if (dayKey !== undefined) {
       onSelectDay?.(dayKey);
     }

@@ -25,9 +25,11 @@ export function getDayX({ width, dayCount }: DayAxis, dayIndex: number): number 
   return (width * dayIndex) / dayCount;
 }
 
-/** Returns the index of the day at `x`, or that of the nearest end if `x` is outside the axis. */
-export function getDayIndexAt({ width, dayCount }: DayAxis, x: number): number {
-  return Math.min(Math.max(Math.floor((dayCount * x) / width), 0), dayCount - 1);
+/** Returns the index of the day nearest to `x`, or null before the axis is laid out. */
+export function getDayIndexAt({ width, dayCount }: DayAxis, x: number): number | null {
+  return width === 0
+    ? null
+    : Math.min(Math.max(Math.floor((dayCount * x) / width), 0), dayCount - 1);
 }
 
 /** Returns the subpath of a rounded rectangle, centered in the column of `dayIndex`. */

@@ -9,6 +9,10 @@ test.each([
   expect(getDayIndexAt({ width: 300, dayCount: 30 }, x)).toBe(expectedIndex);
 });
 
+test('an axis that is not laid out yet has no day at any x', () => {
+  expect(getDayIndexAt({ width: 0, dayCount: 30 }, 90)).toBeNull();
+});
+
 test.each([
   ['distant positions stay', [30, 120], [30, 120]],
   ['equal positions move apart', [0, 0, 0], [10, 30, 50]],

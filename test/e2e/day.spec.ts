@@ -10,6 +10,7 @@ test.beforeEach(({ page }) => page.clock.setSystemTime(NOW));
 test('a day record with a new medicine survives a reload', async ({ page }) => {
   await page.goto(DAY_URL);
   await clickButton(page, 'Add symptoms or a note');
+  await waitForTransitions(page);
   await clickButton(page, 'Add a medicine');
   await page.keyboard.type('<b>Iron</b>');
   await clickButton(page, 'Save');
@@ -28,13 +29,12 @@ test('the oldest entry of a very long day can be reached', async ({ page }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 1_000_000);
-    // Recycled rows are in no particular DOM order, so the last row is found by its position.
     const lastRowText = await page.evaluate(
       () =>
         document.elementFromPoint(innerWidth / 2, innerHeight - 50)?.closest('button')?.textContent,
     );
     expect(lastRowText).toContain('6:30 AM');
-  }).toPass();
+  }).toPass({ intervals: [0] });
   expect(await rows.count()).toBeLessThan(100);
 });
 

@@ -48,6 +48,7 @@ export async function mergeCheckin(repos: Repos, checkin: DietCheckin): Promise<
 export interface SaveMedicineResult {
   /** If not null, nothing was written. */
   nameError: string | null;
+  /** Marks the result as a diary write, which ends "Undo import". */
   change?: DiaryChange;
 }
 

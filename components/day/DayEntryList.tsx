@@ -13,7 +13,7 @@ import { formatDaySummary, getDay } from '@/domain/diaryDay';
 import { useDateFormatter } from '@/hooks/useDevice';
 import { useGetDaysQuery } from '@/store/diaryApi';
 
-/** A screen with every entry of a long day. Only the visible rows are mounted. */
+/** A screen with every entry of a long day. Only the rows near the viewport are mounted. */
 export function DayEntryList({ dayKey }: { dayKey: DayKey }) {
   const insets = useSafeAreaInsets();
   const { formatRelativeDate } = useDateFormatter();

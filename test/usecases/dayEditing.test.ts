@@ -80,6 +80,15 @@ describe('saveMedicine', () => {
     expect((await readSortedDiary(database)).medicines).toEqual(medicines);
   });
 
+  test('returns the change that it wrote', async () => {
+    const database = await createDiaryDatabase();
+    const medicine = buildMedicine('Zinc');
+
+    const { change } = await database.runTransaction((repos) => saveMedicine(repos, medicine));
+
+    expect(change.after).toEqual({ medicines: [medicine] });
+  });
+
   test.each(['IRON', '💊'.repeat(40), "'); DROP TABLE medicines; --"])(
     'renames a medicine to %j',
     async (name) => {

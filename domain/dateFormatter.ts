@@ -1,6 +1,6 @@
 import { countDaysBetween, type DayKey } from './days';
 import { memoizeFunction } from './memoize';
-import { convertToUtcDate, getLocalDateTime, parseUtc } from './timestamps';
+import { convertToUtcDate, getLocalDateTime } from './timestamps';
 
 export interface DeviceLocale {
   /** Its default calendar is the Gregorian one. */

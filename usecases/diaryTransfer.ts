@@ -14,6 +14,7 @@ import { createDaysFile } from '@/domain/transfer/daysFile';
 import { planMerge, type MergePlan, type MergeSummary } from '@/domain/transfer/merge/planMerge';
 import type { FileKind, ImportedDiary, TextFile } from '@/domain/transfer/types';
 
+import { isDiaryEmpty } from './dayReads';
 import { applyChange, readDiary, revertChange } from './diaryRecords';
 
 export async function exportCsv(repos: Repos, now: Timestamp): Promise<TextFile> {
@@ -24,12 +25,13 @@ export async function exportDays(repos: Repos, now: Timestamp): Promise<TextFile
   return createDaysFile(await readDiary(repos), getDayKey(now));
 }
 
-/** Returns null if the diary has no record of any type. */
-export async function exportBackup(repos: Repos, now: Timestamp): Promise<TextFile | null> {
-  const diary = await readDiary(repos);
-  return hasRecords(diary)
-    ? createBackupFile(diary, await repos.settingsRepo.readSettings(), now)
-    : null;
+/** Unlike `isDiaryEmpty`, counts every record type. Only a diary without days is read in full. */
+export async function hasBackupContent(repos: Repos): Promise<boolean> {
+  return !(await isDiaryEmpty(repos)) || hasRecords(await readDiary(repos));
+}
+
+export async function exportBackup(repos: Repos, now: Timestamp): Promise<TextFile> {
+  return createBackupFile(await readDiary(repos), await repos.settingsRepo.readSettings(), now);
 }
 
 interface BackupPreview {

@@ -9,11 +9,11 @@ import { MessageCard } from '@/components/ui/MessageCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import { getDayKey } from '@/domain/timestamps';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDevice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { selectSettings, useResetBackupPromptMutation } from '@/store/settingsApi';
-import { shareBackup } from '@/store/transfer/exportThunks';
+import { checkBackupContent, shareBackup } from '@/store/transfer/exportThunks';
 
 import { NewPasswordSheet } from './BackupPassword';
 import { ProgressBar, useProgressPercent } from './ProgressBar';
@@ -29,6 +29,7 @@ const ERROR_MESSAGES: Partial<Record<ExportOutcome, string>> = {
 type Step = 'idle' | 'choosing' | 'typingPassword' | 'encrypting' | 'confirming';
 
 export function CreateBackupCard() {
+  const dispatch = useAppDispatch();
   const { lastBackupAt } = useAppSelector(selectSettings);
   const { formatDate } = useDateFormatter();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -40,6 +41,18 @@ export function CreateBackupCard() {
     // The share sheet does not report whether the file was saved.
     setStep(outcome === 'opened' ? 'confirming' : 'idle');
   });
+
+  const startBackup = useExclusiveAction(
+    async () => {
+      if (await dispatch(checkBackupContent())) {
+        setErrorMessage(undefined);
+        setStep('choosing');
+      } else {
+        setErrorMessage(ERROR_MESSAGES.emptyDiary);
+      }
+    },
+    () => setErrorMessage(ERROR_MESSAGES.failed),
+  );
 
   function closeDialog() {
     reset();
@@ -73,7 +86,7 @@ export function CreateBackupCard() {
         label={isExporting ? 'Preparing…' : 'Create a backup'}
         aria-busy={isExporting}
         disabled={isExporting}
-        onPress={() => setStep('choosing')}
+        onPress={startBackup}
       />
       {errorMessage !== undefined && !isExporting && <ErrorNotice message={errorMessage} />}
       {step === 'encrypting' && <ProgressBar label="Protecting the backup" percent={percent} />}

@@ -4,7 +4,7 @@ import type { TextFile } from '@/domain/transfer/types';
 import type { ShareResult } from '@/services/types';
 import { encryptBackup, type PasswordRequest } from '@/usecases/backupPassword';
 import { isDiaryEmpty } from '@/usecases/dayReads';
-import { exportBackup, exportCsv, exportDays } from '@/usecases/diaryTransfer';
+import { exportBackup, exportCsv, exportDays, hasBackupContent } from '@/usecases/diaryTransfer';
 
 import type { AppThunk } from '../createAppStore';
 import { selectIsLocked } from '../lock/lockSlice';
@@ -44,13 +44,14 @@ export function shareCsv(kind: CsvKind, { allowsEmptyFile = false } = {}): Expor
   };
 }
 
+export function checkBackupContent(): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, { database }) => database.runQuery(hasBackupContent);
+}
+
 /** Null shares the backup without a password. */
 export function shareBackup(passwordRequest: PasswordRequest | null): ExportThunk {
   return async (dispatch, _getState, { clock, crypto, database }) => {
     const file = await database.runQuery((repos) => exportBackup(repos, clock.getTimestamp()));
-    if (file === null) {
-      return 'emptyDiary';
-    }
     if (exceedsFileSizeLimit(file.content)) {
       return 'tooLarge';
     }

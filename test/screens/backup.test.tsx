@@ -83,13 +83,22 @@ test.each([
   expect(screen.getByText('No backup yet')).toBeVisible();
 });
 
-test('an empty diary is not backed up', async () => {
-  const { files } = await renderApp('/settings/backup');
+test('an empty diary is refused before the password question', async () => {
+  await renderApp('/settings/backup');
 
-  await createPlainBackup();
+  await pressButton('Create a backup');
 
   expect(screen.getByText(/nothing to back up yet/)).toBeVisible();
-  expect(files.shareText).not.toHaveBeenCalled();
+  expect(screen.queryByText('Protect this backup?')).toBeNull();
+});
+
+test('a failed read before the password question shows the error', async () => {
+  const { database } = await renderApp('/settings/backup', { entries });
+  database.runQuery.mockRejectedValueOnce(new Error('read failed'));
+
+  await pressButton('Create a backup');
+
+  expect(screen.getByText('Could not create the file, try again')).toBeVisible();
 });
 
 test.each([

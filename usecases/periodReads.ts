@@ -1,6 +1,6 @@
 import type { Repos } from '@/database/types';
 import { shiftDayKey, type DayKey, type DayRange } from '@/domain/days';
-import { getDay, groupByDay, type DiaryDay } from '@/domain/diaryDay';
+import { getDay, groupByDay } from '@/domain/diaryDay';
 import { isMovement } from '@/domain/entry';
 import {
   computeFrequency,
@@ -18,29 +18,6 @@ export interface PeriodRequest {
   dayCount: number;
 }
 
-/** A gap that is open on the first counted day is followed back to where it began. */
-async function readLongestGap(
-  repos: Repos,
-  days: readonly DiaryDay[],
-  countedRange: DayRange,
-  firstLoggedDayKey: DayKey,
-): Promise<MovementGap> {
-  const { firstDayKey, lastDayKey } = countedRange;
-  if (getDay(days, firstDayKey).entries.some(isMovement)) {
-    return findLongestGap(days, countedRange);
-  }
-  const gapStartDayKey =
-    (await repos.entries.findLastMovementDayKey(firstDayKey)) ?? firstLoggedDayKey;
-  const earlierEntries = await repos.entries.listInRange({
-    firstDayKey: gapStartDayKey,
-    lastDayKey: shiftDayKey(firstDayKey, -1),
-  });
-  return findLongestGap([...days, ...groupByDay({ entries: earlierEntries })], {
-    firstDayKey: gapStartDayKey,
-    lastDayKey,
-  });
-}
-
 export async function readPeriod(repos: Repos, range: DayRange, todayKey: DayKey): Promise<Period> {
   const [days, firstLoggedDayKey] = await Promise.all([
     readDays(repos, range),
@@ -50,13 +27,34 @@ export async function readPeriod(repos: Repos, range: DayRange, todayKey: DayKey
     firstLoggedDayKey === null
       ? null
       : getCountedRange(days, range, { firstLoggedDayKey, todayKey });
-  if (firstLoggedDayKey === null || countedRange === null) {
-    return { days, countedRange: null, frequency: null, longestGap: null };
+  return { days, countedRange, frequency: countedRange && computeFrequency(days, countedRange) };
+}
+
+/**
+ * Returns null if the period has no counted day. A gap that is open on the first counted day is
+ * followed back to where it began.
+ */
+export async function readLongestGap(
+  { entries }: Repos,
+  { days, countedRange }: Period,
+): Promise<MovementGap | null> {
+  if (countedRange === null) {
+    return null;
   }
-  return {
-    days,
-    countedRange,
-    frequency: computeFrequency(days, countedRange),
-    longestGap: await readLongestGap(repos, days, countedRange, firstLoggedDayKey),
-  };
+  const { firstDayKey, lastDayKey } = countedRange;
+  if (getDay(days, firstDayKey).entries.some(isMovement)) {
+    return findLongestGap(days, countedRange);
+  }
+  const gapStartDayKey =
+    (await entries.findLastMovementDayKey(firstDayKey)) ??
+    (await entries.findFirstDayKey()) ??
+    firstDayKey;
+  const earlierEntries = await entries.listInRange({
+    firstDayKey: gapStartDayKey,
+    lastDayKey: shiftDayKey(firstDayKey, -1),
+  });
+  return findLongestGap([...days, ...groupByDay({ entries: earlierEntries })], {
+    firstDayKey: gapStartDayKey,
+    lastDayKey,
+  });
 }

@@ -9,7 +9,7 @@ import { trimReportRange, type ReportData } from '@/domain/report/report';
 
 import { readEndedTrials } from './foodTrials';
 import { readMarkerComparison } from './markerReads';
-import { readPeriod, type PeriodRequest } from './periodReads';
+import { readLongestGap, readPeriod, type PeriodRequest } from './periodReads';
 
 export type ReportContents = Awaited<ReturnType<typeof readReportContents>>;
 
@@ -19,9 +19,11 @@ export async function readReportData(
 ): Promise<ReportData> {
   const range = createTrailingRange(todayKey, dayCount);
   const markers = sortMarkers(await repos.changeMarkers.listAll()).reverse();
+  const period = await readPeriod(repos, range, todayKey);
   return {
-    ...(await readPeriod(repos, range, todayKey)),
+    ...period,
     range,
+    longestGap: await readLongestGap(repos, period),
     medicines: await repos.medicines.listAll(),
     comparisons: await Promise.all(
       markers

@@ -9,7 +9,7 @@ import { computeMeanPoints } from '@/domain/insights/symptomPoints';
 import { summarizeSymptoms } from '@/domain/symptoms';
 
 import { readMarkerComparison } from './markerReads';
-import { readPeriod, type PeriodRequest } from './periodReads';
+import { readLongestGap, readPeriod, type PeriodRequest } from './periodReads';
 
 export type Trends = Awaited<ReturnType<typeof readTrends>>;
 
@@ -25,13 +25,15 @@ async function readPreviousFigures(repos: Repos, { todayKey, dayCount }: PeriodR
 export async function readTrends(repos: Repos, request: PeriodRequest) {
   const { todayKey, dayCount } = request;
   const range = createTrailingRange(todayKey, dayCount);
-  const [{ days, frequency, longestGap }, markers, medicines] = await Promise.all([
+  const [period, markers, medicines] = await Promise.all([
     readPeriod(repos, range, todayKey),
     repos.changeMarkers.listAll().then(sortMarkers),
     repos.medicines.listAll(),
   ]);
+  const { days, frequency } = period;
   const [latestMarker] = markers;
-  const [previous, latestComparison] = await Promise.all([
+  const [longestGap, previous, latestComparison] = await Promise.all([
+    readLongestGap(repos, period),
     frequency && isComparable(frequency) ? readPreviousFigures(repos, request) : null,
     latestMarker ? readMarkerComparison(repos, latestMarker, markers, todayKey) : null,
   ]);

@@ -35,10 +35,9 @@ export interface MovementGap {
 export interface Period {
   /** The diary days of the range, newest first. */
   days: DiaryDay[];
-  /** Null, as the fields below, if the range has no counted day. */
+  /** Null, as is `frequency`, if the range has no counted day. */
   countedRange: DayRange | null;
   frequency: Frequency | null;
-  longestGap: MovementGap | null;
 }
 
 interface DiaryBounds {

@@ -3,7 +3,7 @@ import { isEmptyDayRecord } from '@/domain/dayRecord';
 import type { DayRange } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
 import { isRecordedDay } from '@/domain/insights/dailySeries';
-import type { Period } from '@/domain/insights/frequency';
+import type { MovementGap, Period } from '@/domain/insights/frequency';
 import type { MarkerComparison } from '@/domain/insights/markerComparison';
 import type { Medicine } from '@/domain/medicine';
 import type { FoodTrial } from '@/domain/trial/foodTrial';
@@ -25,6 +25,7 @@ export interface ReportSwitches {
 /** What the diary holds for `range`. */
 export interface ReportData extends Period {
   range: DayRange;
+  longestGap: MovementGap | null;
   medicines: Medicine[];
   /** One for each marker in `range`, oldest first. */
   comparisons: MarkerComparison[];

@@ -1,6 +1,6 @@
 import { createTrailingRange } from '@/domain/days';
 import { formatRate, formatRateBase, isComparable } from '@/domain/insights/frequency';
-import { readPeriod } from '@/usecases/periodReads';
+import { readLongestGap, readPeriod } from '@/usecases/periodReads';
 
 import { createFakeDatabase } from '../fakes/database';
 import { buildDiary, LAST_DAY_KEY, repeatDays } from '../support/diaryFactory';
@@ -12,9 +12,14 @@ const UNLOGGED = {};
 function readLastDays(dayCount: number, daySpecs) {
   const database = createFakeDatabase();
   Object.assign(database.tables, buildDiary(daySpecs));
-  return database.runQuery((repos) =>
-    readPeriod(repos, createTrailingRange(LAST_DAY_KEY, dayCount), LAST_DAY_KEY),
-  );
+  return database.runQuery(async (repos) => {
+    const period = await readPeriod(
+      repos,
+      createTrailingRange(LAST_DAY_KEY, dayCount),
+      LAST_DAY_KEY,
+    );
+    return { ...period, longestGap: await readLongestGap(repos, period) };
+  });
 }
 
 test.each([

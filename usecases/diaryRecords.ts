@@ -92,11 +92,13 @@ function hasSameRecords<Name extends RecordName>(
 /** Returns whether an entry that the revert restores would conflict with one that it keeps. */
 async function hasDayConflict(repos: Repos, { before, after }: DiaryChange): Promise<boolean> {
   const removedIds = new Set(listKeys('entries', after));
-  // A day holds entries of one kind, so an entry can always replace one of its kind.
+  // A day holds entries of one kind, so it needs no read if the revert removes one of that kind.
   const getDayAndKind = ({ dayKey, kind }: Entry) => `${dayKey} ${kind}`;
-  const removedKinds = new Set(after.entries?.map(getDayAndKind));
-  const addedEntries = before.entries?.filter((entry) => !removedKinds.has(getDayAndKind(entry)));
-  for (const { dayKey, entries } of groupByDay({ entries: addedEntries })) {
+  const removedDayKinds = new Set(after.entries?.map(getDayAndKind));
+  const entriesToCheck = before.entries?.filter(
+    (entry) => !removedDayKinds.has(getDayAndKind(entry)),
+  );
+  for (const { dayKey, entries } of groupByDay({ entries: entriesToCheck })) {
     const dayEntries = await repos.entries.listInRange(createDayRange(dayKey));
     const keptEntries = dayEntries.filter(({ id }) => !removedIds.has(id));
     if (entries.some((entry) => findDayConflict(entry, keptEntries))) {

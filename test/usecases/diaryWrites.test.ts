@@ -54,15 +54,44 @@ test('Undo does not overwrite a later edit', async () => {
   expect((await readSortedDiary(database)).entries).toMatchObject([{ notes: 'Added later' }]);
 });
 
-test('Undo does not restore a movement to a day that has since become a no-poop day', async () => {
-  const entries = [buildMovement(DAY)];
-  const database = await createDiaryDatabase({ entries });
-  const change = await database.runTransaction((repos) =>
-    writeRecords(repos, { deleted: { entries } }),
-  );
-  await writeEntry(database, buildNoPoopEntry(DAY));
+describe('Undo after a later entry', () => {
+  const movement = buildMovement(DAY);
+  const noPoopEntry = buildNoPoopEntry(DAY);
 
-  expect(await undoChange(database, change)).toBe('outdated');
+  async function undoAfterEntry(storedEntry, write, laterEntry) {
+    const database = await createDiaryDatabase({ entries: [storedEntry] });
+    const change = await database.runTransaction((repos) => writeRecords(repos, write));
+    await writeEntry(database, laterEntry);
+    return undoChange(database, change);
+  }
+
+  test.each([
+    ['a movement to a no-poop day', movement, noPoopEntry],
+    ['a no-poop entry to a day with a movement', noPoopEntry, movement],
+    ['a second no-poop entry to a day', noPoopEntry, buildNoPoopEntry(DAY)],
+  ])('does not restore %s', async (_name, deletedEntry, laterEntry) => {
+    const write = { deleted: { entries: [deletedEntry] } };
+
+    expect(await undoAfterEntry(deletedEntry, write, laterEntry)).toBe('outdated');
+  });
+
+  test('does not restore a replaced no-poop entry beside a second movement', async () => {
+    const write = { saved: { entries: [movement] }, deleted: { entries: [noPoopEntry] } };
+
+    expect(await undoAfterEntry(noPoopEntry, write, buildMovement(DAY))).toBe('outdated');
+  });
+
+  test('does not move a movement back to a no-poop day', async () => {
+    const write = { saved: { entries: [buildMovement('2027-01-08', { id: movement.id })] } };
+
+    expect(await undoAfterEntry(movement, write, noPoopEntry)).toBe('outdated');
+  });
+
+  test('reverts the edit of a movement beside a second movement', async () => {
+    const write = { saved: { entries: [{ ...movement, bristol: 6 }] } };
+
+    expect(await undoAfterEntry(movement, write, buildMovement(DAY))).toBe('reverted');
+  });
 });
 
 test('Undo of a timed entry does not overwrite a timer that was started since', async () => {

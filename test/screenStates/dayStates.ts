@@ -1,6 +1,8 @@
 import {
   clickControl,
+  CONSTIPATED_SAMPLE,
   fillField,
+  FLARE_SAMPLE,
   injectDatabaseError,
   SAMPLE,
   waitForTransitions,
@@ -8,7 +10,6 @@ import {
 } from './stateActions';
 
 const DAY_URL = '/day/2027-01-07';
-const FLARE_SAMPLE = 'sampleDayCount=180&sampleProfile=flare';
 const LONG_DAY_URL = `${DAY_URL}?sampleDayCount=3&sampleEntriesPerDay=300`;
 const MEDICINES_URL = '/settings/medicines';
 
@@ -38,7 +39,7 @@ export const DAY_STATES: Record<string, ScreenState> = {
   'day-empty': { url: DAY_URL, expectedText: 'Not logged' },
   day: { url: `${DAY_URL}?${SAMPLE}`, expectedText: 'Add entry' },
   'day-constipated': {
-    url: `${DAY_URL}?${SAMPLE}&sampleProfile=constipated`,
+    url: `${DAY_URL}?${CONSTIPATED_SAMPLE}`,
     expectedText: 'Add entry',
   },
   'day-three-days': { url: `${DAY_URL}?sampleDayCount=3`, expectedText: 'Add entry' },

@@ -1,5 +1,7 @@
 import {
   clickControl,
+  CONSTIPATED_SAMPLE,
+  FLARE_SAMPLE,
   injectDatabaseError,
   restoreDays,
   SAMPLE,
@@ -9,7 +11,6 @@ import {
 import { repeatDays } from '../support/diaryFactory';
 
 const openInsights = clickControl('tab', 'Insights');
-const FLARE_SAMPLE = `${SAMPLE}&sampleProfile=flare`;
 
 function createTrialState(sampleTrial: string, expectedText: string, sample = SAMPLE): ScreenState {
   return { url: `/trial/sample-trial?${sample}&sampleTrial=${sampleTrial}`, expectedText };
@@ -54,7 +55,7 @@ export const FOOD_STATES: Record<string, ScreenState> = {
     expectedText: 'Dairy test',
   },
   'insights-no-signal': {
-    url: `/insights?${SAMPLE}&sampleProfile=constipated`,
+    url: `/insights?${CONSTIPATED_SAMPLE}`,
     expectedText: 'No food stands out',
   },
   'insights-loading': {

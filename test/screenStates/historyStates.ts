@@ -1,14 +1,13 @@
 import {
   clickControl,
+  CONSTIPATED_SAMPLE,
   fillField,
+  FLARE_SAMPLE,
   injectDatabaseError,
   SAMPLE,
   suspendDatabase,
   type ScreenState,
 } from './stateActions';
-
-const FLARE = `${SAMPLE}&sampleProfile=flare`;
-const CONSTIPATED = `${SAMPLE}&sampleProfile=constipated`;
 
 const openHistory = clickControl('tab', 'History');
 const openCalendar = clickControl('radio', 'Calendar');
@@ -20,8 +19,8 @@ function enterSearchText(text: string) {
 export const HISTORY_STATES: Record<string, ScreenState> = {
   'history-empty': { url: '/history', expectedText: 'No entries yet' },
   history: { url: `/history?${SAMPLE}`, expectedText: 'Yesterday' },
-  'history-flare': { url: `/history?${FLARE}`, expectedText: 'Abnormal day' },
-  'history-constipated': { url: `/history?${CONSTIPATED}`, expectedText: 'How the day was' },
+  'history-flare': { url: `/history?${FLARE_SAMPLE}`, expectedText: 'Abnormal day' },
+  'history-constipated': { url: `/history?${CONSTIPATED_SAMPLE}`, expectedText: 'How the day was' },
   'history-three-days': { url: '/history?sampleDayCount=3', expectedText: 'Yesterday' },
   'history-loading': {
     url: '/settings',
@@ -44,7 +43,7 @@ export const HISTORY_STATES: Record<string, ScreenState> = {
     expectedText: '2026 at a glance',
   },
   'calendar-constipated': {
-    url: `/history?${CONSTIPATED}`,
+    url: `/history?${CONSTIPATED_SAMPLE}`,
     steps: [openCalendar],
     expectedText: '2027 at a glance',
   },
@@ -76,7 +75,7 @@ export const HISTORY_STATES: Record<string, ScreenState> = {
     expectedText: /\d+ results/,
   },
   'search-day-records': {
-    url: `/search?${CONSTIPATED}`,
+    url: `/search?${CONSTIPATED_SAMPLE}`,
     steps: [enterSearchText('bloating')],
     expectedText: 'How the day was',
   },

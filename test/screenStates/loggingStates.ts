@@ -1,7 +1,9 @@
 import {
   clickControl,
+  CONSTIPATED_SAMPLE,
   DENSE_SAMPLE,
   fillField,
+  FLARE_SAMPLE,
   importCsv,
   restoreDays,
   SAMPLE,
@@ -10,16 +12,15 @@ import {
 } from './stateActions';
 import { repeatDays } from '../support/diaryFactory';
 
-const FLARE = `${SAMPLE}&sampleProfile=flare`;
-const MARK_TODAY = ['No poop today', 'Marked as a no-poop day', 'Skip'];
+const NO_POOP_STEPS = ['No poop today', 'Marked as a no-poop day', 'Skip'];
 
 export const LOGGING_STATES: Record<string, ScreenState> = {
   'home-first-launch': { url: '/', expectedText: 'Welcome to Fennel' },
   home: { url: `/?${SAMPLE}`, expectedText: 'Time for a backup?' },
   'home-very-full': { url: `/?${DENSE_SAMPLE}`, expectedText: 'Time for a backup?' },
-  'home-flare': { url: `/?${FLARE}`, expectedText: 'Same as last time' },
+  'home-flare': { url: `/?${FLARE_SAMPLE}`, expectedText: 'Same as last time' },
   'home-constipated': {
-    url: `/?${SAMPLE}&sampleProfile=constipated`,
+    url: `/?${CONSTIPATED_SAMPLE}`,
     expectedText: 'in the last 7 days',
   },
   'home-three-days': { url: '/?sampleDayCount=3', expectedText: 'in the last 7 days' },
@@ -39,14 +40,14 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
     expectedText: 'After a long walk',
   },
   'home-write-error': { url: '/?failWrites=1', steps: ['Normal'], expectedText: 'Could not save' },
-  'home-already-marked': {
+  'home-duplicate-no-poop': {
     url: '/',
-    steps: [...MARK_TODAY, 'No poop today'],
+    steps: [...NO_POOP_STEPS, 'No poop today'],
     expectedText: 'already marked',
   },
-  'home-replace-mark': {
+  'home-replace-no-poop': {
     url: '/',
-    steps: [...MARK_TODAY, 'Normal'],
+    steps: [...NO_POOP_STEPS, 'Normal'],
     expectedText: 'Remove the no-poop mark?',
   },
   'diet-sheet': {
@@ -66,7 +67,7 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
   },
   'entry-new': { url: '/entry/new', expectedText: 'Stool type' },
   'entry-flare': {
-    url: `/entry/new?${FLARE}`,
+    url: `/entry/new?${FLARE_SAMPLE}`,
     steps: [/^Same as last time/],
     expectedText: 'Same as last time',
   },
@@ -100,7 +101,7 @@ export const LOGGING_STATES: Record<string, ScreenState> = {
     steps: [fillField('Notes', 'Draft'), 'Cancel'],
     expectedText: 'Discard what you typed?',
   },
-  'entry-no-poop': { url: '/', steps: [...MARK_TODAY, 'No poop'], expectedText: 'Edit entry' },
+  'entry-no-poop': { url: '/', steps: [...NO_POOP_STEPS, 'No poop'], expectedText: 'Edit entry' },
   'entry-unknown-time': {
     url: '/settings/backup',
     steps: [importCsv('Date,Type\n2027-01-09,6\n'), 'Import', 'Done', 'Back', /^Type 6 ·/],

@@ -5,6 +5,8 @@ import { buildDiary } from '../support/diaryFactory';
 
 export const NOW = '2027-01-09T13:15:00-08:00';
 export const SAMPLE = 'sampleDayCount=180';
+export const FLARE_SAMPLE = `${SAMPLE}&sampleProfile=flare`;
+export const CONSTIPATED_SAMPLE = `${SAMPLE}&sampleProfile=constipated`;
 export const DENSE_SAMPLE = 'sampleDayCount=180&sampleEntriesPerDay=15';
 
 /** The longest delay plus transition of the app. */

@@ -1,6 +1,6 @@
-import { clickControl, SAMPLE, type ScreenState } from './stateActions';
+import { clickControl, FLARE_SAMPLE, type ScreenState } from './stateActions';
 
-const HOME = `/?${SAMPLE}&sampleProfile=flare`;
+const HOME = `/?${FLARE_SAMPLE}`;
 const LOG_ENTRY = ['Normal', 'Skip'];
 
 export const TOAST_STATES: Record<string, ScreenState> = {

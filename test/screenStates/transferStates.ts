@@ -1,5 +1,6 @@
 import {
   fillField,
+  FLARE_SAMPLE,
   injectDatabaseError,
   SAMPLE,
   suspendDatabase,
@@ -41,12 +42,12 @@ export const TRANSFER_STATES: Record<string, ScreenState> = {
   },
   'backup-empty': {
     url: '/settings/backup',
-    steps: ['Create a backup', /^Without/],
+    steps: ['Create a backup'],
     expectedText: 'nothing to back up',
   },
   report: { url: `/settings/report?${SAMPLE}`, expectedText: 'Create and share PDF' },
   'report-flare': {
-    url: `/settings/report?${SAMPLE}&sampleProfile=flare`,
+    url: `/settings/report?${FLARE_SAMPLE}`,
     expectedText: 'Create and share PDF',
   },
   'report-empty': { url: '/settings/report', expectedText: 'Go to Home' },

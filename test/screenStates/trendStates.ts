@@ -4,8 +4,10 @@ import { createEmptyDiary } from '@/domain/recordTypes';
 
 import {
   clickControl,
+  CONSTIPATED_SAMPLE,
   DENSE_SAMPLE,
   fillField,
+  FLARE_SAMPLE,
   injectDatabaseError,
   NOW,
   SAMPLE,
@@ -16,8 +18,8 @@ import { clickButton, getControl, openTab, pickFile } from '../e2e/pageActions';
 import { buildDiary, repeatDays } from '../support/diaryFactory';
 import { buildChangeMarker, buildDayRecord, buildMedicine } from '../support/factories';
 
-const FLARE_URL = `/insights?${SAMPLE}&sampleProfile=flare`;
-const CONSTIPATED_URL = `/insights?${SAMPLE}&sampleProfile=constipated`;
+const FLARE_URL = `/insights?${FLARE_SAMPLE}`;
+const CONSTIPATED_URL = `/insights?${CONSTIPATED_SAMPLE}`;
 const openTrends = clickControl('radio', 'Trends');
 
 /** Restores `records` from the welcome card of Home, then opens Trends. */

@@ -68,10 +68,15 @@ test('a tile opens the Day screen', async () => {
   expect(screen).toHavePathname('/day/2027-01-04');
 });
 
-test('future days and months cannot be opened', async () => {
+test('a future day cannot be opened', async () => {
   await renderCalendar();
 
   expect(screen.queryByRole('button', { name: /January 10/ })).toBeNull();
+});
+
+test('a future month cannot be opened', async () => {
+  await renderCalendar();
+
   expect(getButton('Next month')).toBeDisabled();
 });
 
@@ -124,7 +129,7 @@ describe('left open overnight', () => {
 });
 
 describe('the year', () => {
-  test('is that of the month, and has a sentence for screen readers', async () => {
+  test('follows the year of the shown month', async () => {
     await renderCalendar({
       entries: [buildMovement('2026-03-02'), buildMovement(TODAY, { bristol: 7 })],
     });
@@ -153,7 +158,7 @@ describe('the year', () => {
     expect(getButton('Next year')).toBeDisabled();
   });
 
-  test('has Today, which jumps back', async () => {
+  test('returns to the current month on Today', async () => {
     await renderCalendar();
     await pressButton('Previous month');
 

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_DAY } from '@/domain/days';
+
 import { suspendApp } from '../support/deviceEvents';
 import { buildDiary, repeatDays } from '../support/diaryFactory';
 import { renderApp, restartApp, YESTERDAY } from '../support/renderApp';
@@ -7,7 +9,6 @@ import { flushUpdates, pressButton } from '../support/userActions';
 
 const WITH_CHECKIN = { types: [4], tags: [] };
 const WITHOUT_CHECKIN = { types: [4] };
-const DAY_DURATION_MS = 86_400_000;
 
 function renderHome(checkinDayCount: number, loggedDayCount: number) {
   const daySpecs = [
@@ -22,9 +23,9 @@ function queryNudge() {
 }
 
 test('counts the logged days that have foods', async () => {
-  await renderHome(0, 5);
+  await renderHome(2, 5);
 
-  expect(screen.getByText('Diet logged on 0 of 5 days')).toBeVisible();
+  expect(screen.getByText('Diet logged on 2 of 5 days')).toBeVisible();
 });
 
 test('opens the newest logged day without a check-in', async () => {
@@ -34,6 +35,14 @@ test('opens the newest logged day without a check-in', async () => {
   await pressButton('None of these');
 
   expect(database.tables.checkins.at(-1).dayKey).toBe(YESTERDAY);
+});
+
+test('names the next day without a check-in after a save', async () => {
+  await renderHome(1, 5);
+
+  await pressButton('Fill in foods');
+  await pressButton('None of these');
+
   expect(screen.getByText(/^Thursday, January 7 has no foods yet/)).toBeVisible();
 });
 
@@ -51,7 +60,7 @@ test('returns on the day after its dismissal', async () => {
   await pressButton('Not today');
   expect(queryNudge()).toBeNull();
 
-  await suspendApp(DAY_DURATION_MS);
+  await suspendApp(MS_PER_DAY);
   await flushUpdates();
 
   expect(queryNudge()).toBeVisible();

@@ -145,6 +145,13 @@ describe('with saved foods', () => {
 
     expect(getSavedTags(YESTERDAY)).toEqual(['fried', 'alcohol']);
     expect(getSavedTags(TODAY)).toEqual(['spicy', 'dairy']);
+  });
+
+  test('Add to yesterday names the day in its toast', async () => {
+    await pressControl('checkbox', 'Fried');
+
+    await pressButton('Add to yesterday');
+
     expect(screen.getByText('Foods added · Yesterday')).toBeVisible();
   });
 

@@ -32,7 +32,7 @@ test('the heading of an abnormal day gives the count and the marker', async () =
   expect(screen.getByText('2 movements · Abnormal day')).toBeVisible();
 });
 
-test('marks a no-poop day as abnormal', async () => {
+test('labels a no-poop day as abnormal', async () => {
   await renderApp('/history', { entries: [buildNoPoopEntry(TODAY)] });
 
   expect(screen.getByText(/Abnormal day$/)).toBeVisible();

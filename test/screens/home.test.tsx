@@ -38,7 +38,7 @@ test('the week strip names the status of each day', async () => {
   expect(screen.getByLabelText('Thursday, January 7: Abnormal')).toBeVisible();
 });
 
-test('a tile gives the degree and the count of a bad day', async () => {
+test('a tile gives the degree and the count of an abnormal day', async () => {
   const entries = Array.from({ length: 8 }, () => buildMovement(YESTERDAY, { bristol: 7 }));
 
   await renderApp('/', { entries });
@@ -86,13 +86,13 @@ test('a row shows no time if the time is unknown', async () => {
 });
 
 describe('the warning note', () => {
-  test('follows an entry with blood', async () => {
+  test('appears after an entry with blood', async () => {
     await renderApp('/', { entries: [buildMovement(TODAY, { blood: true })] });
 
     expect(screen.getByText(/Get emergency help for heavy bleeding/)).toBeVisible();
   });
 
-  test('follows severe belly pain without a movement', async () => {
+  test('appears after severe belly pain without a movement', async () => {
     await renderApp('/', { dayRecords: [buildDayRecord(TODAY, { bellyPain: 3 })] });
 
     expect(screen.getByText('Worth keeping an eye on')).toBeVisible();

@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildDiary, repeatDays } from '../support/diaryFactory';
-import { renderApp } from '../support/renderApp';
-import { pressButton, openTab, pressControl } from '../support/userActions';
+import { DEFAULT_PALETTE, renderApp } from '../support/renderApp';
+import { openTab, pressButton, pressControl } from '../support/userActions';
 
 const TEN_DAY_DIARY = buildDiary([
   ...[7, 6, 1, 4].map((bristol) => ({ tags: ['fried'], types: [bristol] })),
@@ -30,8 +30,8 @@ test('acceptance 7: a tag ticked on 2 days is greyed out as "not enough data"', 
   const row = getFoodRow('Alcohol');
 
   expect(row.getByText('not enough data')).toBeVisible();
-  expect(row.getByText('Alcohol')).toHaveStyle({ color: '#616774' });
-  expect(row.getByText('50%')).toHaveStyle({ color: '#616774' });
+  expect(row.getByText('Alcohol')).toHaveStyle({ color: DEFAULT_PALETTE.foregroundMuted });
+  expect(row.getByText('50%')).toHaveStyle({ color: DEFAULT_PALETTE.foregroundMuted });
 });
 
 test('acceptance 8: changing type 4 to 7 from History makes the day abnormal', async () => {
@@ -151,6 +151,7 @@ test('the sheet of alcohol offers no test', async () => {
 
   await pressButton(/^Alcohol/);
 
+  expect(screen.getByRole('heading', { name: 'Alcohol' })).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Test this food' })).toBeNull();
 });
 

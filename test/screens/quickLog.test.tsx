@@ -81,7 +81,7 @@ test('a failed one-tap write shows the error instead of the diet sheet', async (
   expect(screen.queryByText('What did you eat today?')).toBeNull();
 });
 
-test('No poop today marks the day and opens the diet sheet', async () => {
+test('No poop today saves a no-poop entry and opens the diet sheet', async () => {
   const { database } = await renderApp();
 
   await pressButton('No poop today');
@@ -92,7 +92,7 @@ test('No poop today marks the day and opens the diet sheet', async () => {
   expect(screen.getByText('What did you eat today?')).toBeVisible();
 });
 
-test('acceptance 3: No poop today on a marked day adds nothing and says so', async () => {
+test('acceptance 3: No poop today on a no-poop day adds nothing and says so', async () => {
   const noPoopEntry = buildNoPoopEntry(TODAY);
   const { database } = await renderApp('/', { entries: [noPoopEntry] });
 

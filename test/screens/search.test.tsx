@@ -7,7 +7,7 @@ import {
   buildMovement,
   buildNoPoopEntry,
 } from '../support/factories';
-import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import { DEFAULT_PALETTE, renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { advanceTime, flushUpdates, pressButton, pressControl } from '../support/userActions';
 
 const DEBOUNCE_DELAY_MS = 150;
@@ -76,13 +76,20 @@ test('finds a food, without the entries of its day', async () => {
   expect(listResultNotes()).toEqual([]);
 });
 
-test('finds the note of a day record and highlights the word', async () => {
+test('finds the note of a day record', async () => {
   await renderSearch({ dayRecords: [buildDayRecord('2027-01-04', { note: 'Long train ride' })] });
 
   await enterSearchText('trai');
 
   expect(screen.getByRole('button', { name: /January 4: Long train ride$/ })).toBeVisible();
-  expect(screen.getByText('train')).toHaveStyle({ backgroundColor: '#E8F5E9' });
+});
+
+test('highlights the whole word that matches', async () => {
+  await renderSearch({ dayRecords: [buildDayRecord('2027-01-04', { note: 'Long train ride' })] });
+
+  await enterSearchText('trai');
+
+  expect(screen.getByText('train')).toHaveStyle({ backgroundColor: DEFAULT_PALETTE.accentTint });
 });
 
 test('finds a day by its medicine', async () => {

@@ -3,6 +3,7 @@ import './deviceEvents';
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { createPalette } from '@/constants/colors';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { ServicesContext } from '@/hooks/useServices';
 
@@ -12,6 +13,11 @@ import { createFakeServices } from '../fakes/services';
 export const TODAY = '2027-01-09';
 export const YESTERDAY = '2027-01-08';
 export const NOW = '2027-01-09T13:15:00-08:00';
+export const DEFAULT_PALETTE = createPalette({
+  colorScheme: 'light',
+  accentName: DEFAULT_SETTINGS.accentName,
+  isHighContrast: false,
+});
 
 async function mountRoutes(services, initialUrl: string) {
   renderRouter('./app', {

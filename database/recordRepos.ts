@@ -132,6 +132,7 @@ function createEntryRepo(connection: SqliteConnection): EntryRepo {
         dayKeys,
       }));
     },
+    // The WHERE clause excludes no row. With it, the query plan is an index search, not a scan.
     findFirstDayKey: () => selectDayKey("WHERE dayKey > '' ORDER BY dayKey", []),
     findLastMovementDayKey: (beforeDayKey) =>
       selectDayKey("WHERE dayKey < ? AND kind = 'movement' ORDER BY dayKey DESC", [beforeDayKey]),

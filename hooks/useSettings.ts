@@ -4,7 +4,7 @@ import { selectSettings, useUpdateSettingsMutation } from '@/store/settingsApi';
 import { useAppSelector } from './useAppStore';
 import { useWriteAction } from './useExclusiveAction';
 
-/** Returns the settings and their setter.  */
+/** Returns the settings and their setter, which shows a failed write as a toast. */
 export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {
   const settings = useAppSelector(selectSettings);
   const [writeSettings] = useUpdateSettingsMutation();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NOTE_PREVIEW_LINE_COUNT } from '@/components/entry/EntryRow';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,7 +22,6 @@ import { openDaySheet } from '@/store/draftSlice';
 import { AddRow } from './AddRow';
 
 export const DAY_RECORD_TITLE = 'How the day was';
-const NOTE_PREVIEW_LINE_COUNT = 2;
 
 /** Returns the names of the record's medicines. A record without any reads nothing. */
 export function useMedicineNames({ medicineIds }: DayRecord): string[] {

@@ -16,6 +16,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { BristolTile } from './BristolTile';
 
+export const NOTE_PREVIEW_LINE_COUNT = 2;
 const MARKER_SIZE = 18;
 
 function AbnormalMarker() {
@@ -82,7 +83,10 @@ export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
           </AppText>
         )}
         {notes !== '' && (
-          <AppText variant="caption" numberOfLines={notesContent ? undefined : 2}>
+          <AppText
+            variant="caption"
+            numberOfLines={notesContent ? undefined : NOTE_PREVIEW_LINE_COUNT}
+          >
             {notesContent ?? notes}
           </AppText>
         )}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/ConfirmDialog';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { FoodTagId } from '@/domain/diet';
@@ -141,12 +141,9 @@ export function TrialForm({ requestedTagId }: { requestedTagId?: string }) {
         <SetupStep draft={draft} onChange={changeDraft} />
       )}
       {isDiscardDialogOpen && (
-        <ConfirmDialog
+        <DiscardDialog
           title="Leave without starting?"
           message="What you typed has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
           onConfirm={closeScreen}
           onCancel={() => setIsDiscardDialogOpen(false)}
         />

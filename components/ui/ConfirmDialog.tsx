@@ -95,6 +95,15 @@ export function ConfirmDialog({
   );
 }
 
+type DiscardDialogProps = Pick<ConfirmDialogProps, 'title' | 'message' | 'onConfirm' | 'onCancel'>;
+
+/** Asks before a form or a sheet drops unsaved input. */
+export function DiscardDialog(props: DiscardDialogProps) {
+  return (
+    <ConfirmDialog {...props} confirmLabel="Discard" cancelLabel="Keep editing" isDestructive />
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: PAGE_GUTTER },
   dialog: {

@@ -10,17 +10,8 @@ import { MessageCard } from './MessageCard';
 /** Most reads finish sooner, so the spinner does not flash. */
 const SPINNER_DELAY_MS = 300;
 
-/** The native ActivityIndicator ignores `aria-label`, so a wrapping view carries it. */
-function Spinner({ label, size }: { label: string; size?: 'large' }) {
-  const { colors } = useAppTheme();
-  return (
-    <View accessible role="progressbar" aria-label={label}>
-      <ActivityIndicator aria-hidden size={size} color={colors.accent} />
-    </View>
-  );
-}
-
 function DelayedSpinner() {
+  const { colors } = useAppTheme();
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -28,7 +19,16 @@ function DelayedSpinner() {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  return <View style={styles.spinner}>{isVisible && <Spinner label="Loading" />}</View>;
+  return (
+    <View style={styles.spinner}>
+      {isVisible && (
+        // The native ActivityIndicator ignores `aria-label`, so a wrapping view carries it.
+        <View accessible role="progressbar" aria-label="Loading">
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 interface QueryPlaceholderProps {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './ConfirmDialog';
 import { Overlay } from './Overlay';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetPanel, SLIDE_DURATION_MS } from './SheetPanel';
@@ -57,12 +57,9 @@ export function Sheet({
         </SheetPanel>
       </Overlay>
       {isConfirming && (
-        <ConfirmDialog
+        <DiscardDialog
           title="Discard your changes?"
           message="They have not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
           onConfirm={onDismiss}
           onCancel={() => setIsConfirming(false)}
         />

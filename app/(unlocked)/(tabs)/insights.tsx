@@ -21,9 +21,11 @@ export default function InsightsRoute() {
         {view === 'foods' ? (
           <FoodsView dayCount={dayCount} onDayCountChange={setDayCount} />
         ) : (
-          <TrendsView dayCount={dayCount} onDayCountChange={setDayCount} />
+          <>
+            <TrendsView dayCount={dayCount} onDayCountChange={setDayCount} />
+            <InsightsLinks />
+          </>
         )}
-        {view === 'trends' && <InsightsLinks />}
       </TabScrollView>
       <DisclaimerFooter />
     </TabScreen>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/ConfirmDialog';
 import { HEADER_HEIGHT, PAGE_GUTTER, SPACING } from '@/constants/layout';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -48,12 +48,9 @@ export function EntryFormHeader({ title, hasUnsavedText, isSaving }: EntryFormHe
       </AppText>
       {!isLargeText && <View style={styles.side} />}
       {isDiscardDialogOpen && (
-        <ConfirmDialog
+        <DiscardDialog
           title="Discard what you typed?"
           message="It has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
           onConfirm={closeScreen}
           onCancel={() => setIsDiscardDialogOpen(false)}
         />

@@ -24,6 +24,8 @@ import { PagedList } from '../PagedList';
 
 const NO_FILTERS: SearchFilters = { isAbnormalOnly: false, isBloodOnly: false };
 const NO_RESULTS_TITLE = 'Nothing found';
+/** About this many groups of matches fill a screen. */
+const SCREEN_GROUP_COUNT = 6;
 
 interface FilterProps {
   filters: SearchFilters;
@@ -89,7 +91,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
     <PagedList
       items={pages && groupMatches(pages.map((page) => page.records))}
       query={query}
-      screenItemCount={6}
+      screenItemCount={SCREEN_GROUP_COUNT}
       getKey={(group) => `${group.dayKey}/${group.index}`}
       renderItem={(group) => <MatchGroupCard group={group} terms={terms} />}
       header={

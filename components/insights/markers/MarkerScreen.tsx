@@ -28,8 +28,8 @@ import { useWriteAction } from '@/hooks/useExclusiveAction';
 import { useCloseScreen } from '@/hooks/useScreen';
 import { useWriteRecordsMutation } from '@/store/diaryApi';
 import { setSheetDraft } from '@/store/draftSlice';
+import { useGetMarkerComparisonQuery } from '@/store/insightsApi';
 import { openToast } from '@/store/toastSlice';
-import { useGetMarkerComparisonQuery } from '@/store/trendsApi';
 
 import { ComparisonCards } from './ComparisonCards';
 import { SideBars } from './SideBars';

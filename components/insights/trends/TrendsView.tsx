@@ -5,7 +5,7 @@ import { RangeSelector, type RangeProps } from '@/components/insights/RangeSelec
 import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
 import { useTodayKey } from '@/hooks/useDevice';
 import { useIsActiveTab } from '@/hooks/useScreen';
-import { useGetTrendsQuery } from '@/store/trendsApi';
+import { useGetTrendsQuery } from '@/store/insightsApi';
 import type { Trends } from '@/usecases/trendReads';
 
 import { MovementsCard } from './MovementsCard';

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALES } from '@/constants/textStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -29,11 +28,7 @@ export function Notice({ icon, tone, title, message, children }: NoticeProps) {
         <AppText variant="control" color={tone}>
           {title}
         </AppText>
-        {message !== undefined && (
-          <AppText variant="detail" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
-            {message}
-          </AppText>
-        )}
+        {message !== undefined && <AppText variant="detail">{message}</AppText>}
         {children !== undefined && <View style={styles.action}>{children}</View>}
       </View>
     </View>

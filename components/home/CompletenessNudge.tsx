@@ -15,7 +15,6 @@ export function CompletenessNudge({ nudge }: { nudge: Nudge }) {
   const dispatch = useAppDispatch();
   const todayKey = useTodayKey();
   const { formatRelativeDate } = useDateFormatter();
-
   const [settings, updateSettings] = useSettings();
 
   if (settings.nudgeDismissedOn === todayKey) {

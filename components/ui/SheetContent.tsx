@@ -47,10 +47,8 @@ export function SheetContent({
   children,
 }: SheetContentProps) {
   const { colors } = useAppTheme();
-
   const isLargeText = useIsLargeText();
   const keyboardHeight = useKeyboardHeight();
-
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 

@@ -10,7 +10,7 @@ import { memoizeFunction } from '@/domain/memoize';
 export async function openSqliteConnection(databaseName: string): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(databaseName);
   // A statement has one cursor, so overlapping calls with the same SQL each take their own.
-  const getIdleStatements = memoizeFunction((_sql: string): SQLiteStatement[] => []);
+  const getIdleStatements = memoizeFunction<string, SQLiteStatement[]>(() => []);
 
   async function executeStatement<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
     const statement = getIdleStatements(sql).pop() ?? (await database.prepareAsync(sql));

@@ -1,12 +1,12 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
-
 import { createSqliteDatabase } from '@/database/sqliteDatabase';
 import type { DiaryDatabase, Repos } from '@/database/types';
-import { addSampleTrial } from '@/dev/sampleTrials';
 import { createClock } from '@/services/clock';
 import { openSqliteConnection } from '@/services/sqliteConnection';
 import { isDiaryEmpty } from '@/usecases/dayReads';
 import { applyChange } from '@/usecases/diaryRecords';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
+import { addSampleTrial } from '@/dev/sampleTrials';
 
 import type { PreviewOptions } from '../previewOptions';
 import { createSampleDiary } from '../sampleDiary';

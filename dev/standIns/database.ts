@@ -6,10 +6,9 @@ import { isDiaryEmpty } from '@/usecases/dayReads';
 import { applyChange } from '@/usecases/diaryRecords';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import { addSampleTrial } from '@/dev/sampleTrials';
-
 import type { PreviewOptions } from '../previewOptions';
 import { createSampleDiary } from '../sampleDiary';
+import { addSampleTrial } from '../sampleTrials';
 
 const DATABASE_NAME = 'fennel.db';
 

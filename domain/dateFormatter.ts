@@ -1,4 +1,5 @@
 import { countDaysBetween, type DayKey } from './days';
+import { getYear } from './history/calendar';
 import { memoizeFunction } from './memoize';
 import { convertToUtcDate, getLocalDateTime } from './timestamps';
 
@@ -54,7 +55,7 @@ export function createDateFormatter(locale: DeviceLocale, todayKey: DayKey): Dat
   }
 
   function formatAbsoluteDate(dayKey: DayKey, style: 'full' | 'short'): string {
-    const isCurrentYear = new Date(dayKey).getUTCFullYear() === new Date(todayKey).getUTCFullYear();
+    const isCurrentYear = getYear(dayKey) === getYear(todayKey);
     return formatDate(dayKey, isCurrentYear ? style : `${style}WithYear`);
   }
 

@@ -39,12 +39,20 @@ interface TestFoodButtonProps {
   tagId: FoodTagId;
   variant: 'text' | 'secondary';
   style?: StyleProp<ViewStyle>;
+  /** If true, the button does not read the current trial again after a write. */
+  isOnHiddenTab?: boolean;
   onNavigate?: () => void;
 }
 
 /** Opens the set-up, or the food's own trial while it is open. Renders nothing for alcohol. */
-export function TestFoodButton({ tagId, onNavigate, ...buttonProps }: TestFoodButtonProps) {
+export function TestFoodButton({
+  tagId,
+  isOnHiddenTab,
+  onNavigate,
+  ...buttonProps
+}: TestFoodButtonProps) {
   const { data: overview } = useGetCurrentTrialQuery(useTodayKey(), {
+    skip: isOnHiddenTab,
     selectFromResult: selectDataOnly,
   });
   const trial =

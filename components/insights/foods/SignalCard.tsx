@@ -8,10 +8,12 @@ import { Divider } from '@/components/ui/ListCard';
 import { SPACING } from '@/constants/layout';
 import { formatExposure, POINTS_CAPTIONS } from '@/domain/insights/foodLabels';
 import type { FoodSignal } from '@/domain/insights/foodSignal';
+import { useIsActiveTab } from '@/hooks/useScreen';
 
 import { FoodMeanBars } from './FoodMeanBars';
 
 export function SignalCard({ signals }: { signals: FoodSignal[] }) {
+  const isActiveTab = useIsActiveTab();
   return (
     <Card label="Stands out · Past year" style={styles.card}>
       {signals.map(({ tagId, lag, meanPoints }, index) => (
@@ -19,7 +21,12 @@ export function SignalCard({ signals }: { signals: FoodSignal[] }) {
           {index > 0 && <Divider />}
           <AppText variant="cardHeading">Worse days {formatExposure(tagId, lag)}</AppText>
           <FoodMeanBars caption={POINTS_CAPTIONS[lag]} means={meanPoints} />
-          <TestFoodButton tagId={tagId} variant="text" style={styles.button} />
+          <TestFoodButton
+            tagId={tagId}
+            variant="text"
+            isOnHiddenTab={!isActiveTab}
+            style={styles.button}
+          />
         </Fragment>
       ))}
     </Card>

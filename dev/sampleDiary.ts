@@ -99,7 +99,7 @@ function createHealthyDiary(
     const wakeTime = resolveLocalDateTime(`${dayKey}T06:30:00`, timeZone);
     const tags = FOOD_TAG_IDS.filter(() => getRandom() < PROBABILITIES.tag);
     if (getRandom() < PROBABILITIES.checkin) {
-      checkins.push({ dayKey, tags, updatedAt: wakeTime });
+      checkins.push({ dayKey, tags, updatedAt: dayKey === todayKey ? now : wakeTime });
     }
     if (dayKey !== todayKey && getRandom() < PROBABILITIES.noPoop) {
       entries.push(createNoPoopEntry(createEntryParams(wakeTime)));

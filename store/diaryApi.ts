@@ -57,5 +57,4 @@ export const {
   useGetEntryQuery,
   useGetPreviousMovementQuery,
   useWriteRecordsMutation,
-  useRevertChangeMutation,
 } = diaryApi;

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { Toast, ToastStack, useHasOverlay } from '@/components/ui/Toast';
+import { Toast } from '@/components/ui/Toast';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
 import type { DiaryChange } from '@/domain/diary';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
-import { useRevertChangeMutation } from '@/store/diaryApi';
+import { diaryApi } from '@/store/diaryApi';
 import { closeSheet } from '@/store/draftSlice';
 import {
   closeToast,
@@ -15,6 +15,8 @@ import {
   type ToastContent,
   type ToastSlot,
 } from '@/store/toastSlice';
+
+import { ToastStack, useHasOverlay } from './ToastStack';
 
 /** Null keeps the toast until it is used or dismissed. */
 const TIMEOUTS_MS: Record<ToastSlot, number | null> = {
@@ -26,10 +28,11 @@ const TIMEOUTS_MS: Record<ToastSlot, number | null> = {
 function useUndo(slot: ToastSlot): (change: DiaryChange) => void {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const [revertChange] = useRevertChangeMutation();
 
   return useExclusiveAction(async (change: DiaryChange) => {
-    const { data: result } = await revertChange(change);
+    const { data: result } = await dispatch(
+      diaryApi.endpoints.revertChange.initiate(change, { track: false }),
+    );
     dispatch(closeToast(slot));
     if (result === undefined) {
       dispatch(openToast({ kind: 'error', message: SAVE_ERROR_MESSAGE, undoableChange: change }));

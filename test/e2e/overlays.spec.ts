@@ -51,6 +51,33 @@ for (const fontScale of [1, 2]) {
     await getControl(page, 'button', 'Search').click({ trial: true });
     await expect(getControl(page, 'button', 'Undo')).toBeVisible();
   });
+
+  test(`the toast is below the search filters at font scale ${fontScale}`, async ({ page }) => {
+    await page.goto(`/?fontScale=${fontScale}`);
+    await clickButton(page, 'Normal');
+    await clickButton(page, 'Skip');
+
+    await openTab(page, 'History');
+    await clickButton(page, 'Search');
+
+    const filter = await page.getByRole('checkbox').last().boundingBox();
+    const toast = await getControl(page, 'button', /^Logged at/).boundingBox();
+    expect(toast.y).toBeGreaterThan(filter.y + filter.height);
+  });
+
+  test(`the toast is below Insights' view selector at font scale ${fontScale}`, async ({
+    page,
+  }) => {
+    await page.goto(`/?fontScale=${fontScale}`);
+    await clickButton(page, 'Normal');
+    await clickButton(page, 'Skip');
+
+    await openTab(page, 'Insights');
+
+    const selector = await getControl(page, 'radio', 'Foods').boundingBox();
+    const toast = await getControl(page, 'button', /^Logged at/).boundingBox();
+    expect(toast.y).toBeGreaterThan(selector.y + selector.height);
+  });
 }
 
 test.describe('dragging the food sheet down', () => {

@@ -13,16 +13,15 @@ export type FoodInsights = Awaited<ReturnType<typeof readFoodInsights>>;
 
 export async function readFoodInsights(repos: Repos, { todayKey, dayCount }: PeriodRequest) {
   const days = await readDays(repos, createTrailingRange(todayKey, dayCount));
+  const sameDay = listObservations(days, 'sameDay');
+  const nextDay = listObservations(days, 'nextDay');
   return {
     dayCount,
     hasCheckin: days.some((day) => day.checkin !== null),
     loggedDays: summarizeLoggedDays(days),
     completeness: computeCompleteness(days),
-    tables: { sameDay: buildFoodTable(days, 'sameDay'), nextDay: buildFoodTable(days, 'nextDay') },
-    observations: {
-      sameDay: listObservations(days, 'sameDay'),
-      nextDay: listObservations(days, 'nextDay'),
-    },
+    tables: { sameDay: buildFoodTable(sameDay), nextDay: buildFoodTable(nextDay) },
+    observations: { sameDay, nextDay },
   };
 }
 

@@ -42,6 +42,11 @@ interface CheckinDay {
   previousTags: readonly FoodTagId[] | undefined;
 }
 
+interface OutcomePair {
+  checkinDay: CheckinDay;
+  outcome: ScoredDay;
+}
+
 /** Returns the logged days by age. Centering keeps a long flare from counting against its foods. */
 function indexScoredDays(days: readonly SymptomDay[], todayKey: DayKey): Map<number, ScoredDay> {
   const blocks: { ageInDays: number; points: number }[][] = Array.from(
@@ -86,36 +91,54 @@ function getStratumIndex({ isWeekend, previousTags }: CheckinDay, tagId: FoodTag
   return 2 * stateIndex + Number(isWeekend);
 }
 
-function findSignal(
+/** Returns the check-ins whose outcome day at `lag` is logged. */
+function pairOutcomes(
   checkinDays: readonly CheckinDay[],
   scoredDays: ReadonlyMap<number, ScoredDay>,
-  tagId: FoodTagId,
   lag: FoodLag,
-): FoodSignal | null {
+): OutcomePair[] {
+  return checkinDays.flatMap((checkinDay) => {
+    const outcome = scoredDays.get(checkinDay.ageInDays - LAG_DAY_COUNTS[lag]);
+    return outcome ? { checkinDay, outcome } : [];
+  });
+}
+
+function buildStrata(pairs: readonly OutcomePair[], tagId: FoodTagId): Stratum[] {
   const strata = Array.from({ length: STRATUM_COUNT }, (): Stratum => ({
     taggedScores: [],
     untaggedScores: [],
   }));
-  const pointsWith: number[] = [];
-  const pointsWithout: number[] = [];
-  for (const checkinDay of checkinDays) {
-    const outcome = scoredDays.get(checkinDay.ageInDays - LAG_DAY_COUNTS[lag]);
-    if (!outcome) {
-      continue;
-    }
-    const stratum = strata[getStratumIndex(checkinDay, tagId)];
-    const isTagged = checkinDay.tags.includes(tagId);
-    stratum?.[isTagged ? 'taggedScores' : 'untaggedScores'].push(outcome.centeredScore);
-    (isTagged ? pointsWith : pointsWithout).push(outcome.points);
+  for (const { checkinDay, outcome } of pairs) {
+    const group = checkinDay.tags.includes(tagId) ? 'taggedScores' : 'untaggedScores';
+    strata[getStratumIndex(checkinDay, tagId)]?.[group].push(outcome.centeredScore);
   }
-  if (Math.min(pointsWith.length, pointsWithout.length) < MIN_GROUP_DAY_COUNT) {
+  return strata;
+}
+
+function findSignal(
+  pairs: readonly OutcomePair[],
+  tagId: FoodTagId,
+  lag: FoodLag,
+): FoodSignal | null {
+  const withTag = { dayCount: 0, points: 0 };
+  const withoutTag = { dayCount: 0, points: 0 };
+  for (const { checkinDay, outcome } of pairs) {
+    const group = checkinDay.tags.includes(tagId) ? withTag : withoutTag;
+    group.dayCount += 1;
+    group.points += outcome.points;
+  }
+  if (Math.min(withTag.dayCount, withoutTag.dayCount) < MIN_GROUP_DAY_COUNT) {
     return null;
   }
 
-  const zScore = computeZScore(strata);
-  const withFood = sumValues(pointsWith) / pointsWith.length;
-  const withoutFood = sumValues(pointsWithout) / pointsWithout.length;
-  return zScore !== null && zScore >= MIN_Z_SCORE && withFood >= MIN_POINTS_RATIO * withoutFood
+  const withFood = withTag.points / withTag.dayCount;
+  const withoutFood = withoutTag.points / withoutTag.dayCount;
+  if (withFood < MIN_POINTS_RATIO * withoutFood) {
+    return null;
+  }
+
+  const zScore = computeZScore(buildStrata(pairs, tagId));
+  return zScore !== null && zScore >= MIN_Z_SCORE
     ? { tagId, lag, zScore, meanPoints: { withFood, withoutFood } }
     : null;
 }
@@ -127,9 +150,10 @@ function findSignal(
 export function findFoodSignals(days: readonly SymptomDay[], todayKey: DayKey): FoodSignal[] {
   const scoredDays = indexScoredDays(days, todayKey);
   const checkinDays = listCheckinDays(days, todayKey);
-  const signals = FOOD_TAG_IDS.flatMap((tagId) =>
-    FOOD_LAGS.flatMap((lag) => findSignal(checkinDays, scoredDays, tagId, lag) ?? []),
-  ).sort((left, right) => right.zScore - left.zScore);
+  const signals = FOOD_LAGS.flatMap((lag) => {
+    const pairs = pairOutcomes(checkinDays, scoredDays, lag);
+    return FOOD_TAG_IDS.flatMap((tagId) => findSignal(pairs, tagId, lag) ?? []);
+  }).sort((left, right) => right.zScore - left.zScore);
   return signals.filter((signal) => signal === signals.find(({ tagId }) => tagId === signal.tagId));
 }
 

@@ -1,7 +1,6 @@
-import type { DiaryDay } from '../diaryDay';
 import { FOOD_TAG_IDS } from '../diet';
 import { compareFood, type FoodComparison } from './foodComparison';
-import { listObservations, type FoodLag } from './observations';
+import type { Observation } from './observations';
 
 type FoodTableStatus = 'insufficientData' | 'allAbnormal' | 'comparable';
 
@@ -14,8 +13,7 @@ function compareRows(left: FoodComparison, right: FoodComparison): number {
 }
 
 /** Returns a row for each tag: by descending difference, then tag order, null differences last. */
-export function buildFoodTable(days: readonly DiaryDay[], lag: FoodLag): FoodComparison[] {
-  const observations = listObservations(days, lag);
+export function buildFoodTable(observations: readonly Observation[]): FoodComparison[] {
   return FOOD_TAG_IDS.map((tagId) => compareFood(observations, tagId)).sort(compareRows);
 }
 

@@ -88,7 +88,7 @@ export function renderFoodTable(report: Report): HtmlValue {
     return false;
   }
   const nextDayObservations = listObservations(days, 'nextDay');
-  const foods = buildFoodTable(days, 'sameDay').map((sameDay) => {
+  const foods = buildFoodTable(listObservations(days, 'sameDay')).map((sameDay) => {
     const comparisons = [sameDay, compareFood(nextDayObservations, sameDay.tagId)];
     const isComparable = comparisons.some(({ difference }) => difference !== null);
     return { label: FOOD_TAG_LABELS[sameDay.tagId], comparisons, isComparable };

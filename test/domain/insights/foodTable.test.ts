@@ -7,7 +7,7 @@ import { buildDiaryDays, repeatDays } from '../../support/diaryFactory';
 import { buildCheckin, buildMovement } from '../../support/factories';
 
 function getFriedRow(days, lag = 'sameDay') {
-  return buildFoodTable(days, lag).find((row) => row.tagId === 'fried');
+  return buildFoodTable(listObservations(days, lag)).find((row) => row.tagId === 'fried');
 }
 
 function getFriedDetail(days) {
@@ -55,7 +55,7 @@ test('sorts by difference, then by tag order, with null differences last', () =>
     repeatDays(3, { tags: ['dairy', 'sugary'], types: [7] }, { tags: ['fried'], types: [4] }),
   );
 
-  expect(buildFoodTable(days, 'sameDay').slice(0, 4)).toMatchObject([
+  expect(buildFoodTable(listObservations(days, 'sameDay')).slice(0, 4)).toMatchObject([
     { tagId: 'dairy', difference: 100 },
     { tagId: 'sugary', difference: 100 },
     { tagId: 'fried', difference: -100 },

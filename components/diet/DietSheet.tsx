@@ -13,6 +13,7 @@ import { FOOD_TAG_IDS, FOOD_TAG_LABELS, toggleTag } from '@/domain/diet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDateFormatter, useTodayKey } from '@/hooks/useDevice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { selectDataAndError } from '@/store/api';
 import { useGetCheckinQuery } from '@/store/diaryApi';
 import { closeSheet } from '@/store/draftSlice';
 
@@ -82,7 +83,7 @@ function DietSheet(props: DietSheetProps) {
 export function DietSheetContainer() {
   const dispatch = useAppDispatch();
   const dayKey = useAppSelector((state) => state.drafts.sheets.dietSheet?.dayKey);
-  const query = useGetCheckinQuery(dayKey ?? skipToken);
+  const query = useGetCheckinQuery(dayKey ?? skipToken, { selectFromResult: selectDataAndError });
   const closeDietSheet = () => dispatch(closeSheet('dietSheet'));
 
   if (dayKey === undefined) {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AddDayRecordRow, DayRecordRow } from '@/components/day/DayRecordRow';
 import { FoodsRow } from '@/components/diet/FoodsRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Divider, ListCard } from '@/components/ui/ListCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { SPACING } from '@/constants/layout';
 import type { DayKey } from '@/domain/days';
 import type { DiaryDay } from '@/domain/diaryDay';
@@ -31,12 +31,8 @@ export function EntryRows({ day, foldedCount }: { day: DiaryDay; foldedCount: nu
   return (
     <>
       {visibleEntries.map((entry, index) => (
-        <Fragment key={entry.id}>
-          {index > 0 && <Divider />}
-          <EntryRow entry={entry} />
-        </Fragment>
+        <EntryRow key={entry.id} entry={entry} hasDivider={index < entries.length - 1} />
       ))}
-      {!isUnfolded && <Divider />}
       {!isUnfolded && canUnfold && (
         <Button
           variant="text"

@@ -41,9 +41,12 @@ interface EntryRowProps {
   notesContent?: ReactNode;
   /** If true, the row is not a button that opens the entry's form. */
   isReadOnly?: boolean;
+  /** Draws the line below the row as a border, which needs no view of its own. */
+  hasDivider?: boolean;
 }
 
-export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
+export function EntryRow({ entry, notesContent, isReadOnly, hasDivider }: EntryRowProps) {
+  const { colors } = useAppTheme();
   const { formatTime } = useDateFormatter();
   const isLargeText = useIsLargeText();
   // The elements depend only on primitives, so a refetched, equal entry renders no child again.
@@ -56,6 +59,7 @@ export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
   const label = [title, isAbnormal && 'Abnormal', time, details.replaceAll(' · ', ', '), notes]
     .filter(Boolean)
     .join(', ');
+  const rowStyle = [styles.row, hasDivider && [styles.divider, { borderColor: colors.divider }]];
 
   const content = (
     <>
@@ -97,7 +101,7 @@ export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
 
   if (isReadOnly) {
     return (
-      <View accessible role="group" aria-label={label} style={styles.row}>
+      <View accessible role="group" aria-label={label} style={rowStyle}>
         {content}
       </View>
     );
@@ -106,7 +110,7 @@ export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
     <Touchable
       aria-label={label}
       onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id } })}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -115,6 +119,7 @@ export function EntryRow({ entry, notesContent, isReadOnly }: EntryRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, paddingVertical: 10 },
+  divider: { borderBottomWidth: 1 },
   textColumn: { flex: 1, alignSelf: 'center', gap: 1 },
   titleLine: {
     flexDirection: 'row',

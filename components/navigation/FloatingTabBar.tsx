@@ -35,23 +35,33 @@ export function useTabBarInsets(): { bottomEdge: number; topEdge: number } {
   return { bottomEdge, topEdge: bottomEdge + TAB_BAR_HEIGHT };
 }
 
-interface TabButtonProps {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   tab: TabDefinition;
+  routeKey: string | undefined;
   isActive: boolean;
-  onPress: () => void;
 }
 
-function TabButton({ tab, isActive, onPress }: TabButtonProps) {
+function TabButton({ tab, routeKey, isActive, navigation }: TabButtonProps) {
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
   const color = isActive ? 'accent' : 'foregroundMuted';
+
+  function selectTab() {
+    if (isActive) {
+      // useScrollToTop listens for this event.
+      navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    } else {
+      navigation.navigate(tab.routeName);
+    }
+  }
+
   return (
     <Touchable
       // iOS has no accessibility trait for a tab, so VoiceOver would read it as plain text.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={tab.label}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={selectTab}
       style={[styles.tab, { backgroundColor: isActive ? colors.accentTint : 'transparent' }]}
     >
       <Icon
@@ -74,15 +84,6 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const isBlurred = Platform.OS === 'ios' && !isHighContrast;
   const activeRoute = state.routes[state.index];
 
-  function selectTab(routeName: string) {
-    if (routeName === activeRoute?.name) {
-      // useScrollToTop listens for this event.
-      navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
-    } else {
-      navigation.navigate(routeName);
-    }
-  }
-
   return (
     <View
       role="tablist"
@@ -103,8 +104,9 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
         <TabButton
           key={tab.routeName}
           tab={tab}
+          routeKey={state.routes.find(({ name }) => name === tab.routeName)?.key}
           isActive={tab.routeName === activeRoute?.name}
-          onPress={() => selectTab(tab.routeName)}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -4,6 +4,7 @@ import {
   setItemAsync,
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 
 import { lockRecordSchema } from '@/domain/lock';
@@ -12,9 +13,18 @@ import type { SecureStoreService } from './types';
 
 const LOCK_RECORD_KEY = 'lockRecord';
 
+/**
+ * Android rejects every read once its Keystore key is unusable, so that counts as a lost value. iOS
+ * rejects only while the phone is locked, so the read can be retried.
+ */
+function readLockJson(): Promise<string | null> {
+  const jsonPromise = getItemAsync(LOCK_RECORD_KEY);
+  return Platform.OS === 'android' ? jsonPromise.catch(() => null) : jsonPromise;
+}
+
 export const deviceSecureStore: SecureStoreService = {
   async readLockRecord() {
-    const json = await getItemAsync(LOCK_RECORD_KEY);
+    const json = await readLockJson();
     return json === null ? null : v.parse(lockRecordSchema, JSON.parse(json));
   },
 

@@ -1,4 +1,5 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 import { deviceSecureStore } from '@/services/secureStore';
 
@@ -18,6 +19,8 @@ const RECORD = {
 };
 const RECORD_JSON =
   '{"patternHash":"hash","patternSalt":"salt","failedAttempts":5,"lockedUntil":1000,"isBiometricUnlockEnabled":true}';
+
+afterEach(() => jest.restoreAllMocks());
 
 test('stores the record as one value that does not migrate to another device', async () => {
   await deviceSecureStore.saveLockRecord(RECORD);
@@ -48,6 +51,20 @@ test('rejects a malformed value instead of reporting no lock', async () => {
   getItemAsync.mockResolvedValue('{}');
 
   await expect(deviceSecureStore.readLockRecord()).rejects.toThrow('patternHash');
+});
+
+test('reports a failed read as a lost value on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  getItemAsync.mockRejectedValue(new Error('decryption failed'));
+
+  expect(await deviceSecureStore.readLockRecord()).toBeNull();
+});
+
+test('rejects a failed read on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  getItemAsync.mockRejectedValue(new Error('keychain locked'));
+
+  await expect(deviceSecureStore.readLockRecord()).rejects.toThrow('keychain locked');
 });
 
 test('null deletes the value', async () => {

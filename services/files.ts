@@ -9,10 +9,11 @@ import { MS_PER_MINUTE } from '@/domain/timestamps';
 import type { FileService, PickResult, ShareResult } from './types';
 
 const EXPORT_DIRECTORY = 'Exports';
+/** expo-print writes here, and leaves its file behind if printing fails. */
+const PRINT_DIRECTORY = 'Print';
+/** expo-document-picker writes here. */
+const PICKER_DIRECTORY = 'DocumentPicker';
 const EXPORT_LIFETIME_MS = 10 * MS_PER_MINUTE;
-
-/** expo-document-picker and expo-print write to the last two. */
-const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'DocumentPicker', 'Print'];
 
 const SHARE_OPTIONS = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
@@ -22,6 +23,10 @@ const SHARE_OPTIONS = {
 
 /** In points. Only iOS uses them; Android takes the margins from the `@page` rule of the HTML. */
 const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+function listCacheDirectories(names: string[]): Directory[] {
+  return names.map((name) => new Directory(Paths.cache, name)).filter(({ exists }) => exists);
+}
 
 function createExportFile(fileName: string): File {
   const file = new File(Paths.cache, EXPORT_DIRECTORY, fileName);
@@ -102,20 +107,16 @@ export const deviceFiles: FileService = {
   },
 
   deleteCachedFiles() {
-    CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache, name))
-      .filter((directory) => directory.exists)
-      .forEach((directory) => directory.delete());
+    listCacheDirectories([EXPORT_DIRECTORY, PRINT_DIRECTORY, PICKER_DIRECTORY]).forEach(
+      (directory) => directory.delete(),
+    );
     deletePickerInbox();
   },
 
   deleteExpiredExports(nowMs) {
-    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
-    if (!directory.exists) {
-      return;
-    }
     // The age is negative if the clock was set back.
-    directory
-      .list()
+    listCacheDirectories([EXPORT_DIRECTORY, PRINT_DIRECTORY])
+      .flatMap((directory) => directory.list())
       .filter((item) => item instanceof File)
       .filter((file) => Math.abs(nowMs - (file.lastModified ?? 0)) >= EXPORT_LIFETIME_MS)
       .forEach((file) => file.delete());

@@ -88,6 +88,14 @@ test.each([
   expect(file.exists).toBe(expected);
 });
 
+test('the expiry check deletes the file of a failed print', () => {
+  const file = createCachedFile('Print', 'private');
+
+  deviceFiles.deleteExpiredExports(file.lastModified + 600_000);
+
+  expect(file.exists).toBe(false);
+});
+
 test('the expiry check accepts a cache without exports', () => {
   deviceFiles.deleteCachedFiles();
 

@@ -2,12 +2,15 @@ import { html } from './html';
 
 /**
  * Greyscale, and without CSS backgrounds, which a WebView may omit in print. The `@page` margin
- * equals `PDF_MARGINS` in services/files.ts. diaryPages.ts depends on the sizes from `.diary` on.
+ * equals `PDF_MARGINS` in services/files.ts, and `@supports` hides it from iOS, which could apply
+ * both. diaryPages.ts depends on the sizes from `.diary` on.
  */
 export const STYLESHEET = html`
   <style>
-    @page {
-      margin: 36pt;
+    @supports not (-webkit-touch-callout: none) {
+      @page {
+        margin: 36pt;
+      }
     }
     * {
       box-sizing: border-box;

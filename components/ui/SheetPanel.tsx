@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -69,6 +70,8 @@ export function SheetPanel({ closesOnSwipe, onSwipeDown, children }: SheetPanelP
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = useMaxSheetHeight(keyboardHeight);
+  // Unlike withTiming, a CSS transition ignores Reduce Motion.
+  const isMotionReduced = useReducedMotion();
   const hiddenPercent = useSharedValue(100);
   const dragOffset = useSharedValue(0);
 
@@ -109,7 +112,7 @@ export function SheetPanel({ closesOnSwipe, onSwipeDown, children }: SheetPanelP
             paddingBottom: Math.max(insets.bottom, keyboardHeight),
             backgroundColor: colors.surface,
           },
-          KEYBOARD_TRANSITION,
+          !isMotionReduced && KEYBOARD_TRANSITION,
           offsetStyle,
         ]}
       >

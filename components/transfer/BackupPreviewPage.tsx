@@ -5,7 +5,7 @@ import { hasChanges } from '@/domain/transfer/merge/planMerge';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useScreen';
 import { setImportStep, type BackupPreviewStep } from '@/store/transfer/importSlice';
-import { writeImport } from '@/store/transfer/importThunks';
+import { writeImport } from '@/store/transfer/importWriteThunks';
 
 import { ChangeSummary } from './ChangeSummary';
 import { DiscardedNotesCard } from './DiscardedNotesCard';

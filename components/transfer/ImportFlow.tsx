@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useAppStore
 import { useCloseScreen } from '@/hooks/useScreen';
 import { selectIsLocked } from '@/store/lock/lockSlice';
 import { openToast } from '@/store/toastSlice';
+import { readDecryptedBackup } from '@/store/transfer/importReadThunks';
 import {
   clearImport,
   selectImportKind,
@@ -21,7 +22,7 @@ import {
   setImportStep,
   type ImportStep,
 } from '@/store/transfer/importSlice';
-import { readDecryptedBackup, writeImport } from '@/store/transfer/importThunks';
+import { writeImport } from '@/store/transfer/importWriteThunks';
 import type { ImportResult } from '@/usecases/diaryTransfer';
 
 import { BackupPasswordStep } from './BackupPassword';

@@ -4,8 +4,9 @@ import type { FileKind } from '@/domain/transfer/types';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useExclusiveAction, useWriteAction } from '@/hooks/useExclusiveAction';
 import { openToast } from '@/store/toastSlice';
+import { pickImportFile } from '@/store/transfer/importReadThunks';
 import { selectUndoableImport } from '@/store/transfer/importSlice';
-import { pickImportFile, undoImport } from '@/store/transfer/importThunks';
+import { undoImport } from '@/store/transfer/importWriteThunks';
 import type { ImportResult } from '@/usecases/diaryTransfer';
 
 /** A CSV is imported and a backup is restored, on every screen of the flow. */

@@ -14,12 +14,12 @@ import {
 } from '@/domain/transfer/csv/valueMapping';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAnnouncement } from '@/hooks/useServices';
-import { selectImportFileName, type MappingStep } from '@/store/transfer/importSlice';
 import {
   answerQuestions,
   changeColumnMapping,
   previewCsvDraft,
-} from '@/store/transfer/importThunks';
+} from '@/store/transfer/importReadThunks';
+import { selectImportFileName, type MappingStep } from '@/store/transfer/importSlice';
 
 import { ColumnsCard } from './ColumnsCard';
 import { QuestionRow } from './QuestionRow';

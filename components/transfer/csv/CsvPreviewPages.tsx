@@ -30,7 +30,7 @@ import { useDateFormatter } from '@/hooks/useDevice';
 import { useCloseScreen } from '@/hooks/useScreen';
 import { useAnnouncement } from '@/hooks/useServices';
 import { setImportStep, type CsvPreviewStep } from '@/store/transfer/importSlice';
-import { writeImport } from '@/store/transfer/importThunks';
+import { writeImport } from '@/store/transfer/importWriteThunks';
 
 import { DayContent } from './DayContent';
 import { DifferingDaysPage, RESOLUTION_CHOICES } from './DifferingDaysPage';

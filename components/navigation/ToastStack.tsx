@@ -15,13 +15,15 @@ const HEADER_CONTROL_WIDTHS = {
   cancel: 92,
   tabButton: PAGE_GUTTER + MIN_TARGET_SIZE + SPACING.sm,
 };
+/** Exceeds the height of Insights' disclaimer at the largest text size. */
+const DISCLAIMER_CLEARANCE = 76;
 
 export function useHasOverlay(): boolean {
   return use(OverlayLayoutContext).overlayIds.length > 0;
 }
 
-/** Returns offsets that keep the toasts off the header controls of the current route. */
-function useStackOffsets(): ViewStyle {
+/** Returns the style that keeps the toasts off the header controls of the current route. */
+function useStackPosition(): ViewStyle {
   const hasOverlay = useHasOverlay();
   const insets = useSafeAreaInsets();
   const tabBarInsets = useTabBarInsets();
@@ -34,14 +36,14 @@ function useStackOffsets(): ViewStyle {
   }
   // The view selector leaves no room beside the title.
   if (segments.includes('insights')) {
-    return { bottom: tabBarInsets.topEdge + SPACING.xs };
+    return { bottom: tabBarInsets.topEdge + DISCLAIMER_CLEARANCE, justifyContent: 'center' };
   }
   if (segments.includes('(tabs)')) {
     return { top, end: HEADER_CONTROL_WIDTHS.tabButton };
   }
   // The search filters and the Day screen's stepper are directly below the header.
   if (segments.includes('search') || (isLargeText && segments.includes('day'))) {
-    return { bottom: insets.bottom + SPACING.md };
+    return { bottom: insets.bottom + SPACING.md, justifyContent: 'center' };
   }
   if (isLargeText) {
     return { top: top + HEADER_HEIGHT };
@@ -53,7 +55,7 @@ function useStackOffsets(): ViewStyle {
 export function ToastStack({ children }: { children: ReactNode }) {
   const { setToastHeight } = use(OverlayLayoutContext);
   const isLargeText = useIsLargeText();
-  const offsets = useStackOffsets();
+  const position = useStackPosition();
 
   function reportHeight({ nativeEvent }: LayoutChangeEvent) {
     setToastHeight?.(nativeEvent.layout.height);
@@ -63,7 +65,7 @@ export function ToastStack({ children }: { children: ReactNode }) {
     <View
       // At other text sizes, a toast fits the room that every overlay leaves.
       onLayout={isLargeText ? reportHeight : undefined}
-      style={[styles.stack, offsets]}
+      style={[styles.stack, position]}
     >
       <View style={styles.column}>{children}</View>
     </View>

@@ -65,7 +65,7 @@ for (const fontScale of [1, 2]) {
     expect(toast.y).toBeGreaterThan(filter.y + filter.height);
   });
 
-  test(`the toast is below Insights' view selector at font scale ${fontScale}`, async ({
+  test(`the toast is between Insights' selector and disclaimer at font scale ${fontScale}`, async ({
     page,
   }) => {
     await page.goto(`/?fontScale=${fontScale}`);
@@ -76,7 +76,9 @@ for (const fontScale of [1, 2]) {
 
     const selector = await getControl(page, 'radio', 'Foods').boundingBox();
     const toast = await getControl(page, 'button', /^Logged at/).boundingBox();
+    const disclaimer = await page.getByText('Trends only.').boundingBox();
     expect(toast.y).toBeGreaterThan(selector.y + selector.height);
+    expect(toast.y + toast.height).toBeLessThan(disclaimer.y);
   });
 }
 

@@ -15,7 +15,7 @@ const LOCK_RECORD_KEY = 'lockRecord';
 
 /**
  * Android rejects every read once its Keystore key is unusable, so that counts as a lost value. iOS
- * rejects only while the phone is locked, so the read can be retried.
+ * rejects while the phone is locked, which a retry overcomes.
  */
 function readLockJson(): Promise<string | null> {
   const jsonPromise = getItemAsync(LOCK_RECORD_KEY);

@@ -122,7 +122,7 @@ export interface FileService {
   pickFile: (maxByteCount: number) => Promise<PickResult>;
   /** Deletes shared files and the temporary copies of the picker and the printer. */
   deleteCachedFiles: () => void;
-  /** Deletes the shared files that are at least ten minutes old at `nowMs`. */
+  /** Deletes the shared and printed files that are at least ten minutes old at `nowMs`. */
   deleteExpiredExports: (nowMs: number) => void;
 }
 

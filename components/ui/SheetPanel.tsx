@@ -5,7 +5,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -19,10 +18,7 @@ import { OverlayLayoutContext } from './OverlayHost';
 
 export const SLIDE_DURATION_MS = 280;
 const SLIDE_TIMING = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
-const KEYBOARD_TRANSITION = {
-  transitionProperty: 'paddingBottom',
-  transitionDuration: TRANSITION_DURATION_MS,
-} as const;
+const KEYBOARD_TIMING = { duration: TRANSITION_DURATION_MS };
 /** Exceeds a scroll view's touch slop, so content that overflows scrolls instead of dragging. */
 const MIN_DRAG_DISTANCE = 16;
 /** A drag is a swipe if it would cover MIN_SWIPE_DISTANCE within SWIPE_PROJECTION_SEC of its end. */
@@ -70,8 +66,6 @@ export function SheetPanel({ closesOnSwipe, onSwipeDown, children }: SheetPanelP
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = useMaxSheetHeight(keyboardHeight);
-  // Unlike withTiming, a CSS transition ignores Reduce Motion.
-  const isMotionReduced = useReducedMotion();
   const hiddenPercent = useSharedValue(100);
   const dragOffset = useSharedValue(0);
 
@@ -101,18 +95,18 @@ export function SheetPanel({ closesOnSwipe, onSwipeDown, children }: SheetPanelP
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: `${hiddenPercent.get()}%` }, { translateY: dragOffset.get() }],
   }));
+  const bottomInset = Math.max(insets.bottom, keyboardHeight);
+  const insetStyle = useAnimatedStyle(() => ({
+    paddingBottom: withTiming(bottomInset, KEYBOARD_TIMING),
+  }));
 
   return (
     <GestureDetector gesture={dragGesture}>
       <Animated.View
         style={[
           styles.panel,
-          {
-            maxHeight,
-            paddingBottom: Math.max(insets.bottom, keyboardHeight),
-            backgroundColor: colors.surface,
-          },
-          !isMotionReduced && KEYBOARD_TRANSITION,
+          { maxHeight, backgroundColor: colors.surface },
+          insetStyle,
           offsetStyle,
         ]}
       >
